@@ -1,0 +1,30 @@
+import type { Graphics } from "@filbert/engine/graphics/graphics";
+import { JsiSkApi } from "@shopify/react-native-skia/lib/module/skia/web";
+import { JsiSkSurface } from "@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface";
+import type { CanvasKit } from "canvaskit-wasm";
+
+/** Skia on CanvasKit, with premultiplied surfaces as on the phone. */
+export function createCanvasKitGraphics(canvasKit: CanvasKit): Graphics {
+  // CanvasKit.MakeSurface is always unpremultiplied, but a derived surface takes an alpha type.
+  const parentSurface = canvasKit.MakeSurface(1, 1);
+  if (parentSurface === null) throw new Error("CanvasKit.MakeSurface(1, 1) returned null");
+
+  return {
+    skia: JsiSkApi(canvasKit),
+    createSurface(width, height) {
+      const surface = parentSurface.makeSurface({
+        width,
+        height,
+        alphaType: canvasKit.AlphaType.Premul,
+        colorType: canvasKit.ColorType.RGBA_8888,
+        colorSpace: canvasKit.ColorSpace.SRGB,
+      });
+      return new JsiSkSurface(canvasKit, surface);
+    },
+    async encodePng(image) {
+      // The phone encodes on another thread, so an image that is disposed early must fail here too.
+      await Promise.resolve();
+      return image.encodeToBytes();
+    },
+  };
+}

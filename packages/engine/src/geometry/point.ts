@@ -1,0 +1,8 @@
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
