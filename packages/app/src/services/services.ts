@@ -1,0 +1,21 @@
+import type { Graphics } from "@filbert/engine/graphics/graphics";
+import type { FileStore } from "@filbert/engine/storage/file-store";
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Haptics {
+  playTick(): void;
+}
+
+/** Everything that the app needs from outside. The entry point supplies the implementations. */
+export interface Services {
+  readonly graphics: Graphics;
+  readonly fileStore: FileStore;
+  readonly keyValueStore: KeyValueStore;
+  readonly haptics: Haptics;
+  /** Returns a random UUID. */
+  readonly createId: () => string;
+}
