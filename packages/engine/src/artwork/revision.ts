@@ -1,6 +1,8 @@
 import type { Size } from "../geometry/rect";
 import type { Bitmap } from "../tiles/tile";
 
+export const MAX_LAYER_COUNT = 24;
+
 export const BLEND_MODES = [
   "normal",
   "multiply",
@@ -31,6 +33,10 @@ export interface Layer {
   readonly visible: boolean;
   readonly alphaLock: boolean;
   readonly clipped: boolean;
+  /** Whether fill can sample this layer while another is active. At most one layer is marked. */
+  readonly reference: boolean;
+  /** The Studio Assist job that generated the layer's pixels, for reporting them. */
+  readonly assistJobId: string | null;
   readonly bitmap: Bitmap;
 }
 
@@ -38,4 +44,25 @@ export interface Layer {
 export interface Revision extends Size {
   /** Ordered from bottom to top. */
   readonly layers: readonly Layer[];
+}
+
+export function getLayer(revision: Revision, layerId: string): Layer {
+  const layer = revision.layers.find(({ id }) => id === layerId);
+  if (layer === undefined) throw new Error(`revision has no layer with id ${layerId}`);
+  return layer;
+}
+
+/** Returns an empty, visible Normal layer, with `properties` overriding those defaults. */
+export function createLayer(properties: Pick<Layer, "id" | "name"> & Partial<Layer>): Layer {
+  return {
+    opacity: 1,
+    blendMode: "normal",
+    visible: true,
+    alphaLock: false,
+    clipped: false,
+    reference: false,
+    assistJobId: null,
+    bitmap: new Map(),
+    ...properties,
+  };
 }
