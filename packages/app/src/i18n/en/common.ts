@@ -1,1 +1,17 @@
-export const commonMessages = {} as const;
+export const commonMessages = {
+  apply: "Apply",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  duplicate: "Duplicate",
+  loading: "Loading",
+  pro: "Pro",
+  proLabel: "{{label}}, Pro",
+  rename: "Rename",
+  requiredField: "Enter at least one character.",
+  reset: "Reset",
+  retry: "Try again",
+  save: "Save",
+} as const;

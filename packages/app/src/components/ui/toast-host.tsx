@@ -1,0 +1,81 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "./button";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { dismissToast, useToastStore } from "./toast";
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+/** Clears a screen's header and the canvas's top capsules. */
+const TOP_OFFSET_PT = 64;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (toast === null) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      dismissToast,
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (toast === null) return null;
+  const { message, isError, action } = toast;
+  return (
+    <View
+      pointerEvents={action ? "box-none" : "none"}
+      style={[styles.anchor, { top: insets.top + TOP_OFFSET_PT }]}
+    >
+      <View
+        role={isError ? "alert" : "status"}
+        style={[styles.toast, action && styles.toastWithAction]}
+      >
+        {isError && <Icon icon={CircleAlert} tone="error" />}
+        <Text style={styles.message}>{message}</Text>
+        {action && (
+          <Button
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  anchor: {
+    alignItems: "center",
+    left: theme.space.md,
+    position: "absolute",
+    right: theme.space.md,
+  },
+  toast: {
+    alignItems: "center",
+    backgroundColor: theme.colors.floating,
+    borderColor: theme.colors.border,
+    borderRadius: theme.size.capsule / 2 + theme.space.xs,
+    borderWidth: 1,
+    boxShadow: theme.shadow.floating,
+    flexDirection: "row",
+    gap: theme.space.sm,
+    maxWidth: theme.size.maxContentWidth,
+    minHeight: theme.size.capsule,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: 6,
+  },
+  toastWithAction: { paddingRight: 6 },
+  message: { flexShrink: 1 },
+}));
