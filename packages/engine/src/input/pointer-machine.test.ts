@@ -1,0 +1,264 @@
+import { describe, expect, test } from "vitest";
+
+import { INITIAL_INPUT_STATE, reduceInput } from "./pointer-machine";
+
+function createPointer(pointerId, kind) {
+  function createEvent(type, x, y, timeMs) {
+    const sample = { x, y, timeMs, kind, pressure: 1, altitudeAngle: 1, azimuthAngle: 0 };
+    return { type, pointerId, sample };
+  }
+  return {
+    down: (x, y, timeMs) => createEvent("down", x, y, timeMs),
+    move: (x, y, timeMs) => createEvent("move", x, y, timeMs),
+    up: (x, y, timeMs) => createEvent("up", x, y, timeMs),
+  };
+}
+
+const stylus = createPointer(9, "stylus");
+const fingers = [0, 1, 2, 3, 4].map((pointerId) => createPointer(pointerId, "finger"));
+const [finger, secondFinger] = fingers;
+
+function runEvents(events, { canFingerPaint = true } = {}) {
+  let state = INITIAL_INPUT_STATE;
+  return events.flatMap((event) => {
+    const transition = reduceInput(state, event, { canFingerPaint });
+    state = transition.state;
+    return transition.commands;
+  });
+}
+
+function getCommandTypes(events, options?) {
+  return runEvents(events, options).map((command) => command.type);
+}
+
+function createTicks(startTimeMs, endTimeMs) {
+  const tickCount = Math.floor((endTimeMs - startTimeMs) / 50);
+  return Array.from({ length: tickCount }, (_, index) => ({
+    type: "tick",
+    timeMs: startTimeMs + (index + 1) * 50,
+  }));
+}
+
+function createTap({ fingerCount, durationMs = 100, driftPt = 0 }) {
+  const tapFingers = fingers.slice(0, fingerCount);
+  return [
+    ...tapFingers.map((pointer, index) => pointer.down(index * 50, 0, index * 5)),
+    ...tapFingers.map((pointer, index) => pointer.move(index * 50, driftPt, 40)),
+    ...tapFingers.map((pointer, index) => pointer.up(index * 50, driftPt, durationMs)),
+  ];
+}
+
+describe("strokes", () => {
+  test("a tap is a stroke of one sample", () => {
+    const events = [finger.down(5, 5, 0), finger.up(5, 5, 60)];
+
+    expect(getCommandTypes(events)).toEqual(["beginStroke", "endStroke"]);
+  });
+
+  test("a stroke reaches the position where the pointer lifted", () => {
+    const commands = runEvents([
+      finger.down(0, 0, 0),
+      finger.move(20, 0, 16),
+      finger.up(35, 0, 32),
+    ]);
+
+    expect(commands.map((command) => command.sample?.x)).toEqual([0, 20, 35, undefined]);
+  });
+
+  test.each([
+    { name: "has not moved", x: 4, timeMs: 400 },
+    { name: "has moved briefly", x: 30, timeMs: 80 },
+  ])("a second finger cancels a stroke that $name", ({ x, timeMs }) => {
+    const events = [
+      finger.down(0, 0, 0),
+      finger.move(x, 0, timeMs),
+      secondFinger.down(90, 0, timeMs),
+    ];
+
+    expect(getCommandTypes(events).at(-1)).toBe("cancelStroke");
+  });
+
+  test.each([
+    { name: "slow", x: 15, timeMs: 400 },
+    { name: "fast", x: 200, timeMs: 80 },
+  ])("a second finger keeps a $name stroke that is under way", ({ x, timeMs }) => {
+    const events = [
+      finger.down(0, 0, 0),
+      finger.move(x, 0, timeMs),
+      secondFinger.down(90, 90, timeMs),
+      secondFinger.move(150, 150, timeMs + 10),
+      finger.up(x, 0, timeMs + 20),
+      secondFinger.up(150, 150, timeMs + 30),
+    ];
+
+    expect(getCommandTypes(events)).toEqual(["beginStroke", "extendStroke", "endStroke"]);
+  });
+
+  test("a system cancel keeps a stroke that is under way", () => {
+    const events = [finger.down(0, 0, 0), finger.move(200, 0, 300), { type: "cancel" }];
+
+    expect(getCommandTypes(events).at(-1)).toBe("endStroke");
+  });
+});
+
+describe("palm rejection", () => {
+  test("a palm neither interrupts nor bends a stylus stroke", () => {
+    const commands = runEvents([
+      stylus.down(0, 0, 0),
+      finger.down(200, 200, 5),
+      stylus.move(10, 0, 16),
+      finger.move(260, 260, 20),
+      finger.up(260, 260, 30),
+      stylus.up(20, 0, 32),
+    ]);
+
+    expect(commands.map((command) => command.sample?.x)).toEqual([0, 10, 20, undefined]);
+  });
+
+  test("a stylus discards the mark of a palm that landed first", () => {
+    const events = [finger.down(0, 0, 0), finger.move(80, 0, 300), stylus.down(9, 9, 400)];
+
+    expect(getCommandTypes(events).slice(2)).toEqual(["cancelStroke", "beginStroke"]);
+  });
+
+  test("two palm contacts around a stylus tap are not an undo tap", () => {
+    const events = [
+      finger.down(200, 200, 0),
+      secondFinger.down(230, 200, 5),
+      stylus.down(0, 0, 20),
+      stylus.up(0, 0, 80),
+      finger.up(200, 200, 100),
+      secondFinger.up(230, 200, 100),
+    ];
+
+    expect(getCommandTypes(events, { canFingerPaint: false })).toEqual([
+      "beginStroke",
+      "endStroke",
+    ]);
+  });
+
+  test("a rejected finger that drags is reported and paints nothing", () => {
+    const events = [finger.down(0, 0, 0), finger.move(80, 0, 300), finger.up(80, 0, 400)];
+
+    expect(getCommandTypes(events, { canFingerPaint: false })).toEqual(["rejectFinger"]);
+  });
+
+  test("a resting palm is not reported", () => {
+    const events = [finger.down(0, 0, 0), ...createTicks(0, 900), finger.up(3, 0, 900)];
+
+    expect(getCommandTypes(events, { canFingerPaint: false })).toEqual([]);
+  });
+});
+
+describe.each([true, false])("gestures with canFingerPaint %s", (canFingerPaint) => {
+  function getGestureTypes(events) {
+    return getCommandTypes(events, { canFingerPaint }).filter(
+      (type) => type !== "beginStroke" && type !== "cancelStroke",
+    );
+  }
+
+  test.each([
+    { fingerCount: 2, expectedTypes: ["undo"] },
+    { fingerCount: 3, expectedTypes: ["redo"] },
+    { fingerCount: 4, expectedTypes: ["toggleFullScreen"] },
+    { fingerCount: 5, expectedTypes: [] },
+  ])("a tap of $fingerCount fingers gives $expectedTypes", ({ fingerCount, expectedTypes }) => {
+    expect(getGestureTypes(createTap({ fingerCount }))).toEqual(expectedTypes);
+  });
+
+  test.each([
+    { durationMs: 249, driftPt: 9.9, isTap: true },
+    { durationMs: 250, driftPt: 0, isTap: false },
+    { durationMs: 100, driftPt: 10, isTap: false },
+  ])("$durationMs ms with $driftPt pt of drift is a tap: $isTap", ({ isTap, ...tap }) => {
+    expect(getGestureTypes(createTap({ fingerCount: 2, ...tap })).includes("undo")).toBe(isTap);
+  });
+
+  test("a cancel is never a tap", () => {
+    const events = [finger.down(0, 0, 0), secondFinger.down(50, 0, 5), { type: "cancel" }];
+
+    expect(getGestureTypes(events)).toEqual([]);
+  });
+
+  test("the finger that remains after a pinch paints nothing", () => {
+    const events = [
+      finger.down(0, 0, 0),
+      secondFinger.down(50, 0, 5),
+      secondFinger.move(100, 0, 50),
+      secondFinger.up(100, 0, 60),
+      finger.move(0, 90, 80),
+      finger.up(0, 90, 100),
+    ];
+
+    expect(getGestureTypes(events)).toEqual(["beginPinch", "updatePinch", "endPinch"]);
+  });
+
+  test("a finger that lands again starts a pinch from the current positions", () => {
+    const events = [
+      finger.down(0, 0, 0),
+      secondFinger.down(50, 0, 5),
+      finger.move(0, 40, 50),
+      secondFinger.up(50, 0, 60),
+      secondFinger.down(70, 40, 200),
+      secondFinger.move(72, 40, 220),
+    ];
+
+    expect(runEvents(events, { canFingerPaint }).at(-1).start).toEqual([
+      { x: 0, y: 40 },
+      { x: 70, y: 40 },
+    ]);
+  });
+});
+
+describe("holds", () => {
+  function getHolds(events) {
+    return runEvents(events).filter((command) => command.type === "holdStroke");
+  }
+  const drag = [finger.down(0, 0, 0), finger.move(100, 0, 100)];
+
+  test("stillness from touch-down is one hold without movement", () => {
+    const events = [finger.down(0, 0, 0), ...createTicks(0, 2000)];
+
+    expect(getHolds(events)).toMatchObject([{ hasMoved: false }]);
+  });
+
+  test.each([
+    { stillMs: 499, expectedCount: 0 },
+    { stillMs: 500, expectedCount: 1 },
+  ])(
+    "lifting after $stillMs ms of stillness gives $expectedCount holds",
+    ({ stillMs, expectedCount }) => {
+      const events = [...drag, ...createTicks(100, 550), finger.up(100, 0, 100 + stillMs)];
+
+      expect(getHolds(events)).toHaveLength(expectedCount);
+    },
+  );
+
+  test("tremor does not restart the hold timeout", () => {
+    const events = [
+      ...drag,
+      ...createTicks(100, 400),
+      finger.move(102, 2, 400),
+      ...createTicks(400, 600),
+    ];
+
+    expect(getHolds(events)).toMatchObject([{ hasMoved: true }]);
+  });
+
+  test("a pointer that moves on can hold again", () => {
+    const events = [
+      ...drag,
+      ...createTicks(100, 600),
+      finger.move(200, 0, 700),
+      ...createTicks(700, 1200),
+    ];
+
+    expect(getHolds(events)).toHaveLength(2);
+  });
+
+  test("a stalled frame is not a hold", () => {
+    const events = [...drag, { type: "tick", timeMs: 900 }, finger.up(100, 0, 901)];
+
+    expect(getHolds(events)).toEqual([]);
+  });
+});
