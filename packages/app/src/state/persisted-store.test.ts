@@ -1,0 +1,45 @@
+import { MemoryKeyValueStore } from "@filbert/dev/fakes/memory-key-value-store";
+import { expect, test, vi } from "vitest";
+import { z } from "zod";
+
+import { createPersistedStore } from "./persisted-store";
+
+const initialState = { edge: "left", size: 4 };
+
+async function loadStore(keyValueStore) {
+  const schema = z.object({ edge: z.enum(["left", "right"]), size: z.number() });
+  const store = createPersistedStore({ key: "example", schema, initialState });
+  await store.loadState(keyValueStore);
+  return store;
+}
+
+test("a change survives a restart", async () => {
+  const keyValueStore = new MemoryKeyValueStore();
+  const store = await loadStore(keyValueStore);
+
+  store.setState({ size: 9 });
+
+  expect((await loadStore(keyValueStore)).getState()).toEqual({ edge: "left", size: 9 });
+});
+
+test("a field that was never stored has its initial value", async () => {
+  const keyValueStore = new MemoryKeyValueStore();
+  await keyValueStore.setItem("example", '{"formatVersion":1,"state":{"edge":"right"}}');
+
+  const store = await loadStore(keyValueStore);
+
+  expect(store.getState()).toEqual({ edge: "right", size: 4 });
+});
+
+test.each(['{"formatVersion":1,"sta', '{"formatVersion":1,"state":{"edge":"top"}}'])(
+  "invalid text %s loads as the initial state",
+  async (text) => {
+    vi.spyOn(console, "warn").mockImplementation(() => {});
+    const keyValueStore = new MemoryKeyValueStore();
+    await keyValueStore.setItem("example", text);
+
+    const store = await loadStore(keyValueStore);
+
+    expect(store.getState()).toEqual(initialState);
+  },
+);
