@@ -37,4 +37,6 @@ export interface CanvasTool {
   renderOverlay?(view: SharedValue<ViewTransform>): ReactNode;
   /** Returns the contextual bar, which the canvas shows above the toolbar. */
   renderBar?(): ReactNode;
+  /** Returns a `Sheet`, which the canvas shows over all its controls. */
+  renderSheet?(): ReactNode;
 }

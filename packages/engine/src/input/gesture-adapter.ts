@@ -2,7 +2,7 @@ import type { Point } from "../geometry/point";
 import type { InputEvent, PointerInputEvent, StylusPose } from "./input-event";
 
 const FINGER_POSE: StylusPose = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
-/** Used until a stylus reports its pose. A stylus without a pressure sensor never does. */
+/** Gives a stylus without a pressure sensor a medium pressure. */
 const DEFAULT_STYLUS_POSE: StylusPose = { ...FINGER_POSE, pressure: 0.5 };
 
 interface Touch extends Point {
@@ -15,18 +15,17 @@ export type PanCallback =
       readonly type: "touchesDown" | "touchesMove" | "touchesUp";
       readonly touches: readonly Touch[];
     }
-  | { readonly type: "begin"; readonly isStylus: boolean; readonly pose: StylusPose | undefined }
-  | { readonly type: "update"; readonly pose: StylusPose | undefined }
+  | { readonly type: "begin" | "update"; readonly pose: StylusPose | undefined }
   | { readonly type: "touchesCancel" | "finalize" | "tick" };
 
 interface Contact {
   readonly id: number;
-  /** "unknown" acts as a finger, but can turn out to be a stylus that landed after the palm. */
+  /** "unknown" acts as a finger, but can turn out to be a stylus that a palm was hiding. */
   readonly kind: "stylus" | "finger" | "unknown";
   readonly start: Point;
   readonly position: Point;
-  /** The touch callback that still waits for its pan callback. */
-  readonly pendingChange: "down" | "move" | null;
+  /** Whether `position` has yet to be reported. */
+  readonly hasPendingMove: boolean;
 }
 
 export interface AdapterState {
@@ -72,9 +71,9 @@ function resolvePose(reported: StylusPose | undefined, previous: StylusPose): St
 function flushMoves(state: AdapterState, timeMs: number): AdapterTransition {
   "worklet";
   const events = state.contacts
-    .filter((contact) => contact.pendingChange === "move")
+    .filter((contact) => contact.hasPendingMove)
     .map((contact) => createPointerEvent("move", contact, state.pose, timeMs));
-  const contacts = state.contacts.map((contact) => ({ ...contact, pendingChange: null }));
+  const contacts = state.contacts.map((contact) => ({ ...contact, hasPendingMove: false }));
   return { state: { ...state, contacts }, events };
 }
 
@@ -90,7 +89,7 @@ function addContacts(
     kind: hasStylus ? "finger" : "unknown",
     start: { x, y },
     position: { x, y },
-    pendingChange: "down",
+    hasPendingMove: false,
   }));
   return {
     state: { ...state, contacts: [...state.contacts, ...added] },
@@ -106,7 +105,7 @@ function moveContacts(state: AdapterState, touches: readonly Touch[]): AdapterSt
   const contacts = state.contacts.map((contact): Contact => {
     const touch = touches.find(({ id }) => id === contact.id);
     if (touch === undefined) return contact;
-    return { ...contact, position: { x: touch.x, y: touch.y }, pendingChange: "move" };
+    return { ...contact, position: { x: touch.x, y: touch.y }, hasPendingMove: true };
   });
   return { ...state, contacts };
 }
@@ -127,17 +126,21 @@ function removeContacts(
   };
 }
 
+/**
+ * A pose identifies a stylus. `pointerType` does not: Android keeps the previous gesture's value
+ * while a palm rests outside the gesture's view.
+ */
 function beginGesture(
   state: AdapterState,
-  isStylus: boolean,
-  pose: StylusPose,
+  reportedPose: StylusPose | undefined,
   timeMs: number,
 ): AdapterTransition {
   "worklet";
-  const contacts = state.contacts.map((contact, index): Contact => ({
-    ...contact,
-    kind: isStylus && index === 0 ? "stylus" : "finger",
-  }));
+  const pose = resolvePose(reportedPose, state.pose);
+  const contacts = state.contacts.map((contact, index): Contact => {
+    if (reportedPose === undefined) return contact;
+    return { ...contact, kind: index === 0 ? "stylus" : "finger" };
+  });
   return {
     state: { contacts, hasBegun: true, pose },
     events: contacts.map((contact) => createPointerEvent("down", contact, pose, timeMs)),
@@ -153,12 +156,12 @@ function updatePose(state: AdapterState, pose: StylusPose, timeMs: number): Adap
     pose.azimuthAngle !== state.pose.azimuthAngle;
   const source =
     state.contacts.find(({ kind }) => kind === "stylus") ??
-    state.contacts.findLast(
-      ({ kind, pendingChange }) => kind === "unknown" && pendingChange !== null,
-    );
-  if (!hasPoseChanged || source === undefined) return flushMoves({ ...state, pose }, timeMs);
+    state.contacts.findLast(({ kind }) => kind === "unknown");
+  if (!hasPoseChanged || pose.pressure === 0 || source === undefined) {
+    return flushMoves({ ...state, pose }, timeMs);
+  }
 
-  const stylus: Contact = { ...source, kind: "stylus", pendingChange: "move" };
+  const stylus: Contact = { ...source, kind: "stylus", hasPendingMove: true };
   const contacts = state.contacts.map((contact): Contact =>
     contact === source ? stylus : { ...contact, kind: "finger" },
   );
@@ -182,7 +185,7 @@ function applyCallback(
     case "touchesUp":
       return removeContacts(state, callback.touches, timeMs);
     case "begin":
-      return beginGesture(state, callback.isStylus, resolvePose(callback.pose, state.pose), timeMs);
+      return beginGesture(state, callback.pose, timeMs);
     case "update":
       return updatePose(state, resolvePose(callback.pose, state.pose), timeMs);
     case "tick":
@@ -198,7 +201,7 @@ function applyCallback(
 
 /**
  * Joins the two halves of the pan gesture into per-pointer events. A touch callback has each
- * pointer's position, and the pan callback that follows it has the pointer type and stylus pose.
+ * pointer's position, and the pan callback that follows it has the stylus pose.
  * A move therefore waits for its pan callback, or for the next callback if none comes.
  */
 export function adaptPanCallback(

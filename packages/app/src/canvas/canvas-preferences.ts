@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import { createPersistedStore } from "../state/persisted-store";
+
+/** The part of the canvas's state that outlives the process. */
+export const useCanvasPreferences = createPersistedStore({
+  key: "canvas",
+  schema: z.object({
+    isShapeSnapEnabled: z.boolean(),
+    /** The artwork that the next launch returns to. */
+    openArtworkId: z.string().nullable(),
+  }),
+  initialState: { isShapeSnapEnabled: true, openArtworkId: null },
+});
