@@ -66,3 +66,9 @@ export function createLayer(properties: Pick<Layer, "id" | "name"> & Partial<Lay
     ...properties,
   };
 }
+
+/** Returns a revision that shows only the pixels of one layer, whatever its properties. */
+export function isolateLayer(revision: Revision, layerId: string): Revision {
+  const { name, bitmap } = getLayer(revision, layerId);
+  return { ...revision, layers: [createLayer({ id: layerId, name, bitmap })] };
+}

@@ -85,7 +85,7 @@ async function locateDirectory(source: ByteSource): Promise<DirectoryLocation> {
 
 function parseZip64Values(extraFields: DataView): number[] {
   const values: number[] = [];
-  for (let offset = 0; offset + 4 <= extraFields.byteLength; ) {
+  for (let offset = 0; offset + 4 <= extraFields.byteLength;) {
     const fieldLength = extraFields.getUint16(offset + 2, true);
     const endOffset = Math.min(offset + 4 + fieldLength, extraFields.byteLength);
     if (extraFields.getUint16(offset, true) === ZIP64_EXTRA_FIELD_ID) {
@@ -124,7 +124,7 @@ export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> 
   }
   const directory = await readRange(source, location.offset, location.byteCount);
   const entries: ZipEntry[] = [];
-  for (let offset = 0; offset < directory.length; ) {
+  for (let offset = 0; offset < directory.length;) {
     const nameOffset = offset + DIRECTORY_HEADER.byteCount;
     const header = createDataView(directory.subarray(offset, nameOffset));
     if (nameOffset > directory.length || header.getUint32(0, true) !== DIRECTORY_HEADER.signature) {
@@ -143,7 +143,10 @@ export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> 
 }
 
 /** Returns the entry's bytes as they are in the archive, neither decompressed nor verified. */
-export async function readCompressedBytes(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
+export async function readCompressedBytes(
+  source: ByteSource,
+  entry: ZipEntry,
+): Promise<Uint8Array> {
   const header = await readRecord(source, entry.headerOffset, LOCAL_HEADER);
   const nameLength = header.getUint16(26, true);
   const extraLength = header.getUint16(28, true);

@@ -32,7 +32,9 @@ function inflateEntry(entry: ZipEntry, compressedBytes: Uint8Array): Uint8Array 
       stream.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
     }
   } catch (cause) {
-    throw new ZipFormatError(`${entry.name} does not inflate to ${entry.byteCount} bytes`, { cause });
+    throw new ZipFormatError(`${entry.name} does not inflate to ${entry.byteCount} bytes`, {
+      cause,
+    });
   }
   return bytes.subarray(0, byteCount);
 }

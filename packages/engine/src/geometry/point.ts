@@ -4,5 +4,6 @@ export interface Point {
 }
 
 export function getDistance(first: Point, second: Point): number {
+  "worklet";
   return Math.hypot(second.x - first.x, second.y - first.y);
 }

@@ -24,3 +24,16 @@ export function unionRects(first: Rect, second: Rect): Rect {
   const height = Math.max(first.y + first.height, second.y + second.height) - y;
   return { x, y, width, height };
 }
+
+/** Scales `size` down so that neither side exceeds `maxSide`. It is never enlarged. */
+export function fitSize(size: Size, maxSide: number): Size {
+  const scale = Math.min(1, maxSide / Math.max(size.width, size.height));
+  return {
+    width: Math.max(1, Math.round(size.width * scale)),
+    height: Math.max(1, Math.round(size.height * scale)),
+  };
+}
+
+export function areSizesEqual(first: Size, second: Size): boolean {
+  return first.width === second.width && first.height === second.height;
+}

@@ -1,4 +1,5 @@
 export function clampValue(value: number, minimum: number, maximum: number): number {
+  "worklet";
   return Math.min(Math.max(value, minimum), maximum);
 }
 

@@ -34,3 +34,17 @@ export function getTileIndexes(canvasSize: Size, rect: Rect): number[] {
   }
   return tileIndexes;
 }
+
+export function getAllTileIndexes(canvasSize: Size): number[] {
+  return getTileIndexes(canvasSize, getCanvasRect(canvasSize));
+}
+
+/** Returns the part of the tile's square that is inside the canvas. */
+export function getClippedTileRect(canvasSize: Size, tileIndex: number): Rect {
+  const rect = intersectRects(getTileRect(canvasSize, tileIndex), getCanvasRect(canvasSize));
+  if (rect === null) {
+    const { width, height } = canvasSize;
+    throw new RangeError(`tileIndex ${tileIndex} is outside the ${width}×${height} canvas`);
+  }
+  return rect;
+}

@@ -1,6 +1,8 @@
 /** Side length of a tile in pixels. */
 export const TILE_SIZE = 256;
 
+export const TILE_BYTE_COUNT = TILE_SIZE * TILE_SIZE * 4;
+
 /** Reference to an immutable premultiplied raster image. The tile cache holds its pixels. */
 export interface Tile {
   readonly id: string;

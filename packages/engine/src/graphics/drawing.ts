@@ -1,0 +1,104 @@
+import {
+  BlendMode,
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+  type SkPicture,
+} from "@shopify/react-native-skia/lib/module/skia/types";
+
+import type { Point } from "../geometry/point";
+import type { Rect } from "../geometry/rect";
+import type { Graphics } from "./graphics";
+
+export type DrawCallback = (canvas: SkCanvas) => void;
+
+export interface DrawStyle {
+  /** Defaults to source-over. */
+  readonly blendMode?: BlendMode;
+  readonly opacity?: number;
+  /** Draws each pixel that has any alpha as its opaque, unpremultiplied color. */
+  readonly isOpaque?: boolean;
+}
+
+/** Draws some content, as one unit, in the given style. */
+export type Drawable = (style: DrawStyle) => void;
+
+// A color matrix works on unpremultiplied colors and clamps its result.
+const OPAQUE_COLOR_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 255, 0];
+
+/** Returns a paint without antialiasing, which would leave seams between adjacent tiles. */
+export function createPaint({ skia }: Graphics, style: DrawStyle = {}): SkPaint {
+  const paint = skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setBlendMode(style.blendMode ?? BlendMode.SrcOver);
+  paint.setAlphaf(style.opacity ?? 1);
+  if (style.isOpaque) {
+    const colorFilter = skia.ColorFilter.MakeMatrix(OPAQUE_COLOR_MATRIX);
+    paint.setColorFilter(colorFilter);
+    colorFilter.dispose();
+  }
+  return paint;
+}
+
+interface ImageOptions extends DrawStyle {
+  readonly origin?: Point;
+  /** Samples trilinearly rather than by nearest neighbor. */
+  readonly isSmooth?: boolean;
+}
+
+export function drawImage(
+  graphics: Graphics,
+  canvas: SkCanvas,
+  image: SkImage,
+  options: ImageOptions = {},
+): void {
+  const paint = createPaint(graphics, options);
+  drawImageWithPaint(canvas, image, paint, options);
+  paint.dispose();
+}
+
+export function drawImageWithPaint(
+  canvas: SkCanvas,
+  image: SkImage,
+  paint: SkPaint,
+  { origin = { x: 0, y: 0 }, isSmooth }: Pick<ImageOptions, "origin" | "isSmooth">,
+): void {
+  if (isSmooth) {
+    canvas.drawImageOptions(image, origin.x, origin.y, FilterMode.Linear, MipmapMode.Linear, paint);
+  } else {
+    canvas.drawImage(image, origin.x, origin.y, paint);
+  }
+}
+
+/** Runs `draw` on a transparent buffer, then blends that buffer onto `canvas`. */
+export function drawGroup(
+  graphics: Graphics,
+  canvas: SkCanvas,
+  options: DrawStyle & { readonly bounds: Rect },
+  draw: () => void,
+): void {
+  const { x, y, width, height } = options.bounds;
+  const paint = createPaint(graphics, options);
+  const saveCount = canvas.saveLayer(paint, graphics.skia.XYWHRect(x, y, width, height));
+  paint.dispose();
+  draw();
+  canvas.restoreToCount(saveCount);
+}
+
+export function clipCanvas(canvas: SkCanvas, rect: Rect): void {
+  canvas.clipRect(rect, ClipOp.Intersect, false);
+}
+
+/** The caller disposes the picture. It retains the images that it draws. */
+export function recordPicture({ skia }: Graphics, bounds: Rect, draw: DrawCallback): SkPicture {
+  const recorder = skia.PictureRecorder();
+  try {
+    draw(recorder.beginRecording(bounds));
+    return recorder.finishRecordingAsPicture();
+  } finally {
+    recorder.dispose();
+  }
+}

@@ -1,0 +1,103 @@
+import {
+  AlphaType,
+  ColorType,
+  type SkImage,
+  type SkSurface,
+} from "@shopify/react-native-skia/lib/module/skia/types";
+
+import type { Size } from "../geometry/rect";
+import { TILE_SIZE } from "../tiles/tile";
+import { clipCanvas, type DrawCallback } from "./drawing";
+import type { Graphics } from "./graphics";
+
+// On the phone, a canvas retains its disposed surface until garbage collection, so the surfaces
+// for tile-sized work are reused. The pool grows to the depth at which drawing calls nest.
+const surfacePools = new WeakMap<Graphics, SkSurface[]>();
+
+const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
+
+/** Runs `draw` on a transparent surface of at least `size`, and returns what `read` takes from it. */
+export function renderToSurface<Result>(
+  graphics: Graphics,
+  size: Size,
+  draw: DrawCallback,
+  read: (surface: SkSurface) => Result,
+): Result {
+  if (size.width > TILE_SIZE || size.height > TILE_SIZE) {
+    const surface = graphics.createSurface(size.width, size.height);
+    try {
+      draw(surface.getCanvas());
+      return read(surface);
+    } finally {
+      surface.dispose();
+    }
+  }
+
+  const pool = surfacePools.get(graphics) ?? [];
+  surfacePools.set(graphics, pool);
+  const surface = pool.pop() ?? graphics.createSurface(TILE_SIZE, TILE_SIZE);
+  const canvas = surface.getCanvas();
+  canvas.clear(TRANSPARENT);
+  const saveCount = canvas.save();
+  try {
+    clipCanvas(canvas, { x: 0, y: 0, width: size.width, height: size.height });
+    draw(canvas);
+    return read(surface);
+  } finally {
+    canvas.restoreToCount(saveCount);
+    pool.push(surface);
+  }
+}
+
+/** Returns what `draw` draws on a transparent canvas. The caller disposes the image. */
+export function renderImage(graphics: Graphics, size: Size, draw: DrawCallback): SkImage {
+  const bounds = { x: 0, y: 0, width: size.width, height: size.height };
+  return renderToSurface(graphics, size, draw, (surface) => surface.makeImageSnapshot(bounds));
+}
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** Returns the image's RGBA bytes, row by row. */
+export function readImagePixels(
+  graphics: Graphics,
+  image: SkImage,
+  alphaType: AlphaType = AlphaType.Premul,
+): Uint8Array {
+  const size = getImageSize(image);
+  const imageInfo = { ...size, alphaType, colorType: ColorType.RGBA_8888 };
+  const pixels = renderToSurface(
+    graphics,
+    size,
+    (canvas) => canvas.drawImage(image, 0, 0),
+    (surface) => surface.getCanvas().readPixels(0, 0, imageInfo),
+  );
+  if (pixels === null || pixels instanceof Float32Array) {
+    throw new Error(`readPixels failed for a ${size.width}×${size.height} image`);
+  }
+  return pixels;
+}
+
+/**
+ * Decodes `bytes` into a raster image, which the caller disposes. An image with a side over
+ * `maxSide` is rejected before its pixels are allocated.
+ */
+export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxSide = Infinity): SkImage {
+  // Data.fromBytes reads the whole buffer behind a subarray.
+  const isSubarray = bytes.byteLength !== bytes.buffer.byteLength;
+  const data = graphics.skia.Data.fromBytes(isSubarray ? new Uint8Array(bytes) : bytes);
+  const encodedImage = graphics.skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (encodedImage === null) throw new Error(`${bytes.length} bytes do not encode an image`);
+  try {
+    const size = getImageSize(encodedImage);
+    if (Math.max(size.width, size.height) > maxSide) {
+      throw new RangeError(`image size ${size.width}×${size.height} exceeds maxSide ${maxSide}`);
+    }
+    // An encoded image can be decoded again at each draw, so it is drawn once into a raster.
+    return renderImage(graphics, size, (canvas) => canvas.drawImage(encodedImage, 0, 0));
+  } finally {
+    encodedImage.dispose();
+  }
+}

@@ -1,0 +1,101 @@
+import {
+  AlphaType,
+  ColorType,
+  type SkSurface,
+} from "@shopify/react-native-skia/lib/module/skia/types";
+
+import type { Size } from "../geometry/rect";
+import { clipCanvas } from "../graphics/drawing";
+import { renderToSurface } from "../graphics/images";
+import { processInSlices, type TaskOptions } from "../tasks/task";
+import { type Bitmap, type Tile, TILE_SIZE } from "./tile";
+import type { TileCache } from "./tile-cache";
+import { getClippedTileRect } from "./tile-grid";
+import type { TileSource } from "./tile-source";
+
+const TILE_ALPHA_INFO = {
+  width: TILE_SIZE,
+  height: TILE_SIZE,
+  colorType: ColorType.Alpha_8,
+  alphaType: AlphaType.Premul,
+};
+
+function isTransparent(surface: SkSurface): boolean {
+  const alphas = surface.getCanvas().readPixels(0, 0, TILE_ALPHA_INFO);
+  if (alphas === null) throw new Error("readPixels failed for a tile's alpha channel");
+  // Hermes has no JIT, so four pixels are compared at a time.
+  const words = new Uint32Array(alphas.buffer, alphas.byteOffset, alphas.byteLength / 4);
+  for (let index = 0; index < words.length; index++) {
+    if (words[index] !== 0) return false;
+  }
+  return true;
+}
+
+class BitmapBuilder {
+  readonly bitmap: Map<number, Tile>;
+  private readonly tilesByKey = new Map<string, Tile | null>();
+
+  constructor(
+    private readonly tileCache: TileCache,
+    private readonly size: Size,
+    private readonly source: TileSource,
+    base: Bitmap | undefined,
+  ) {
+    this.bitmap = new Map(base);
+  }
+
+  buildTile(tileIndex: number): void {
+    const { width, height } = getClippedTileRect(this.size, tileIndex);
+    const key = `${width}:${height}:${this.source.getTileKey?.(tileIndex) ?? tileIndex}`;
+    if (!this.tilesByKey.has(key)) this.tilesByKey.set(key, this.renderTile(tileIndex));
+    const tile = this.tilesByKey.get(key);
+    if (tile) this.bitmap.set(tileIndex, tile);
+    else this.bitmap.delete(tileIndex);
+  }
+
+  private renderTile(tileIndex: number): Tile | null {
+    const rect = getClippedTileRect(this.size, tileIndex);
+    const image = renderToSurface(
+      this.tileCache.graphics,
+      TILE_ALPHA_INFO,
+      (canvas) => {
+        canvas.translate(-rect.x, -rect.y);
+        clipCanvas(canvas, rect);
+        this.source.drawTile(canvas, tileIndex);
+      },
+      (surface) => (isTransparent(surface) ? null : surface.makeImageSnapshot()),
+    );
+    return image && this.tileCache.addTile(image);
+  }
+}
+
+/** Renders `source` into tiles. `base` supplies the positions outside `source.tileIndexes`. */
+export function buildBitmap(
+  tileCache: TileCache,
+  size: Size,
+  source: TileSource,
+  base?: Bitmap,
+): Bitmap {
+  const builder = new BitmapBuilder(tileCache, size, source, base);
+  for (const tileIndex of source.tileIndexes) builder.buildTile(tileIndex);
+  return builder.bitmap;
+}
+
+/** Like buildBitmap, but yields between time slices and waits for tile writes when over budget. */
+export async function buildBitmapInSlices(
+  tileCache: TileCache,
+  size: Size,
+  source: TileSource,
+  options: TaskOptions & { readonly base?: Bitmap } = {},
+): Promise<Bitmap> {
+  const builder = new BitmapBuilder(tileCache, size, source, options.base);
+  await processInSlices(
+    [...source.tileIndexes],
+    async (tileIndex) => {
+      await tileCache.waitForCapacity();
+      builder.buildTile(tileIndex);
+    },
+    options,
+  );
+  return builder.bitmap;
+}

@@ -1,0 +1,201 @@
+import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+
+import type { EngineHost } from "../editor/engine-host";
+import type { Graphics } from "../graphics/graphics";
+import { decodeImage, renderImage } from "../graphics/images";
+import { hasPngTrailer } from "../graphics/png";
+import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
+import { writeFile } from "../storage/write-file";
+import { type Tile, TILE_BYTE_COUNT, TILE_SIZE } from "./tile";
+
+export const TILE_BUDGET_BYTES = 384 * 2 ** 20;
+
+/** Unstored tiles cannot be evicted, so they are written once they exceed this budget share. */
+const MAX_UNSTORED_FRACTION = 1 / 4;
+
+interface TileEntry {
+  /** Weak, so that a tile lives exactly as long as some bitmap, anywhere, refers to it. */
+  readonly reference: WeakRef<Tile>;
+  /** The size of the tile's file, or null until it is written. */
+  fileByteCount: number | null;
+  pendingWrite: Promise<number> | null;
+}
+
+interface TileCacheOptions {
+  readonly artworkId: string;
+  readonly budgetBytes?: number;
+  /** Called when a tile's file cannot be decoded. That tile draws as transparent. */
+  readonly onTileDamaged?: (error: unknown) => void;
+}
+
+/** Holds the pixels of one artwork's tiles within a byte budget, paging them to and from disk. */
+export class TileCache {
+  readonly graphics: Graphics;
+  readonly budgetBytes: number;
+  private readonly entries = new Map<string, TileEntry>();
+  /** Images that have no file yet. They stay pinned here while they are encoded. */
+  private readonly unstoredImages = new Map<string, SkImage>();
+  /** Evictable images, least recently used first. */
+  private readonly storedImages = new Map<string, SkImage>();
+  private reservedByteCount = 0;
+  private pendingSpill: Promise<void> | null = null;
+
+  constructor(
+    private readonly host: EngineHost,
+    private readonly options: TileCacheOptions,
+  ) {
+    this.graphics = host.graphics;
+    this.budgetBytes = options.budgetBytes ?? TILE_BUDGET_BYTES;
+  }
+
+  get byteCount(): number {
+    const imageCount = this.unstoredImages.size + this.storedImages.size;
+    return imageCount * TILE_BYTE_COUNT + this.reservedByteCount;
+  }
+
+  /** Takes ownership of `image`. */
+  addTile(image: SkImage): Tile {
+    const tile = this.registerTile(this.host.createId(), null);
+    this.evictToFit(TILE_BYTE_COUNT);
+    this.unstoredImages.set(tile.id, image);
+    // The next autosave or waitForCapacity call repeats a failed write and reports it.
+    if (this.hasExcessUnstoredTiles()) this.waitForCapacity().catch(() => {});
+    return tile;
+  }
+
+  /** Returns the tile whose pixels are in an existing file, without reading it. */
+  addStoredTile(tileId: string, fileByteCount: number): Tile {
+    return this.findTile(tileId) ?? this.registerTile(tileId, fileByteCount);
+  }
+
+  /** Returns the tile with this id while some bitmap still refers to it. */
+  findTile(tileId: string): Tile | undefined {
+    return this.entries.get(tileId)?.reference.deref();
+  }
+
+  /** The image is borrowed: draw it before the next call to the cache, and do not dispose it. */
+  getImage(tile: Tile): SkImage {
+    const unstoredImage = this.unstoredImages.get(tile.id);
+    if (unstoredImage !== undefined) return unstoredImage;
+    const image = this.storedImages.get(tile.id) ?? this.loadImage(tile);
+    this.storedImages.delete(tile.id);
+    this.storedImages.set(tile.id, image);
+    return image;
+  }
+
+  /** Writes the tile's file unless it exists, and returns the file's size. */
+  async storeTile(tile: Tile): Promise<number> {
+    const entry = this.getEntry(tile);
+    if (entry.fileByteCount !== null) return entry.fileByteCount;
+    entry.pendingWrite ??= this.writeTile(tile).finally(() => {
+      entry.pendingWrite = null;
+    });
+    return entry.pendingWrite;
+  }
+
+  /** Back-pressure for operations that add many tiles. Rejects when a tile cannot be written. */
+  async waitForCapacity(): Promise<void> {
+    if (!this.hasExcessUnstoredTiles()) return;
+    this.pendingSpill ??= this.spillTiles().finally(() => {
+      this.pendingSpill = null;
+    });
+    await this.pendingSpill;
+  }
+
+  /** Counts pixels held elsewhere against the budget. A negative `byteCount` releases them. */
+  reserveBytes(byteCount: number): void {
+    this.reservedByteCount += byteCount;
+    this.evictToFit(0);
+  }
+
+  /** Frees every image that can be read again, in response to a memory warning. */
+  evictStoredTiles(): void {
+    this.evictToFit(Infinity);
+  }
+
+  /** Frees the tiles that the garbage collector has found unreachable. */
+  deleteUnreferencedTiles(): void {
+    for (const [tileId, entry] of this.entries) {
+      if (entry.reference.deref() === undefined) this.deleteTile(tileId);
+    }
+  }
+
+  async dispose(): Promise<void> {
+    await this.pendingSpill?.catch(() => {});
+    await Promise.allSettled(
+      [...this.entries.values()].flatMap((entry) => entry.pendingWrite ?? []),
+    );
+    for (const tileId of this.entries.keys()) this.deleteTile(tileId);
+  }
+
+  private registerTile(id: string, fileByteCount: number | null): Tile {
+    const tile = { id };
+    this.entries.set(id, { reference: new WeakRef(tile), fileByteCount, pendingWrite: null });
+    return tile;
+  }
+
+  private deleteTile(tileId: string): void {
+    for (const images of [this.unstoredImages, this.storedImages]) {
+      images.get(tileId)?.dispose();
+      images.delete(tileId);
+    }
+    this.entries.delete(tileId);
+  }
+
+  private getEntry(tile: Tile): TileEntry {
+    const entry = this.entries.get(tile.id);
+    if (entry === undefined) throw new Error(`tile ${tile.id} is not in this cache`);
+    return entry;
+  }
+
+  private getFilePath(tile: Tile): string {
+    return getArtworkPath(this.options.artworkId, getTilePath(tile.id));
+  }
+
+  private evictToFit(additionalByteCount: number): void {
+    for (const [tileId, image] of this.storedImages) {
+      if (this.byteCount + additionalByteCount <= this.budgetBytes) return;
+      image.dispose();
+      this.storedImages.delete(tileId);
+    }
+  }
+
+  private loadImage(tile: Tile): SkImage {
+    const { fileByteCount } = this.getEntry(tile);
+    this.evictToFit(TILE_BYTE_COUNT);
+    try {
+      const bytes = this.host.fileStore.readFileSync(this.getFilePath(tile));
+      if (bytes.length !== fileByteCount || !hasPngTrailer(bytes)) {
+        throw new Error(`file of tile ${tile.id} is not a complete PNG of ${fileByteCount} bytes`);
+      }
+      return decodeImage(this.graphics, bytes, TILE_SIZE);
+    } catch (error) {
+      this.options.onTileDamaged?.(error);
+      return renderImage(this.graphics, { width: TILE_SIZE, height: TILE_SIZE }, () => {});
+    }
+  }
+
+  private async writeTile(tile: Tile): Promise<number> {
+    const image = this.getImage(tile);
+    const bytes = await this.graphics.encodePng(image);
+    await writeFile(this.host.fileStore, this.getFilePath(tile), bytes);
+    this.getEntry(tile).fileByteCount = bytes.length;
+    this.unstoredImages.delete(tile.id);
+    this.storedImages.set(tile.id, image);
+    this.evictToFit(0);
+    return bytes.length;
+  }
+
+  private hasExcessUnstoredTiles(): boolean {
+    return this.unstoredImages.size * TILE_BYTE_COUNT > this.budgetBytes * MAX_UNSTORED_FRACTION;
+  }
+
+  private async spillTiles(): Promise<void> {
+    for (const tileId of this.unstoredImages.keys()) {
+      if (!this.hasExcessUnstoredTiles()) return;
+      const tile = this.findTile(tileId);
+      if (tile === undefined) this.deleteTile(tileId);
+      else await this.storeTile(tile);
+    }
+  }
+}
