@@ -1,8 +1,8 @@
-export const TIERS = ["free", "pro"] as const;
-export type Tier = (typeof TIERS)[number];
+import type { Plan, Receipt } from "@filbert/protocol/entitlement";
 
-export const PLANS = ["monthly", "yearly"] as const;
-export type Plan = (typeof PLANS)[number];
+import type { StoreEntitlement } from "./entitlement";
+
+export const PLANS: readonly Plan[] = ["monthly", "yearly"];
 
 export interface Product {
   readonly plan: Plan;
@@ -10,24 +10,9 @@ export interface Product {
   readonly localizedPrice: string;
 }
 
-export interface StoreEntitlement {
-  readonly tier: Tier;
-  /** On the free tier, the plan that expired, or "none" if there never was one. */
-  readonly plan: Plan | "none";
-  /** ISO 8601. Null without a subscription, and on Google Play, whose client reports no date. */
-  readonly periodEnd: string | null;
-}
-
-export const UNSUBSCRIBED_ENTITLEMENT: StoreEntitlement = {
-  tier: "free",
-  plan: "none",
-  periodEnd: null,
-};
-
 export type PurchaseResult =
   | { readonly status: "purchased"; readonly entitlement: StoreEntitlement }
-  | { readonly status: "pending" }
-  | { readonly status: "canceled" };
+  | { readonly status: "pending" | "canceled" };
 
 /** The app store's billing. Each method rejects when the store fails or cannot be reached. */
 export interface Billing {
@@ -35,4 +20,16 @@ export interface Billing {
   purchase(plan: Plan): Promise<PurchaseResult>;
   restore(): Promise<StoreEntitlement>;
   getEntitlement(): Promise<StoreEntitlement>;
+}
+
+export type RenewalStatus = "renewing" | "canceled" | "paymentFailed";
+
+/** What the app needs from the customer's store account besides `Billing`. */
+export interface StoreAccount {
+  /** Returns the proof of purchase that the backend verifies, or null without Pro. */
+  getReceipt(): Promise<Receipt | null>;
+  getRenewalStatus(): Promise<RenewalStatus>;
+  openSubscriptionPage(): Promise<void>;
+  /** Reports approvals, renewals, cancellations and refunds. Returns the function that removes it. */
+  addChangeListener(listener: () => void): () => void;
 }

@@ -1,4 +1,8 @@
-import type { Tier } from "./billing";
+import { MAX_CANVAS_SIDE, MIN_CANVAS_SIDE } from "@filbert/engine/artwork/artwork";
+import { MAX_LAYER_COUNT } from "@filbert/engine/artwork/revision";
+import { ASSIST_QUOTA } from "@filbert/protocol/limits";
+
+import type { Entitlement } from "./entitlement";
 
 /** Everything that Pro unlocks, in the order that the Paywall lists it. */
 export const PRO_FEATURES = [
@@ -28,11 +32,12 @@ export interface TierLimits {
   readonly unlockedFeatures: readonly ProFeature[];
 }
 
-export const TIER_LIMITS: Readonly<Record<Tier, TierLimits>> = {
+/** Pro's limits are those of the storage format and the backend, which enforce them too. */
+export const TIER_LIMITS: Readonly<Record<Entitlement["tier"], TierLimits>> = {
   free: {
     brushCount: 12,
     maxLayerCount: 3,
-    minCanvasSidePx: 64,
+    minCanvasSidePx: MIN_CANVAS_SIDE,
     maxCanvasSidePx: 2048,
     maxCanvasPixelCount: 2048 * 2048,
     maxExportSidePx: 1080,
@@ -41,12 +46,12 @@ export const TIER_LIMITS: Readonly<Record<Tier, TierLimits>> = {
   },
   pro: {
     brushCount: 33,
-    maxLayerCount: 24,
-    minCanvasSidePx: 64,
-    maxCanvasSidePx: 4096,
-    maxCanvasPixelCount: 4096 * 4096,
-    maxExportSidePx: 4096,
-    assistImagesPerPeriod: 80,
+    maxLayerCount: MAX_LAYER_COUNT,
+    minCanvasSidePx: MIN_CANVAS_SIDE,
+    maxCanvasSidePx: MAX_CANVAS_SIDE,
+    maxCanvasPixelCount: MAX_CANVAS_SIDE * MAX_CANVAS_SIDE,
+    maxExportSidePx: MAX_CANVAS_SIDE,
+    assistImagesPerPeriod: ASSIST_QUOTA,
     unlockedFeatures: PRO_FEATURES,
   },
 };
