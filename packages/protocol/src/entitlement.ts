@@ -13,10 +13,12 @@ export function findPlan(productId: string | undefined): Plan | undefined {
   return planSchema.options.find((plan) => PRODUCT_IDS[plan] === productId);
 }
 
+const storeTokenSchema = z.string().regex(/^[!-~]+$/, "must be printable ASCII without spaces");
+
 /** The body of `PUT /me/entitlement`: the store's proof of purchase. */
 export const receiptSchema = z.discriminatedUnion("store", [
-  z.object({ store: z.literal("apple"), signedTransaction: z.string().min(1).max(32_768) }),
-  z.object({ store: z.literal("google"), purchaseToken: z.string().min(1).max(2048) }),
+  z.object({ store: z.literal("apple"), signedTransaction: storeTokenSchema.max(32_768) }),
+  z.object({ store: z.literal("google"), purchaseToken: storeTokenSchema.max(2048) }),
 ]);
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -1,0 +1,29 @@
+import { JOB_TIMEOUT_MS } from "@filbert/protocol/limits";
+import { type RawBuilder, sql } from "kysely";
+
+import type { Database } from "./tables";
+
+/** Uses the database's clock, which all processes share. Unlike now(), it advances in a transaction. */
+function createCutoff(interval: string): RawBuilder<Date> {
+  return sql`statement_timestamp() - ${sql.lit(interval)}::interval`;
+}
+
+export const JOB_TIMEOUT_CUTOFF = createCutoff(`${JOB_TIMEOUT_MS} milliseconds`);
+export const RESULT_CUTOFF = createCutoff("24 hours");
+const CANCELED_REQUEST_CUTOFF = createCutoff("24 hours");
+const REPORT_IMAGE_CUTOFF = createCutoff("30 days");
+
+export async function deleteExpiredData(database: Database): Promise<void> {
+  await database.deleteFrom("results").where("createdAt", "<=", RESULT_CUTOFF).execute();
+  await database
+    .deleteFrom("canceledRequests")
+    .where("createdAt", "<=", CANCELED_REQUEST_CUTOFF)
+    .execute();
+  await database
+    .updateTable("reports")
+    .set({ image: null })
+    .where("image", "is not", null)
+    .where("createdAt", "<=", REPORT_IMAGE_CUTOFF)
+    .execute();
+  await database.deleteFrom("rateLimits").where("expire", "<", Date.now()).execute();
+}

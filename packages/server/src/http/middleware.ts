@@ -1,0 +1,29 @@
+import type { RequestHandler } from "express";
+import type { Logger } from "pino";
+
+import type { RateLimits } from "../rate-limits";
+
+/** Logs the route pattern and nothing that the client sent. Successful reads are `debug` lines. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startMs = performance.now();
+    response.once("finish", () => {
+      const { method, route } = request;
+      const status = response.statusCode;
+      const level = method === "GET" && status === 200 ? "debug" : "info";
+      const durationMs = Math.round(performance.now() - startMs);
+      logger[level]({ method, route: route?.path, status, durationMs }, "request");
+    });
+    next();
+  };
+}
+
+export function createAddressLimiter(rateLimits: RateLimits): RequestHandler {
+  return async (request, _response, next) => {
+    // The address is undefined once the client has disconnected.
+    const address = request.ip ?? "";
+    if (request.method === "GET") await rateLimits.countAddressRead(address);
+    else await rateLimits.countAddressWrite(address);
+    next();
+  };
+}
