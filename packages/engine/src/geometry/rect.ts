@@ -37,3 +37,12 @@ export function fitSize(size: Size, maxSide: number): Size {
 export function areSizesEqual(first: Size, second: Size): boolean {
   return first.width === second.width && first.height === second.height;
 }
+
+/** Returns the smallest rectangle with integer edges that contains `rect`. */
+export function roundRectOut(rect: Rect): Rect {
+  const x = Math.floor(rect.x);
+  const y = Math.floor(rect.y);
+  const width = Math.ceil(rect.x + rect.width) - x;
+  const height = Math.ceil(rect.y + rect.height) - y;
+  return { x, y, width, height };
+}

@@ -59,24 +59,33 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-/** Returns the image's RGBA bytes, row by row. */
+/** Returns the RGBA bytes of the surface's top left `size`, row by row. */
+export function readSurfacePixels(
+  surface: SkSurface,
+  { width, height }: Size,
+  alphaType: AlphaType = AlphaType.Premul,
+): Uint8Array {
+  const imageInfo = { width, height, alphaType, colorType: ColorType.RGBA_8888 };
+  const pixels = surface.getCanvas().readPixels(0, 0, imageInfo);
+  if (pixels === null || pixels instanceof Float32Array) {
+    throw new Error(`readPixels failed for ${width}×${height} pixels`);
+  }
+  return pixels;
+}
+
+/** Returns the image's RGBA bytes, premultiplied unless `alphaType` says otherwise. */
 export function readImagePixels(
   graphics: Graphics,
   image: SkImage,
-  alphaType: AlphaType = AlphaType.Premul,
+  alphaType?: AlphaType,
 ): Uint8Array {
   const size = getImageSize(image);
-  const imageInfo = { ...size, alphaType, colorType: ColorType.RGBA_8888 };
-  const pixels = renderToSurface(
+  return renderToSurface(
     graphics,
     size,
     (canvas) => canvas.drawImage(image, 0, 0),
-    (surface) => surface.getCanvas().readPixels(0, 0, imageInfo),
+    (surface) => readSurfacePixels(surface, size, alphaType),
   );
-  if (pixels === null || pixels instanceof Float32Array) {
-    throw new Error(`readPixels failed for a ${size.width}×${size.height} image`);
-  }
-  return pixels;
 }
 
 /**

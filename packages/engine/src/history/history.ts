@@ -31,3 +31,14 @@ export function redoEntry<Entry>(history: History<Entry>): History<Entry> {
   const undoStack = [...history.undoStack, history.current];
   return { undoStack, current, redoStack: history.redoStack.slice(0, -1) };
 }
+
+export function mapHistory<Entry, Result>(
+  history: History<Entry>,
+  mapEntry: (entry: Entry) => Result,
+): History<Result> {
+  return {
+    undoStack: history.undoStack.map(mapEntry),
+    current: mapEntry(history.current),
+    redoStack: history.redoStack.map(mapEntry),
+  };
+}

@@ -38,10 +38,11 @@ export const manifestSchema = z.object({
   savedAt: z.iso.datetime(),
   artwork: artworkSchema,
   activeLayerId: idSchema,
+  isThumbnailCurrent: z.boolean(),
   history: z.object({
-    undoStack: z.array(revisionPathSchema),
+    undoStack: z.array(revisionPathSchema).readonly(),
     current: revisionPathSchema,
-    redoStack: z.array(revisionPathSchema),
+    redoStack: z.array(revisionPathSchema).readonly(),
   }),
 });
 

@@ -13,7 +13,3 @@ export async function writeFile(
     throw error;
   }
 }
-
-export function writeJsonFile(fileStore: FileStore, path: string, value: unknown): Promise<void> {
-  return writeFile(fileStore, path, new TextEncoder().encode(JSON.stringify(value)));
-}

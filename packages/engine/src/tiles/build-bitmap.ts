@@ -1,32 +1,22 @@
-import {
-  AlphaType,
-  ColorType,
-  type SkSurface,
-} from "@shopify/react-native-skia/lib/module/skia/types";
+import type { SkSurface } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Size } from "../geometry/rect";
 import { clipCanvas } from "../graphics/drawing";
-import { renderToSurface } from "../graphics/images";
+import { readSurfacePixels, renderToSurface } from "../graphics/images";
 import { processInSlices, type TaskOptions } from "../tasks/task";
 import { type Bitmap, type Tile, TILE_SIZE } from "./tile";
 import type { TileCache } from "./tile-cache";
 import { getClippedTileRect } from "./tile-grid";
 import type { TileSource } from "./tile-source";
 
-const TILE_ALPHA_INFO = {
-  width: TILE_SIZE,
-  height: TILE_SIZE,
-  colorType: ColorType.Alpha_8,
-  alphaType: AlphaType.Premul,
-};
+const TILE_DIMENSIONS = { width: TILE_SIZE, height: TILE_SIZE };
 
 function isTransparent(surface: SkSurface): boolean {
-  const alphas = surface.getCanvas().readPixels(0, 0, TILE_ALPHA_INFO);
-  if (alphas === null) throw new Error("readPixels failed for a tile's alpha channel");
-  // Hermes has no JIT, so four pixels are compared at a time.
-  const words = new Uint32Array(alphas.buffer, alphas.byteOffset, alphas.byteLength / 4);
-  for (let index = 0; index < words.length; index++) {
-    if (words[index] !== 0) return false;
+  const bytes = readSurfacePixels(surface, TILE_DIMENSIONS);
+  const pixels = new Int32Array(bytes.buffer, bytes.byteOffset, TILE_SIZE * TILE_SIZE);
+  // Hermes has no JIT, so this avoids a callback per pixel.
+  for (let index = 0; index < pixels.length; index++) {
+    if (pixels[index] !== 0) return false;
   }
   return true;
 }
@@ -57,7 +47,7 @@ class BitmapBuilder {
     const rect = getClippedTileRect(this.size, tileIndex);
     const image = renderToSurface(
       this.tileCache.graphics,
-      TILE_ALPHA_INFO,
+      TILE_DIMENSIONS,
       (canvas) => {
         canvas.translate(-rect.x, -rect.y);
         clipCanvas(canvas, rect);

@@ -16,22 +16,16 @@ const MAX_UNSTORED_FRACTION = 1 / 4;
 interface TileEntry {
   /** Weak, so that a tile lives exactly as long as some bitmap, anywhere, refers to it. */
   readonly reference: WeakRef<Tile>;
-  /** The size of the tile's file, or null until it is written. */
-  fileByteCount: number | null;
-  pendingWrite: Promise<number> | null;
-}
-
-interface TileCacheOptions {
-  readonly artworkId: string;
-  readonly budgetBytes?: number;
-  /** Called when a tile's file cannot be decoded. That tile draws as transparent. */
-  readonly onTileDamaged?: (error: unknown) => void;
+  /** The size of the tile's file, or 0 until it is written. */
+  fileByteCount: number;
+  pendingWrite: Promise<void> | null;
 }
 
 /** Holds the pixels of one artwork's tiles within a byte budget, paging them to and from disk. */
 export class TileCache {
   readonly graphics: Graphics;
-  readonly budgetBytes: number;
+  /** Called when a tile's file cannot be decoded. That tile draws as transparent. */
+  onTileDamaged?: () => void;
   private readonly entries = new Map<string, TileEntry>();
   /** Images that have no file yet. They stay pinned here while they are encoded. */
   private readonly unstoredImages = new Map<string, SkImage>();
@@ -42,10 +36,10 @@ export class TileCache {
 
   constructor(
     private readonly host: EngineHost,
-    private readonly options: TileCacheOptions,
+    private readonly artworkId: string,
+    readonly budgetBytes = TILE_BUDGET_BYTES,
   ) {
     this.graphics = host.graphics;
-    this.budgetBytes = options.budgetBytes ?? TILE_BUDGET_BYTES;
   }
 
   get byteCount(): number {
@@ -55,7 +49,7 @@ export class TileCache {
 
   /** Takes ownership of `image`. */
   addTile(image: SkImage): Tile {
-    const tile = this.registerTile(this.host.createId(), null);
+    const tile = this.registerTile(this.host.createId(), 0);
     this.evictToFit(TILE_BYTE_COUNT);
     this.unstoredImages.set(tile.id, image);
     // The next autosave or waitForCapacity call repeats a failed write and reports it.
@@ -68,11 +62,6 @@ export class TileCache {
     return this.findTile(tileId) ?? this.registerTile(tileId, fileByteCount);
   }
 
-  /** Returns the tile with this id while some bitmap still refers to it. */
-  findTile(tileId: string): Tile | undefined {
-    return this.entries.get(tileId)?.reference.deref();
-  }
-
   /** The image is borrowed: draw it before the next call to the cache, and do not dispose it. */
   getImage(tile: Tile): SkImage {
     const unstoredImage = this.unstoredImages.get(tile.id);
@@ -83,14 +72,22 @@ export class TileCache {
     return image;
   }
 
-  /** Writes the tile's file unless it exists, and returns the file's size. */
-  async storeTile(tile: Tile): Promise<number> {
+  isStored(tile: Tile): boolean {
+    return this.getFileSize(tile) > 0;
+  }
+
+  getFileSize(tile: Tile): number {
+    return this.getEntry(tile).fileByteCount;
+  }
+
+  /** Writes the tile's file unless it exists. */
+  async storeTile(tile: Tile): Promise<void> {
+    if (this.isStored(tile)) return;
     const entry = this.getEntry(tile);
-    if (entry.fileByteCount !== null) return entry.fileByteCount;
     entry.pendingWrite ??= this.writeTile(tile).finally(() => {
       entry.pendingWrite = null;
     });
-    return entry.pendingWrite;
+    await entry.pendingWrite;
   }
 
   /** Back-pressure for operations that add many tiles. Rejects when a tile cannot be written. */
@@ -115,20 +112,30 @@ export class TileCache {
 
   /** Frees the tiles that the garbage collector has found unreachable. */
   deleteUnreferencedTiles(): void {
-    for (const [tileId, entry] of this.entries) {
-      if (entry.reference.deref() === undefined) this.deleteTile(tileId);
+    for (const tileId of this.entries.keys()) {
+      if (this.findTile(tileId) === undefined) this.deleteTile(tileId);
     }
   }
 
+  getTileIds(): string[] {
+    return [...this.entries.keys()];
+  }
+
+  /** Frees every image. A reader that is still running can page stored tiles in again. */
   async dispose(): Promise<void> {
     await this.pendingSpill?.catch(() => {});
     await Promise.allSettled(
       [...this.entries.values()].flatMap((entry) => entry.pendingWrite ?? []),
     );
-    for (const tileId of this.entries.keys()) this.deleteTile(tileId);
+    for (const tileId of this.unstoredImages.keys()) this.deleteTile(tileId);
+    this.evictStoredTiles();
   }
 
-  private registerTile(id: string, fileByteCount: number | null): Tile {
+  private findTile(tileId: string): Tile | undefined {
+    return this.entries.get(tileId)?.reference.deref();
+  }
+
+  private registerTile(id: string, fileByteCount: number): Tile {
     const tile = { id };
     this.entries.set(id, { reference: new WeakRef(tile), fileByteCount, pendingWrite: null });
     return tile;
@@ -149,7 +156,7 @@ export class TileCache {
   }
 
   private getFilePath(tile: Tile): string {
-    return getArtworkPath(this.options.artworkId, getTilePath(tile.id));
+    return getArtworkPath(this.artworkId, getTilePath(tile.id));
   }
 
   private evictToFit(additionalByteCount: number): void {
@@ -169,13 +176,13 @@ export class TileCache {
         throw new Error(`file of tile ${tile.id} is not a complete PNG of ${fileByteCount} bytes`);
       }
       return decodeImage(this.graphics, bytes, TILE_SIZE);
-    } catch (error) {
-      this.options.onTileDamaged?.(error);
+    } catch {
+      this.onTileDamaged?.();
       return renderImage(this.graphics, { width: TILE_SIZE, height: TILE_SIZE }, () => {});
     }
   }
 
-  private async writeTile(tile: Tile): Promise<number> {
+  private async writeTile(tile: Tile): Promise<void> {
     const image = this.getImage(tile);
     const bytes = await this.graphics.encodePng(image);
     await writeFile(this.host.fileStore, this.getFilePath(tile), bytes);
@@ -183,7 +190,6 @@ export class TileCache {
     this.unstoredImages.delete(tile.id);
     this.storedImages.set(tile.id, image);
     this.evictToFit(0);
-    return bytes.length;
   }
 
   private hasExcessUnstoredTiles(): boolean {

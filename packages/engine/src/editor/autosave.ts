@@ -1,0 +1,142 @@
+import { trimHistory } from "../history/trim-history";
+import { getTilePath } from "../storage/artwork-paths";
+import type { ArtworkStorage } from "../storage/artwork-storage";
+import { StorageFullError } from "../storage/file-store";
+import { TaskQueue } from "../tasks/task-queue";
+import type { TileCache } from "../tiles/tile-cache";
+import { type EditorStore, getHistoryState } from "./editor-state";
+import type { ThumbnailWriter } from "./thumbnail";
+
+export const SAVE_RETRY_INTERVAL_MS = 3000;
+
+/** The thumbnail and cleanup wait for a pause in painting of this length. */
+const IDLE_DELAY_MS = 2000;
+const CLEANUP_INTERVAL_MS = 60_000;
+const MAX_STORED_HISTORY_BYTES = 64 * 2 ** 20;
+
+/** Keeps an artwork's files, thumbnail included, in step with its editor's store. */
+export class Autosave {
+  /** Saves and cleanups. A thumbnail is rendered outside this queue, so it never delays a save. */
+  private readonly storageQueue = new TaskQueue();
+  private readonly thumbnailQueue = new TaskQueue();
+  private lastSave = Promise.resolve();
+  private isSaveQueued = false;
+  private isStopped = false;
+  private lastCleanupMs = Date.now();
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private idleTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly store: EditorStore,
+    private readonly storage: ArtworkStorage,
+    private readonly tileCache: TileCache,
+    private readonly thumbnailWriter: ThumbnailWriter,
+  ) {}
+
+  private get isSaved(): boolean {
+    return this.store.getState().saveStatus === "saved";
+  }
+
+  /** Starts a save without a timer, or queues one more behind the save that is running. */
+  requestSave(): void {
+    if (this.isSaveQueued || this.isStopped) return;
+    this.isSaveQueued = true;
+    clearTimeout(this.retryTimer);
+    // A failure stays visible until a save succeeds.
+    if (this.isSaved) this.store.setState({ saveStatus: "saving" });
+    this.lastSave = this.storageQueue.runTask(() => this.saveState());
+  }
+
+  /** Restarts the delay after which the thumbnail is updated and unused files are deleted. */
+  postponeIdleWork(): void {
+    clearTimeout(this.idleTimer);
+    if (!this.isStopped) this.idleTimer = setTimeout(() => void this.runIdleWork(), IDLE_DELAY_MS);
+  }
+
+  /** Saves the artwork first and its thumbnail second, since the app can be suspended at any time. */
+  async flush(): Promise<void> {
+    const { saveStatus } = this.store.getState();
+    if (saveStatus === "storageFull" || saveStatus === "failed") this.requestSave();
+    await this.lastSave;
+    await this.thumbnailQueue.runTask(() => this.updateThumbnail());
+    await this.lastSave;
+  }
+
+  /** Saves, trims the history and stops. Returns false, still running, if work is left unsaved. */
+  async finish(): Promise<boolean> {
+    await this.flush();
+    if (this.isSaved) await this.trimStoredHistory();
+    if (!this.isSaved) return false;
+    await this.stop();
+    await this.deleteUnusedFiles(() => []);
+    return true;
+  }
+
+  /** Resolves once nothing more will be written. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+    clearTimeout(this.idleTimer);
+    await this.thumbnailQueue.runTask(async () => this.thumbnailWriter.dispose());
+    await this.storageQueue.runTask(() => this.tileCache.dispose());
+  }
+
+  private async saveState(): Promise<void> {
+    this.isSaveQueued = false;
+    try {
+      await this.storage.saveState(this.store.getState());
+      this.store.setState({ saveStatus: this.isSaveQueued ? "saving" : "saved" });
+    } catch (error) {
+      const saveStatus = error instanceof StorageFullError ? "storageFull" : "failed";
+      this.store.setState({ saveStatus });
+      if (this.isStopped || this.isSaveQueued) return;
+      this.retryTimer = setTimeout(() => void this.flush(), SAVE_RETRY_INTERVAL_MS);
+    }
+  }
+
+  private async updateThumbnail(): Promise<void> {
+    const { revision, isThumbnailCurrent } = this.store.getState();
+    if (isThumbnailCurrent || !this.isSaved || this.isStopped) return;
+    // After a failure the previous thumbnail stays marked as stale, and the next flush retries.
+    const thumbnailPath = await this.thumbnailWriter.writeThumbnail(revision).catch(() => null);
+    if (thumbnailPath === null) return;
+    this.store.setState((state) => ({
+      artwork: { ...state.artwork, thumbnailPath },
+      isThumbnailCurrent: state.revision === revision,
+    }));
+    this.requestSave();
+  }
+
+  private async runIdleWork(): Promise<void> {
+    await this.flush();
+    if (this.isStopped) return;
+    this.tileCache.deleteUnreferencedTiles();
+    if (Date.now() - this.lastCleanupMs < CLEANUP_INTERVAL_MS) return;
+    this.lastCleanupMs = Date.now();
+    // In the thumbnail queue, no thumbnail can be on disk without being in the store.
+    await this.thumbnailQueue.runTask(() =>
+      this.deleteUnusedFiles(() => [
+        this.store.getState().artwork.thumbnailPath,
+        ...this.tileCache.getTileIds().map(getTilePath),
+      ]),
+    );
+  }
+
+  /** A failed cleanup only leaves files for the next one. */
+  private deleteUnusedFiles(getPathsInUse: () => string[]): Promise<void> {
+    return this.storageQueue
+      .runTask(() => this.storage.deleteUnusedFiles(getPathsInUse))
+      .catch(() => {});
+  }
+
+  private async trimStoredHistory(): Promise<void> {
+    const { history } = this.store.getState();
+    const trimmed = trimHistory(history, MAX_STORED_HISTORY_BYTES, (tile) =>
+      this.tileCache.getFileSize(tile),
+    );
+    if (trimmed === history) return;
+    this.store.setState(getHistoryState(trimmed));
+    this.requestSave();
+    await this.lastSave;
+  }
+}

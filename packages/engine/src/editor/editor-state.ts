@@ -1,0 +1,34 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Revision } from "../artwork/revision";
+import type { History } from "../history/history";
+import type { Selection } from "../selection/selection";
+import type { ArtworkState } from "../storage/artwork-storage";
+
+export type SaveStatus = "saved" | "saving" | "storageFull" | "failed";
+
+export interface EditorState extends ArtworkState {
+  /** The current entry of `history`. A preview does not change it. */
+  readonly revision: Revision;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+  readonly selection: Selection | null;
+  /** Whether a long edit is running. */
+  readonly isBusy: boolean;
+  readonly saveStatus: SaveStatus;
+  /** Whether a tile's file could not be decoded, so that the tile shows as transparent. */
+  readonly hasDamagedTiles: boolean;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+export function getHistoryState(
+  history: History<Revision>,
+): Pick<EditorState, "history" | "revision" | "canUndo" | "canRedo"> {
+  return {
+    history,
+    revision: history.current,
+    canUndo: history.undoStack.length > 0,
+    canRedo: history.redoStack.length > 0,
+  };
+}

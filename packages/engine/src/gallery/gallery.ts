@@ -1,0 +1,165 @@
+import { type Artwork, artworkSchema } from "../artwork/artwork";
+import { createLayer } from "../artwork/revision";
+import type { ArtworkEditor } from "../editor/artwork-editor";
+import type { EngineHost } from "../editor/engine-host";
+import { lockArtwork } from "../editor/open-editors";
+import { encodeBlankThumbnail } from "../editor/thumbnail";
+import {
+  getArtworkDirectory,
+  getArtworkPath,
+  getBitmapPath,
+  getThumbnailPath,
+} from "../storage/artwork-paths";
+import { ArtworkReader } from "../storage/artwork-reader";
+import { type ArtworkSnapshot, readStoredSnapshot } from "../storage/artwork-snapshot";
+import { type FileStore, StorageFullError } from "../storage/file-store";
+import { listManifestSequences, readManifest, writeManifest } from "../storage/manifests";
+import { listPublishedIds, publishArtwork, stageArtwork } from "../storage/staging";
+import { ArtworkDamagedError, ArtworkVersionError } from "../storage/storage-errors";
+import { processInSlices } from "../tasks/task";
+
+export type GalleryEntry =
+  | {
+      readonly status: "ready";
+      readonly id: string;
+      readonly artwork: Artwork;
+      readonly thumbnailUri: string;
+    }
+  | { readonly status: "damaged" | "newerVersion"; readonly id: string };
+
+interface NewArtwork extends Pick<Artwork, "title" | "width" | "height" | "background"> {
+  readonly layerName: string;
+}
+
+/** Reads only manifests, so that listing does not slow down with the number of tiles. */
+async function readArtwork(fileStore: FileStore, artworkId: string): Promise<Artwork> {
+  for (const sequence of await listManifestSequences(fileStore, artworkId)) {
+    const manifest = await readManifest(fileStore, artworkId, sequence);
+    if (manifest !== null) return manifest.artwork;
+  }
+  throw new ArtworkDamagedError(artworkId, "no manifest is readable");
+}
+
+async function readGalleryEntry(fileStore: FileStore, id: string): Promise<GalleryEntry> {
+  try {
+    const artwork = await lockArtwork(fileStore, id, async ({ editor }) => {
+      await editor?.flush();
+      return editor?.store.getState().artwork ?? readArtwork(fileStore, id);
+    });
+    const thumbnailUri = fileStore.getUri(getArtworkPath(id, artwork.thumbnailPath));
+    return { status: "ready", id, artwork, thumbnailUri };
+  } catch (error) {
+    return { status: error instanceof ArtworkVersionError ? "newerVersion" : "damaged", id };
+  }
+}
+
+function getEditTimeMs(entry: GalleryEntry): number {
+  return entry.status === "ready" ? Date.parse(entry.artwork.updatedAt) : 0;
+}
+
+/** Returns the most recently edited artwork first, and those that cannot be read last. */
+export async function listArtworks({ fileStore }: EngineHost): Promise<GalleryEntry[]> {
+  const entries: GalleryEntry[] = [];
+  await processInSlices(await listPublishedIds(fileStore), async (artworkId) => {
+    entries.push(await readGalleryEntry(fileStore, artworkId));
+  });
+  return entries.sort((first, second) => getEditTimeMs(second) - getEditTimeMs(first));
+}
+
+async function addArtwork(
+  host: EngineHost,
+  snapshot: ArtworkSnapshot,
+  readFile: (relativePath: string) => Promise<Uint8Array>,
+): Promise<Artwork> {
+  const artwork = await stageArtwork(host, snapshot, readFile);
+  await publishArtwork(host.fileStore, artwork.id);
+  return artwork;
+}
+
+function getCreationDates(): Pick<Artwork, "createdAt" | "updatedAt"> {
+  const now = new Date().toISOString();
+  return { createdAt: now, updatedAt: now };
+}
+
+/** Stores an artwork with one empty layer. */
+export async function createArtwork(host: EngineHost, options: NewArtwork): Promise<Artwork> {
+  const { bitmap: _bitmap, ...layer } = createLayer({
+    id: host.createId(),
+    name: options.layerName,
+  });
+  const artwork = artworkSchema.parse({
+    ...options,
+    ...getCreationDates(),
+    id: host.createId(),
+    thumbnailPath: getThumbnailPath(host.createId()),
+    layerOrder: [layer.id],
+    timelapsePath: "timelapse",
+    strokeCount: 0,
+  });
+  const thumbnail = await encodeBlankThumbnail(host.graphics, artwork, artwork.background);
+  const bitmapPath = getBitmapPath(layer.id);
+  const snapshot = {
+    artwork,
+    layers: [{ ...layer, artworkId: artwork.id, bitmapPath, index: 0, tiles: [] }],
+    files: [{ path: artwork.thumbnailPath, byteCount: thumbnail.length }],
+  };
+  return addArtwork(host, snapshot, async () => thumbnail);
+}
+
+/** Rejects when the editor's work cannot be saved, since its files would then be out of date. */
+async function saveOpenEditor(editor: ArtworkEditor | null): Promise<void> {
+  if (editor === null) return;
+  await editor.flush();
+  const { artwork, saveStatus } = editor.store.getState();
+  if (saveStatus === "storageFull") throw new StorageFullError(getArtworkDirectory(artwork.id));
+  if (saveStatus === "failed") throw new Error(`artwork ${artwork.id} has unsaved changes`);
+}
+
+export function readArtworkSnapshot(
+  { fileStore }: EngineHost,
+  artworkId: string,
+): Promise<ArtworkSnapshot> {
+  return lockArtwork(fileStore, artworkId, async ({ editor }) => {
+    await saveOpenEditor(editor);
+    return readStoredSnapshot(fileStore, artworkId);
+  });
+}
+
+/** Copies the current revision and the time-lapse, without the undo history. */
+export async function duplicateArtwork(
+  host: EngineHost,
+  artworkId: string,
+  title: string,
+): Promise<Artwork> {
+  const snapshot = await readArtworkSnapshot(host, artworkId);
+  const artwork = artworkSchema.parse({ ...snapshot.artwork, ...getCreationDates(), title });
+  return addArtwork(host, { ...snapshot, artwork }, (relativePath) =>
+    host.fileStore.readFile(getArtworkPath(artworkId, relativePath)),
+  );
+}
+
+export function renameArtwork(
+  { fileStore }: EngineHost,
+  artworkId: string,
+  title: string,
+): Promise<void> {
+  return lockArtwork(fileStore, artworkId, async ({ editor }) => {
+    if (editor !== null) {
+      editor.setTitle(title);
+      return saveOpenEditor(editor);
+    }
+    const reader = await ArtworkReader.openDirectory(fileStore, artworkId);
+    const { manifest } = await reader.readLatestVersion();
+    const artwork = { ...manifest.artwork, title };
+    return writeManifest(fileStore, reader.nextManifestSequence, { ...manifest, artwork });
+  });
+}
+
+export function deleteArtwork({ fileStore }: EngineHost, artworkId: string): Promise<void> {
+  return lockArtwork(fileStore, artworkId, async (handle) => {
+    await handle.editor?.discard();
+    handle.editor = null;
+    handle.referenceCount = 0;
+    await fileStore.deletePath(getArtworkDirectory(artworkId));
+  });
+}

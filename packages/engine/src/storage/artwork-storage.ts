@@ -1,0 +1,136 @@
+import type { Artwork } from "../artwork/artwork";
+import type { Layer, Revision } from "../artwork/revision";
+import type { EngineHost } from "../editor/engine-host";
+import { type History, mapHistory } from "../history/history";
+import { processInSlices } from "../tasks/task";
+import type { Bitmap } from "../tiles/tile";
+import type { TileCache } from "../tiles/tile-cache";
+import { getArtworkPath, getBitmapPath, getRevisionPath } from "./artwork-paths";
+import { ArtworkReader, type StoredRevision } from "./artwork-reader";
+import { findUnreachablePaths } from "./cleanup";
+import { writeJsonFile } from "./json-file";
+import { writeManifest } from "./manifests";
+import {
+  type BitmapRecord,
+  type RevisionRecord,
+  revisionRecordSchema,
+  type TileRecord,
+} from "./records";
+
+/** Everything that a save stores and a load restores. */
+export interface ArtworkState {
+  readonly artwork: Artwork;
+  readonly activeLayerId: string;
+  readonly isThumbnailCurrent: boolean;
+  readonly history: History<Revision>;
+}
+
+/** Maps one artwork's in-memory revisions to files. Its methods must not run concurrently. */
+export class ArtworkStorage {
+  private readonly paths = new WeakMap<Revision | Bitmap, string>();
+  private readonly writtenPaths = new Set<string>();
+  /** Revisions that share a bitmap file share one Bitmap, so that diffs by identity stay cheap. */
+  private readonly restoredBitmaps = new WeakMap<TileRecord[], Bitmap>();
+  private nextManifestSequence = 1;
+
+  constructor(
+    private readonly host: EngineHost,
+    private readonly artworkId: string,
+    private readonly tileCache: TileCache,
+  ) {}
+
+  /** Reads the newest complete version. Tile files are not read until they are drawn. */
+  async loadState(): Promise<ArtworkState> {
+    const reader = await ArtworkReader.openDirectory(this.host.fileStore, this.artworkId);
+    const { manifest, revision } = await reader.readLatestVersion();
+    const storedHistory = {
+      undoStack: await reader.readRevisionStack(manifest.history.undoStack),
+      current: revision,
+      redoStack: await reader.readRevisionStack(manifest.history.redoStack),
+    };
+    this.nextManifestSequence = reader.nextManifestSequence;
+    const history = mapHistory(storedHistory, (stored) => this.restoreRevision(stored));
+    return { ...manifest, history };
+  }
+
+  /** Writes the files that do not exist yet, and then the manifest. */
+  async saveState(state: ArtworkState): Promise<void> {
+    const { undoStack, current, redoStack } = state.history;
+    for (const revision of [current, ...undoStack, ...redoStack]) {
+      await this.writeRevision(revision);
+    }
+    const history = mapHistory(state.history, (entry) => this.getPath(entry, getRevisionPath));
+    await writeManifest(this.host.fileStore, this.nextManifestSequence++, { ...state, history });
+  }
+
+  /** Deletes the files that neither a retained version nor `getPathsInUse` includes. */
+  async deleteUnusedFiles(getPathsInUse: () => readonly string[]): Promise<void> {
+    const unreachablePaths = await findUnreachablePaths(this.host.fileStore, this.artworkId);
+    const pathsInUse = new Set(getPathsInUse());
+    const unusedPaths = unreachablePaths.filter((path) => !pathsInUse.has(path));
+    await processInSlices(unusedPaths, (path) => {
+      this.writtenPaths.delete(path);
+      return this.host.fileStore.deletePath(getArtworkPath(this.artworkId, path));
+    });
+  }
+
+  private restoreRevision({ path, width, height, layers }: StoredRevision): Revision {
+    const revision = { width, height, layers: layers.map((layer) => this.restoreLayer(layer)) };
+    this.paths.set(revision, path);
+    this.writtenPaths.add(path);
+    return revision;
+  }
+
+  private restoreLayer(stored: StoredRevision["layers"][number]): Layer {
+    const { artworkId: _artworkId, index: _index, bitmapPath, tiles, ...properties } = stored;
+    const bitmap =
+      this.restoredBitmaps.get(tiles) ??
+      new Map(
+        tiles.map(([tileIndex, tileId, byteCount]) => [
+          tileIndex,
+          this.tileCache.addStoredTile(tileId, byteCount),
+        ]),
+      );
+    this.restoredBitmaps.set(tiles, bitmap);
+    this.paths.set(bitmap, bitmapPath);
+    this.writtenPaths.add(bitmapPath);
+    return { ...properties, bitmap };
+  }
+
+  private async writeRevision(revision: Revision): Promise<void> {
+    const path = this.getPath(revision, getRevisionPath);
+    if (this.writtenPaths.has(path)) return;
+    const layers: RevisionRecord["layers"] = [];
+    for (const [index, { bitmap, ...properties }] of revision.layers.entries()) {
+      const bitmapPath = await this.writeBitmap(bitmap);
+      layers.push({ ...properties, artworkId: this.artworkId, bitmapPath, index });
+    }
+    // A record that could not be read back must fail the save rather than the next load.
+    await this.writeRecord(path, revisionRecordSchema.parse({ ...revision, layers }));
+  }
+
+  private async writeBitmap(bitmap: Bitmap): Promise<string> {
+    const path = this.getPath(bitmap, getBitmapPath);
+    if (this.writtenPaths.has(path)) return path;
+    const unstoredTiles = [...bitmap.values()].filter((tile) => !this.tileCache.isStored(tile));
+    await processInSlices(unstoredTiles, (tile) => this.tileCache.storeTile(tile));
+    const tiles = [...bitmap].map(([tileIndex, tile]): TileRecord => [
+      tileIndex,
+      tile.id,
+      this.tileCache.getFileSize(tile),
+    ]);
+    await this.writeRecord(path, { tiles });
+    return path;
+  }
+
+  private async writeRecord(path: string, record: RevisionRecord | BitmapRecord): Promise<void> {
+    await writeJsonFile(this.host.fileStore, getArtworkPath(this.artworkId, path), record);
+    this.writtenPaths.add(path);
+  }
+
+  private getPath(value: Revision | Bitmap, createPath: (id: string) => string): string {
+    const path = this.paths.get(value) ?? createPath(this.host.createId());
+    this.paths.set(value, path);
+    return path;
+  }
+}

@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { getArtworkPath, getManifestPath, MANIFESTS_DIRECTORY } from "./artwork-paths";
+import type { FileStore } from "./file-store";
+import { readJsonFile, writeJsonFile } from "./json-file";
+import { FORMAT_VERSION, type Manifest, manifestSchema } from "./records";
+import { ArtworkVersionError } from "./storage-errors";
+
+const newerManifestSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
+
+/** Returns the sequence numbers of an artwork's manifests, newest first. */
+export async function listManifestSequences(
+  fileStore: FileStore,
+  artworkId: string,
+): Promise<number[]> {
+  const entries = await fileStore.listDirectory(getArtworkPath(artworkId, MANIFESTS_DIRECTORY));
+  return entries
+    .filter(({ name }) => /^[1-9]\d*\.json$/.test(name))
+    .map(({ name }) => Number.parseInt(name, 10))
+    .sort((first, second) => second - first);
+}
+
+/** Returns null for a manifest that was not written completely. */
+export async function readManifest(
+  fileStore: FileStore,
+  artworkId: string,
+  sequence: number,
+): Promise<Manifest | null> {
+  const json = await readJsonFile(fileStore, getArtworkPath(artworkId, getManifestPath(sequence)));
+  const newerManifest = newerManifestSchema.safeParse(json).data;
+  if (newerManifest) throw new ArtworkVersionError(artworkId, newerManifest.formatVersion);
+  const manifest = manifestSchema.safeParse(json).data;
+  return manifest?.artwork.id === artworkId ? manifest : null;
+}
+
+/** A manifest commits a save, so every file that it refers to is written before it. */
+export async function writeManifest(
+  fileStore: FileStore,
+  sequence: number,
+  content: Omit<Manifest, "formatVersion" | "savedAt">,
+): Promise<void> {
+  const savedAt = new Date().toISOString();
+  const manifest = manifestSchema.parse({ ...content, formatVersion: FORMAT_VERSION, savedAt });
+  const path = getArtworkPath(content.artwork.id, getManifestPath(sequence));
+  await writeJsonFile(fileStore, path, manifest);
+}
