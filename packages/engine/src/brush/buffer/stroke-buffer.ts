@@ -1,0 +1,105 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+
+import { intersectRects, type Rect, type Size, unionRects } from "../../geometry/rect";
+import { getTileIndexes } from "../../tiles/tile-grid";
+import type { TileSource } from "../../tiles/tile-source";
+import type { MaterialRenderer } from "../materials/material-renderer";
+import { clearTile, drawTileSurface, type TileSurface, type TileSurfaces } from "./tile-surfaces";
+
+/** The changed part of each tile, by tile index. */
+type DirtyRects = Map<number, Rect>;
+
+interface Checkpoint {
+  /** Each tile as it was before its first change since the checkpoint. */
+  readonly images: Map<number, SkImage>;
+  readonly changedRects: DirtyRects;
+}
+
+/** How many checkpoints a buffer keeps. */
+export const CHECKPOINT_COUNT = 2;
+
+function addDirtyRect(dirtyRects: DirtyRects, tileIndex: number, rect: Rect): void {
+  const dirtyRect = dirtyRects.get(tileIndex);
+  dirtyRects.set(tileIndex, dirtyRect === undefined ? rect : unionRects(dirtyRect, rect));
+}
+
+function disposeCheckpoint(checkpoint: Checkpoint): void {
+  for (const image of checkpoint.images.values()) image.dispose();
+}
+
+/** Holds one stroke apart from the layer, so that opacity and blending apply to it as a whole. */
+export class StrokeBuffer implements TileSource {
+  readonly tileIndexes = new Set<number>();
+  private readonly unreportedRects: DirtyRects = new Map();
+  private readonly unshadedRects: DirtyRects = new Map();
+  /** Newest first. */
+  private readonly checkpoints: Checkpoint[] = [];
+
+  constructor(
+    readonly size: Size,
+    readonly dabSurfaces: TileSurfaces,
+    /** Null when dabs are drawn in their final colors. */
+    private readonly material: MaterialRenderer | null,
+  ) {}
+
+  /** Records that `bounds`, in whole pixels, is about to change, and returns the tiles under it. */
+  editTiles(bounds: Rect): TileSurface[] {
+    const [checkpoint] = this.checkpoints;
+    return getTileIndexes(this.size, bounds).map((tileIndex) => {
+      const tile = this.dabSurfaces.getTile(tileIndex);
+      const rect = intersectRects(bounds, tile.rect) ?? tile.rect;
+      this.markChanged(tileIndex, rect);
+      if (checkpoint !== undefined) {
+        const { images, changedRects } = checkpoint;
+        if (!images.has(tileIndex)) images.set(tileIndex, tile.surface.makeImageSnapshot());
+        addDirtyRect(changedRects, tileIndex, rect);
+      }
+      return tile;
+    });
+  }
+
+  /** Returns what changed since the last call, as at most one rectangle per tile. */
+  takeDirtyRects(): Rect[] {
+    const rects = [...this.unreportedRects.values()];
+    this.unreportedRects.clear();
+    return rects;
+  }
+
+  addCheckpoint(): void {
+    this.checkpoints.unshift({ images: new Map(), changedRects: new Map() });
+    this.checkpoints.splice(CHECKPOINT_COUNT).forEach(disposeCheckpoint);
+  }
+
+  /** Returns the pixels to the oldest checkpoint that is kept, and drops every checkpoint. */
+  restoreOldestCheckpoint(): void {
+    for (const checkpoint of this.checkpoints.splice(0)) {
+      for (const [tileIndex, image] of checkpoint.images) {
+        const tile = this.dabSurfaces.getTile(tileIndex);
+        clearTile(tile);
+        tile.canvas.drawImage(image, tile.rect.x, tile.rect.y);
+      }
+      for (const [tileIndex, rect] of checkpoint.changedRects) this.markChanged(tileIndex, rect);
+      disposeCheckpoint(checkpoint);
+    }
+  }
+
+  drawTile(canvas: SkCanvas, tileIndex: number): void {
+    const dabTile = this.dabSurfaces.getTile(tileIndex);
+    const unshadedRect = this.unshadedRects.get(tileIndex);
+    this.unshadedRects.delete(tileIndex);
+    if (unshadedRect !== undefined) this.material?.shadeRect(tileIndex, dabTile, unshadedRect);
+    drawTileSurface(canvas, this.material?.shadedSurfaces.getTile(tileIndex) ?? dabTile);
+  }
+
+  dispose(): void {
+    this.checkpoints.splice(0).forEach(disposeCheckpoint);
+    this.dabSurfaces.dispose();
+    this.material?.dispose();
+  }
+
+  private markChanged(tileIndex: number, rect: Rect): void {
+    this.tileIndexes.add(tileIndex);
+    addDirtyRect(this.unreportedRects, tileIndex, rect);
+    addDirtyRect(this.unshadedRects, tileIndex, rect);
+  }
+}

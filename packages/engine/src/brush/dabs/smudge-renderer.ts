@@ -1,0 +1,88 @@
+import {
+  BlendMode,
+  type SkImage,
+  type SkPaint,
+} from "@shopify/react-native-skia/lib/module/skia/types";
+
+import { intersectRects, type Rect } from "../../geometry/rect";
+import { clipCanvas, createPaint } from "../../graphics/drawing";
+import type { Graphics } from "../../graphics/graphics";
+import { renderImage } from "../../graphics/images";
+import { getCanvasRect, getTileIndexes } from "../../tiles/tile-grid";
+import { getBrushResources } from "../brush-resources";
+import type { StrokeBuffer } from "../buffer/stroke-buffer";
+import { drawTileSurface } from "../buffer/tile-surfaces";
+import type { StrokeOptions } from "../stroke-options";
+import type { Stamp } from "../tips/tip-cache";
+import type { Dab, DabRenderer } from "./dab";
+import { getTipVariant } from "./stamp-renderer";
+
+/**
+ * Drags pixels along the stroke. The buffer starts as a copy of the layer, and each dab mixes in the
+ * pixels under the previous dab: result = destination × (1 − mask) + source × mask.
+ */
+export class SmudgeRenderer implements DabRenderer {
+  private readonly maskPaint: SkPaint;
+  private readonly removePaint: SkPaint;
+  private readonly addPaint: SkPaint;
+
+  constructor(
+    private readonly graphics: Graphics,
+    private readonly buffer: StrokeBuffer,
+    private readonly options: StrokeOptions,
+  ) {
+    const { opacity } = options;
+    this.maskPaint = createPaint(graphics, { blendMode: BlendMode.DstIn, opacity });
+    this.removePaint = createPaint(graphics, { blendMode: BlendMode.DstOut, opacity });
+    this.addPaint = createPaint(graphics, { blendMode: BlendMode.Plus });
+  }
+
+  drawDabs(dabs: readonly Dab[], previousDab: Dab | null): void {
+    let start = previousDab;
+    for (const end of dabs) {
+      if (start !== null) this.dragPixels(start, end);
+      start = end;
+    }
+  }
+
+  dispose(): void {
+    for (const paint of [this.maskPaint, this.removePaint, this.addPaint]) paint.dispose();
+  }
+
+  private dragPixels(start: Dab, end: Dab): void {
+    const { graphics, buffer, options } = this;
+    const offsetX = Math.round(end.x) - Math.round(start.x);
+    const offsetY = Math.round(end.y) - Math.round(start.y);
+    const variant = getTipVariant(options, end);
+    const stamp = getBrushResources(graphics).tipCache.getStamp(options.brush.tip, variant, end);
+    const sourceStamp = { ...stamp, x: stamp.x - offsetX, y: stamp.y - offsetY };
+    // Nothing lies beyond the canvas, so no transparency is dragged in from there.
+    const sourceRect = intersectRects(
+      { x: sourceStamp.x, y: sourceStamp.y, width: stamp.side, height: stamp.side },
+      getCanvasRect(buffer.size),
+    );
+    if (sourceRect === null) return;
+
+    const patch = this.copyMaskedPixels(sourceRect, sourceStamp);
+    const destinationRect = { ...sourceRect, x: sourceRect.x + offsetX, y: sourceRect.y + offsetY };
+    for (const { canvas } of buffer.editTiles(destinationRect)) {
+      canvas.save();
+      clipCanvas(canvas, destinationRect);
+      canvas.drawImage(stamp.image, stamp.x, stamp.y, this.removePaint);
+      canvas.drawImage(patch, destinationRect.x, destinationRect.y, this.addPaint);
+      canvas.restore();
+    }
+    patch.dispose();
+  }
+
+  private copyMaskedPixels(rect: Rect, mask: Stamp): SkImage {
+    const { size, dabSurfaces } = this.buffer;
+    return renderImage(this.graphics, rect, (canvas) => {
+      canvas.translate(-rect.x, -rect.y);
+      for (const tileIndex of getTileIndexes(size, rect)) {
+        drawTileSurface(canvas, dabSurfaces.getTile(tileIndex));
+      }
+      canvas.drawImage(mask.image, mask.x, mask.y, this.maskPaint);
+    });
+  }
+}

@@ -1,0 +1,75 @@
+import { BlendMode, type SkPaint } from "@shopify/react-native-skia/lib/module/skia/types";
+
+import { createPaint } from "../../graphics/drawing";
+import type { Graphics } from "../../graphics/graphics";
+import { getBrushResources } from "../brush-resources";
+import type { StrokeBuffer } from "../buffer/stroke-buffer";
+import { getRandomValue } from "../random";
+import type { StrokeOptions } from "../stroke-options";
+import { TIP_VARIANT_COUNT, type TipCache } from "../tips/tip-cache";
+import { type Dab, type DabRenderer, getDabBounds } from "./dab";
+
+/** Below this flow, source-over in 8 bits stalls far from full coverage, so dabs are added. */
+const ADDITIVE_FLOW_LIMIT = 0.2;
+/** Amplitude of the variation that keeps the rounding errors of faint dabs from forming rings. */
+const DITHER_AMPLITUDE = 3 / 255;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const VARIANT_RANDOM_CHANNEL = 15;
+
+/** Returns which of the tip's random layouts a dab uses. */
+export function getTipVariant({ brush: { tip }, seed }: StrokeOptions, dab: Dab): number {
+  if (tip.shape === "round" || tip.shape === "nib") return 0;
+  const index = tip.shape === "particles" && !tip.variesPerDab ? 0 : dab.index;
+  return Math.floor(getRandomValue(seed, index, VARIANT_RANDOM_CHANNEL) * TIP_VARIANT_COUNT);
+}
+
+/** Accumulates coverage by copying a cached image of the tip for each dab. */
+export class StampRenderer implements DabRenderer {
+  private readonly tipCache: TipCache;
+  private readonly isAdditive: boolean;
+  private readonly paint: SkPaint;
+  private paintAlpha = 1;
+
+  constructor(
+    graphics: Graphics,
+    private readonly buffer: StrokeBuffer,
+    private readonly options: StrokeOptions,
+  ) {
+    const { flow, material } = options.brush;
+    this.tipCache = getBrushResources(graphics).tipCache;
+    this.isAdditive = material.kind === "flat" && flow < ADDITIVE_FLOW_LIMIT;
+    this.paint = createPaint(graphics, {
+      blendMode: this.isAdditive ? BlendMode.Plus : BlendMode.SrcOver,
+    });
+  }
+
+  drawDabs(dabs: readonly Dab[]): void {
+    const { options, paint } = this;
+    const tiles = this.buffer.editTiles(getDabBounds(dabs));
+    if (tiles.length === 0) return;
+    for (const dab of dabs) {
+      const alpha = this.getAlpha(dab);
+      if (alpha !== this.paintAlpha) paint.setAlphaf(alpha);
+      this.paintAlpha = alpha;
+      const variant = getTipVariant(options, dab);
+      const { image, x, y, side } = this.tipCache.getStamp(options.brush.tip, variant, dab);
+      for (const { canvas, rect } of tiles) {
+        const overlapsColumns = x < rect.x + rect.width && x + side > rect.x;
+        const overlapsRows = y < rect.y + rect.height && y + side > rect.y;
+        if (overlapsColumns && overlapsRows) canvas.drawImage(image, x, y, paint);
+      }
+    }
+  }
+
+  dispose(): void {
+    this.paint.dispose();
+  }
+
+  private getAlpha(dab: Dab): number {
+    // The smallest tip is one pixel wide, so a thinner line is drawn fainter.
+    const alpha = dab.alpha * Math.min(dab.diameter, 1);
+    if (!this.isAdditive) return Math.round(alpha * 255) / 255;
+    const dither = 2 * ((dab.index * GOLDEN_RATIO + 0.5) % 1) - 1;
+    return alpha + dither * Math.min(alpha, DITHER_AMPLITUDE);
+  }
+}

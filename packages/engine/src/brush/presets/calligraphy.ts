@@ -1,0 +1,52 @@
+import { createPressureCurve } from "../pressure-curve";
+import { defineBristles, defineBrush, definePigment } from "./define-brush";
+
+export const CALLIGRAPHY_BRUSHES = [
+  defineBrush({
+    id: "broadNib",
+    category: "calligraphy",
+    name: "Broad nib",
+    proOnly: false,
+    defaultSize: 40,
+    spacing: 0.03,
+    pressureCurve: createPressureCurve(0.08),
+    stabilization: 3,
+    tip: { shape: "nib", thickness: 0.06 },
+    angleDegrees: 50,
+  }),
+  defineBrush({
+    id: "pointedNib",
+    category: "calligraphy",
+    name: "Pointed nib",
+    proOnly: true,
+    defaultSize: 26,
+    spacing: 0.05,
+    taper: 0.5,
+    pressureCurve: createPressureCurve(0.95),
+    stabilization: 4,
+    tip: { shape: "nib", thickness: 0.22 },
+    angleDegrees: 70,
+  }),
+  defineBrush({
+    id: "sumiBrush",
+    category: "calligraphy",
+    name: "Sumi brush",
+    proOnly: true,
+    defaultSize: 72,
+    spacing: 0.04,
+    taper: 0.25,
+    pressureCurve: createPressureCurve(0.42),
+    stabilization: 2,
+    tip: defineBristles({ particleCount: 130, particleSize: [0.012, 0.05] }),
+    rotation: "direction",
+    pressureFlow: 0.3,
+    depletion: 0.9,
+    material: definePigment({
+      grain: "drawing",
+      threshold: 0.2,
+      grainDepth: 0.3,
+      softness: 0.3,
+      opacity: 0.95,
+    }),
+  }),
+];

@@ -1,0 +1,45 @@
+import { createPressureCurve } from "../pressure-curve";
+import { defineBrush, definePigment } from "./define-brush";
+
+export const EFFECT_BRUSHES = [
+  defineBrush({
+    id: "glow",
+    category: "effects",
+    name: "Glow",
+    proOnly: false,
+    defaultSize: 80,
+    spacing: 0.04,
+    taper: 0.05,
+    pressureCurve: createPressureCurve(0.2),
+    stabilization: 2,
+    tip: { shape: "beam" },
+    material: { kind: "glow" },
+  }),
+  defineBrush({
+    id: "sparkle",
+    category: "effects",
+    name: "Sparkle",
+    proOnly: true,
+    defaultSize: 64,
+    spacing: 0.4,
+    jitter: 0.95,
+    scatter: 0.35,
+    pressureCurve: createPressureCurve(0.2),
+    tip: { shape: "star" },
+    material: definePigment(),
+  }),
+  defineBrush({
+    id: "bokeh",
+    category: "effects",
+    name: "Bokeh",
+    proOnly: true,
+    defaultSize: 72,
+    spacing: 0.36,
+    flow: 0.55,
+    jitter: 0.75,
+    scatter: 0.3,
+    pressureCurve: createPressureCurve(0.15),
+    tip: { shape: "lens" },
+    material: definePigment(),
+  }),
+];
