@@ -1,3 +1,4 @@
+import "./dev/scripts/node-20-polyfills.js";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
