@@ -6,6 +6,7 @@ import { colorMessages } from "./en/color";
 import { commonMessages } from "./en/common";
 import { exportMessages } from "./en/export";
 import { galleryMessages } from "./en/gallery";
+import { launchMessages } from "./en/launch";
 import { layersMessages } from "./en/layers";
 import { settingsMessages } from "./en/settings";
 import { subscriptionMessages } from "./en/subscription";
@@ -21,6 +22,7 @@ export const englishCatalog = {
   common: commonMessages,
   export: exportMessages,
   gallery: galleryMessages,
+  launch: launchMessages,
   layers: layersMessages,
   settings: settingsMessages,
   subscription: subscriptionMessages,

@@ -1,6 +1,8 @@
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import type { FileStore } from "@filbert/engine/storage/file-store";
 
+import type { Billing, StoreAccount } from "../subscription/billing";
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -16,6 +18,8 @@ export interface Services {
   readonly fileStore: FileStore;
   readonly keyValueStore: KeyValueStore;
   readonly haptics: Haptics;
+  readonly billing: Billing;
+  readonly storeAccount: StoreAccount;
   /** Returns a random UUID. */
   readonly createId: () => string;
 }

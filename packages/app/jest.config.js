@@ -1,0 +1,40 @@
+/** Packages that ship untranspiled or ES module code. */
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  "@expo",
+  "@gorhom",
+  "@legendapp",
+  "@react-native",
+  "@shopify",
+  "expo",
+  "lucide-react-native",
+  "react-native",
+  "reanimated-color-picker",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
+  // Jest accepts these two options only at the root.
+  delete preset.watchPlugins;
+  delete preset.passWithNoTests;
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: __dirname,
+    testMatch: ["<rootDir>/src/**/*.native.test.{ts,tsx}"],
+    testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+    resolver: "react-native-reanimated/jest/resolver",
+    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/src/testing/jest-setup.ts"],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  // The first render transpiles React Native when Jest's cache is cold.
+  testTimeout: 300_000,
+};

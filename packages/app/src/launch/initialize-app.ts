@@ -1,0 +1,27 @@
+import { t } from "i18next";
+
+import { useCanvasPreferences } from "../canvas/canvas-preferences";
+import { showToast } from "../components/ui/toast";
+import type { KeyValueStore, Services } from "../services/services";
+import { loadFonts } from "../styles/fonts";
+import { useEntitlementStore } from "../subscription/entitlement-store";
+
+function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
+  return {
+    getItem: (key) => keyValueStore.getItem(key),
+    setItem: (key, value) =>
+      keyValueStore.setItem(key, value).catch(() => {
+        showToast({ message: t("launch.preferencesNotSaved"), isError: true });
+      }),
+  };
+}
+
+/** Loads everything that the first screen depends on. */
+export async function initializeApp(services: Services): Promise<void> {
+  const keyValueStore = reportWriteFailures(services.keyValueStore);
+  await Promise.all([
+    loadFonts(),
+    useEntitlementStore.loadState(keyValueStore),
+    useCanvasPreferences.loadState(keyValueStore),
+  ]);
+}

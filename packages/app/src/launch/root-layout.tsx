@@ -1,0 +1,38 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useState } from "react";
+import { SystemBars } from "react-native-edge-to-edge";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { OverlayProvider } from "../components/ui/overlay-provider";
+import { launchThemeName } from "../styles/launch-theme";
+import { InitializationBoundary } from "./initialization-boundary";
+import { RootStack } from "./root-stack";
+
+function createQueryClient(): QueryClient {
+  // Most queries read local files, so none may pause while the device is offline.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false },
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+export function RootLayout() {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <SystemBars style={launchThemeName === "dark" ? "light" : "dark"} />
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <OverlayProvider>
+            <InitializationBoundary>
+              <RootStack />
+            </InitializationBoundary>
+          </OverlayProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

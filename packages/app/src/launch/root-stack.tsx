@@ -1,0 +1,23 @@
+import { Stack } from "expo-router";
+
+import { useServices } from "../services/services-context";
+import { launchTheme } from "../styles/launch-theme";
+import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
+
+export function RootStack() {
+  const { billing, storeAccount } = useServices();
+  useEntitlementRefresh(billing, storeAccount);
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        contentStyle: { backgroundColor: launchTheme.colors.screen },
+        // On iOS, a stroke from the left edge would otherwise navigate back.
+        gestureEnabled: route.name !== "artwork/[id]",
+        // A native modal would cover the app's dialogs and toasts.
+        animation: route.name === "paywall" ? "slide_from_bottom" : "default",
+      })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  type DirectoryEntry,
+  type FileStore,
+  StorageFullError,
+} from "@filbert/engine/storage/file-store";
+import { Directory, File, Paths } from "expo-file-system";
+
+/** The platforms report a full disk in localized text only, so free space identifies it. */
+const LOW_STORAGE_BYTE_COUNT = 16 * 1024 * 1024;
+
+async function writeNewFile(file: File, bytes: Uint8Array): Promise<void> {
+  // iOS cannot open a file that does not exist.
+  file.create({ intermediates: true });
+  const handle = file.open();
+  try {
+    await handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+  if (file.size !== bytes.length) {
+    throw new Error(`${file.uri} has ${file.size} bytes after writing ${bytes.length}`);
+  }
+}
+
+function toDirectoryEntry(item: Directory | File): DirectoryEntry {
+  if (item instanceof Directory) return { name: item.name, isDirectory: true, byteCount: 0 };
+  return { name: item.name, isDirectory: false, byteCount: item.size };
+}
+
+export function createDeviceFileStore(rootDirectory: Directory): FileStore {
+  return {
+    readFile: (path) => new File(rootDirectory, path).bytes(),
+    readFileSync: (path) => new File(rootDirectory, path).bytesSync(),
+    async createFile(path, bytes) {
+      try {
+        await writeNewFile(new File(rootDirectory, path), bytes);
+      } catch (error) {
+        const isFull = Paths.availableDiskSpace < bytes.length + LOW_STORAGE_BYTE_COUNT;
+        throw isFull ? new StorageFullError(path, { cause: error }) : error;
+      }
+    },
+    async listDirectory(path) {
+      const directory = new Directory(rootDirectory, path);
+      return directory.exists ? directory.list().map(toDirectoryEntry) : [];
+    },
+    async deletePath(path) {
+      // `exists` is true only for the class that matches the path's type.
+      const items = [new File(rootDirectory, path), new Directory(rootDirectory, path)];
+      items.find((item) => item.exists)?.delete();
+    },
+    getUri: (path) => new File(rootDirectory, path).uri,
+  };
+}
