@@ -1,0 +1,20 @@
+import type { Services } from "@filbert/app/src/services/services";
+import type { Graphics } from "@filbert/engine/graphics/graphics";
+
+import { FakeBilling } from "./billing";
+import { MemoryFileStore } from "./memory-file-store";
+import { MemoryKeyValueStore } from "./memory-key-value-store";
+
+/** Returns services that keep everything in memory. */
+export function createFakeServices(graphics: Graphics) {
+  const billing = new FakeBilling();
+  return {
+    graphics,
+    fileStore: new MemoryFileStore(),
+    keyValueStore: new MemoryKeyValueStore(),
+    haptics: { playTick() {} },
+    billing,
+    storeAccount: billing,
+    createId: () => crypto.randomUUID(),
+  } satisfies Services;
+}

@@ -1,0 +1,25 @@
+import type loadCanvasKit from "canvaskit-wasm";
+import { registerRootComponent } from "expo";
+
+import { DesktopFrame } from "./desktop-frame";
+
+/** Defined by the script element in public/index.html. */
+declare const CanvasKitInit: typeof loadCanvasKit;
+
+const MAX_PHONE_SHORT_SIDE_PX = 500;
+
+const isDesktopWindow =
+  window.top === window && Math.min(innerWidth, innerHeight) > MAX_PHONE_SHORT_SIDE_PX;
+
+async function startPreviewApp(): Promise<void> {
+  // Skia reads the global when it is imported, so the app is evaluated only afterward.
+  globalThis.CanvasKit = await CanvasKitInit();
+  const previewApp: typeof import("./preview-app") = require("./preview-app");
+  await previewApp.registerPreviewApp();
+}
+
+if (isDesktopWindow) {
+  registerRootComponent(DesktopFrame);
+} else {
+  void startPreviewApp();
+}

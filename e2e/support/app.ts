@@ -1,0 +1,17 @@
+import { test as baseTest, expect, type Page } from "@playwright/test";
+
+/** Playwright's `test`, which also fails on an uncaught error in the page. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const uncaughtErrors: Error[] = [];
+    page.on("pageerror", (error) => uncaughtErrors.push(error));
+    await runTest(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+/** Starts the app as from its icon. A second call is a restart, which keeps stored data. */
+export async function launchApp(page: Page) {
+  await page.goto("/");
+  await page.waitForFunction(() => window.devControls !== undefined);
+}

@@ -1,0 +1,42 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { defineConfig } from "@playwright/test";
+
+const previewUrl = `http://localhost:${process.env.PORT ?? 8081}`;
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const candidatePaths = ["chromium", "chromium-browser"].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!chromiumPath) throw new Error("chromium is not on PATH and CHROMIUM_PATH is not set");
+  return chromiumPath;
+}
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/build-bundle.ts",
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: previewUrl,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"],
+    },
+  },
+  webServer: {
+    command: "npm run dev",
+    url: previewUrl,
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+  },
+});
