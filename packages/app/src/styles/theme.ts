@@ -11,6 +11,7 @@ const lightColors = {
   /** Translucent, so that it reads on any surface. */
   pressedFill: "rgba(0, 0, 0, 0.07)",
   selectedFill: "rgba(35, 153, 86, 0.12)",
+  swatchBorder: "rgba(0, 0, 0, 0.14)",
   sliderFill: "#c9c9cf",
   text: "#1a1a1e",
   mutedText: "#71717a",
@@ -36,6 +37,7 @@ const darkColors: typeof lightColors = {
   border: "#323534",
   pressedFill: "rgba(255, 255, 255, 0.09)",
   selectedFill: "rgba(124, 203, 160, 0.16)",
+  swatchBorder: "rgba(255, 255, 255, 0.24)",
   sliderFill: "#5c605f",
   text: "#fafafa",
   mutedText: "#a1a5a4",

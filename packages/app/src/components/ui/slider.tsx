@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 
 import { launchTheme } from "../../styles/launch-theme";
+import { GradientFill } from "./gradient-fill";
 import { getTrackFraction, incrementSliderValue, type SliderScale } from "./slider-scale";
 import { Text } from "./text";
 import { useSliderGesture } from "./use-slider-gesture";
@@ -23,6 +24,8 @@ interface SliderProps extends SliderScale {
   /** Called once when a drag or tap ends. */
   readonly onCommit?: (value: number) => void;
   readonly isDisabled?: boolean;
+  /** Replaces the fill of a horizontal track with a gradient. */
+  readonly gradientColors?: readonly string[];
 }
 
 interface SliderTrackProps extends SliderProps {
@@ -70,6 +73,7 @@ export function SliderTrack({
   isDisabled = false,
   isVertical = false,
   tooltipSide = "top",
+  gradientColors,
   ...scale
 }: SliderTrackProps) {
   const [trackLength, setTrackLength] = useState(TRACK_THICKNESS_PT);
@@ -116,7 +120,14 @@ export function SliderTrack({
         ]}
       >
         <View style={[styles.track, isVertical && styles.verticalTrack]}>
-          <View style={[styles.fill, isVertical ? { height: fillLength } : { width: fillLength }]}>
+          {gradientColors && <GradientFill colors={gradientColors} />}
+          <View
+            style={[
+              styles.fill,
+              !gradientColors && styles.solidFill,
+              isVertical ? { height: fillLength } : { width: fillLength },
+            ]}
+          >
             <View style={styles.thumb} />
           </View>
         </View>
@@ -164,13 +175,13 @@ const styles = StyleSheet.create((theme) => ({
   verticalTrack: { flex: 1 },
   fill: {
     alignItems: "flex-end",
-    backgroundColor: theme.colors.sliderFill,
     borderRadius: theme.radius.pill,
     bottom: 0,
     left: 0,
     padding: (TRACK_THICKNESS_PT - theme.size.sliderThumb) / 2,
     position: "absolute",
   },
+  solidFill: { backgroundColor: theme.colors.sliderFill },
   thumb: {
     backgroundColor: theme.colors.onFill,
     borderRadius: theme.radius.pill,

@@ -1,1 +1,24 @@
-export const colorMessages = {} as const;
+export const colorMessages = {
+  title: "Color",
+  pages: { picker: "Picker", sliders: "Sliders", palettes: "Palettes" },
+  current: "Current color {{color}}",
+  previous: "Previous color {{color}}",
+  recent: "Recent colors",
+  hex: "Hex color",
+  invalidHex: "Use 3 or 6 hex digits, like #FA0.",
+  square: "Saturation and brightness",
+  channels: { h: "Hue", s: "Saturation", v: "Brightness" },
+  palettes: {
+    starter: "Starter",
+    create: "New palette",
+    name: "Name",
+    defaultName: "Palette {{number}}",
+    addColor: "Add current color",
+    removeColor: "Remove {{color}}",
+    edit: "Edit palette",
+    rename: "Rename palette",
+    delete: "Delete palette",
+    deleteTitle: "Delete “{{name}}”?",
+    deleteMessage: "This can't be undone. Your artworks keep their colors.",
+  },
+} as const;
