@@ -1,0 +1,91 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+
+import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
+import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { createLayer, getLayer } from "@filbert/engine/artwork/revision";
+import { fillLayer } from "@filbert/engine/fill/fill-layer";
+import type { Graphics } from "@filbert/engine/graphics/graphics";
+import { decodeImage, getImageSize } from "@filbert/engine/graphics/images";
+import { createImageSource } from "@filbert/engine/paint/tile-sources";
+import { buildBitmap } from "@filbert/engine/tiles/build-bitmap";
+import { readTilePixels } from "@filbert/engine/tiles/draw-bitmap";
+import { TileCache } from "@filbert/engine/tiles/tile-cache";
+import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
+
+import type { Target } from "../../benchmarks/benchmark";
+
+const MAX_AREA_ERROR_PERCENT = 5;
+
+interface FillCase {
+  readonly image: string;
+  readonly seedPoint: readonly [number, number];
+  readonly threshold: number;
+  readonly gapSize: number;
+  readonly expectedArea: number;
+}
+
+/** Fills an empty layer under the line art, and counts its pixels with at least 50% coverage. */
+async function measureFillArea(
+  graphics: Graphics,
+  imageBytes: Uint8Array,
+  { seedPoint: [x, y], threshold, gapSize }: FillCase,
+): Promise<number> {
+  const host = { graphics, fileStore: new MemoryFileStore(), createId: randomUUID };
+  const tileCache = new TileCache(host, randomUUID());
+  const image = decodeImage(graphics, imageBytes);
+  const size = getImageSize(image);
+  const lineSource = createImageSource(graphics, size, image, getCanvasRect(size));
+  const bitmap = buildBitmap(tileCache, size, lineSource);
+  image.dispose();
+  const layers = [
+    createLayer({ id: "color", name: "Color" }),
+    createLayer({ id: "lines", name: "Lines", reference: true, bitmap }),
+  ];
+
+  const revision = await fillLayer(
+    tileCache,
+    { ...size, layers },
+    {
+      layerId: "color",
+      point: { x, y },
+      color: "red",
+      sampleMode: "referenceLayer",
+      selection: null,
+      threshold,
+      gapSize,
+      expansion: 0,
+    },
+  );
+
+  let area = 0;
+  for (const tile of getLayer(revision, "color").bitmap.values()) {
+    const bytes = readTilePixels(tileCache, tile);
+    area += bytes.filter((byte, index) => index % 4 === 3 && byte >= 128).length;
+  }
+  await tileCache.dispose();
+  return area;
+}
+
+export async function scoreCorpusSet(setDirectory: string): Promise<Target[]> {
+  const graphics = await loadGraphics();
+  const lines = (await readFile(path.join(setDirectory, "cases.jsonl"), "utf8")).split("\n");
+  const targets: Target[] = [];
+  for (const line of lines.filter((text) => text.trim() !== "")) {
+    const fillCase: FillCase = JSON.parse(line);
+    const { image, seedPoint, gapSize, expectedArea } = fillCase;
+    const area = await measureFillArea(
+      graphics,
+      await readFile(path.join(setDirectory, image)),
+      fillCase,
+    );
+    targets.push({
+      label: `${image} at ${seedPoint.join()} with gap ${gapSize}, area error in percent`,
+      value: (100 * Math.abs(area - expectedArea)) / expectedArea,
+      comparison: "<=",
+      bound: MAX_AREA_ERROR_PERCENT,
+    });
+  }
+  return targets;
+}
