@@ -1,0 +1,34 @@
+export const ADJUSTMENT_RANGES = {
+  hue: { minimum: -180, maximum: 180 },
+  saturation: { minimum: -100, maximum: 100 },
+  brightness: { minimum: -100, maximum: 100 },
+  blurRadius: { minimum: 0, maximum: 100 },
+} as const;
+
+export interface Adjustments {
+  /** Rotation of the hue in degrees. */
+  readonly hue: number;
+  /** From -100, which gives gray, to 100, which doubles the saturation. */
+  readonly saturation: number;
+  /** From -100, which gives black, to 100, which gives white. */
+  readonly brightness: number;
+  /** In canvas pixels: two standard deviations of the Gaussian. */
+  readonly blurRadius: number;
+  readonly isInverted: boolean;
+}
+
+export const NEUTRAL_ADJUSTMENTS: Adjustments = {
+  hue: 0,
+  saturation: 0,
+  brightness: 0,
+  blurRadius: 0,
+  isInverted: false,
+};
+
+export function hasColorAdjustment({ hue, saturation, brightness, isInverted }: Adjustments) {
+  return hue !== 0 || saturation !== 0 || brightness !== 0 || isInverted;
+}
+
+export function isNeutral(adjustments: Adjustments): boolean {
+  return !hasColorAdjustment(adjustments) && adjustments.blurRadius === 0;
+}

@@ -1,0 +1,99 @@
+import type { Point } from "../geometry/point";
+import type { Rect, Size } from "../geometry/rect";
+
+const QUARTER_TURN_RADIANS = Math.PI / 2;
+
+/** Positions content of `size`: scale about its center, rotate, then move the center to `center`. */
+export interface Placement {
+  readonly size: Size;
+  readonly center: Point;
+  /** A negative scale flips the content. */
+  readonly scaleX: number;
+  readonly scaleY: number;
+  /** Clockwise, in radians. */
+  readonly rotation: number;
+}
+
+export function createPlacement({ x, y, width, height }: Rect): Placement {
+  const center = { x: x + width / 2, y: y + height / 2 };
+  return { size: { width, height }, center, scaleX: 1, scaleY: 1, rotation: 0 };
+}
+
+export function rotateVector({ x, y }: Point, angle: number): Point {
+  "worklet";
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Returns the canvas position of `anchor`, whose coordinates run from -1 to 1 across the content. */
+export function getAnchorPoint(placement: Placement, anchor: Point): Point {
+  const { size, center, scaleX, scaleY, rotation } = placement;
+  const x = (anchor.x * size.width * scaleX) / 2;
+  const y = (anchor.y * size.height * scaleY) / 2;
+  const offset = rotateVector({ x, y }, rotation);
+  return { x: center.x + offset.x, y: center.y + offset.y };
+}
+
+export const CORNER_ANCHORS: readonly Point[] = [
+  { x: -1, y: -1 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+
+export function getCorners(placement: Placement): Point[] {
+  return CORNER_ANCHORS.map((anchor) => getAnchorPoint(placement, anchor));
+}
+
+/** Whether the placement only moves, flips and rotates by right angles, which needs no resampling. */
+export function isPixelExact({ scaleX, scaleY, rotation }: Placement): boolean {
+  const quarterTurnCount = rotation / QUARTER_TURN_RADIANS;
+  const isRightAngle = Math.abs(quarterTurnCount - Math.round(quarterTurnCount)) < 1e-9;
+  return isRightAngle && Math.abs(scaleX) === 1 && Math.abs(scaleY) === 1;
+}
+
+/**
+ * Returns the row-major 3×3 matrix from content pixels to the canvas. A pixel-exact placement is
+ * aligned to the pixel grid.
+ */
+export function getPlacementMatrix(placement: Placement): number[] {
+  const xAxis = rotateVector({ x: placement.scaleX, y: 0 }, placement.rotation);
+  const yAxis = rotateVector({ x: 0, y: placement.scaleY }, placement.rotation);
+  const origin = getAnchorPoint(placement, { x: -1, y: -1 });
+  const matrix = [xAxis.x, yAxis.x, origin.x, xAxis.y, yAxis.y, origin.y, 0, 0, 1];
+  return isPixelExact(placement) ? matrix.map(Math.round) : matrix;
+}
+
+/** Whether `placement` leaves content that was lifted from `bounds` where it was. */
+export function isIdentityPlacement(placement: Placement, bounds: Rect): boolean {
+  const identityMatrix = getPlacementMatrix(createPlacement(bounds));
+  return getPlacementMatrix(placement).every((value, index) => value === identityMatrix[index]);
+}
+
+/** Flips along an axis of the canvas, whatever the content's rotation. */
+export function flipPlacement(placement: Placement, axis: "horizontal" | "vertical"): Placement {
+  const flipped = { ...placement, rotation: -placement.rotation };
+  return axis === "horizontal"
+    ? { ...flipped, scaleX: -placement.scaleX }
+    : { ...flipped, scaleY: -placement.scaleY };
+}
+
+export function rotateQuarterTurn(placement: Placement): Placement {
+  return { ...placement, rotation: placement.rotation + QUARTER_TURN_RADIANS };
+}
+
+/** Returns the placement that transforms `otherBounds` as `placement` transforms `bounds`. */
+export function transferPlacement(
+  placement: Placement,
+  bounds: Rect,
+  otherBounds: Rect,
+): Placement {
+  const { center } = createPlacement(bounds);
+  const other = createPlacement(otherBounds);
+  const anchor = {
+    x: (2 * (other.center.x - center.x)) / bounds.width,
+    y: (2 * (other.center.y - center.y)) / bounds.height,
+  };
+  return { ...placement, size: other.size, center: getAnchorPoint(placement, anchor) };
+}
