@@ -1,9 +1,30 @@
+import type { BrushTool } from "@filbert/engine/brush/stroke-options";
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import type { Point } from "@filbert/engine/geometry/point";
 import type { PointerSample } from "@filbert/engine/input/input-event";
 import type { Pinch } from "@filbert/engine/view/pinch";
 import type { ViewTransform } from "@filbert/engine/view/view-transform";
 import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
+
+import type { Services } from "../services/services";
+
+export type ToolId =
+  | BrushTool
+  | "fill"
+  | "lasso"
+  | "transform"
+  | "adjust"
+  | "eyedropper"
+  | "symmetry";
+
+export interface ToolContext {
+  readonly editor: ArtworkEditor;
+  readonly services: Services;
+  selectTool(toolId: ToolId): void;
+  /** Returns to the last brush tool, or from the eyedropper to the tool before it. */
+  exitTool(): void;
+}
 
 /** A sample whose position and azimuth are on the canvas. It can lie outside the canvas bounds. */
 export interface ToolPointer extends PointerSample {
