@@ -1,4 +1,5 @@
 import type { Artwork } from "@filbert/engine/artwork/artwork";
+import type { GalleryEntry } from "@filbert/engine/gallery/gallery";
 import { z } from "zod";
 
 import { createPersistedStore } from "../state/persisted-store";
@@ -13,7 +14,17 @@ export const useGallerySortStore = createPersistedStore<{ sortOrder: SortOrder }
   initialState: { sortOrder: "lastEdited" },
 });
 
-export function compareArtworks(first: Artwork, second: Artwork, sortOrder: SortOrder): number {
+/** Entries that cannot be read have no date, and come last. */
+export function sortEntries(
+  entries: readonly GalleryEntry[],
+  sortOrder: SortOrder,
+): GalleryEntry[] {
+  const readyEntries = entries.filter((entry) => entry.status === "ready");
+  readyEntries.sort((first, second) => compareArtworks(first.artwork, second.artwork, sortOrder));
+  return [...readyEntries, ...entries.filter((entry) => entry.status !== "ready")];
+}
+
+function compareArtworks(first: Artwork, second: Artwork, sortOrder: SortOrder): number {
   switch (sortOrder) {
     case "lastEdited":
       return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);

@@ -25,6 +25,9 @@ const lightColors = {
   backdrop: "rgba(0, 0, 0, 0.4)",
   /** Untinted, because a tint changes how painted colors look. */
   canvasSurround: "#d9d9d9",
+  /** The two colors of the transparency checkerboard, which are the same in both themes. */
+  paper: "#ffffff",
+  checker: "#e2e2e2",
 };
 
 const darkColors: typeof lightColors = {
@@ -49,6 +52,8 @@ const darkColors: typeof lightColors = {
   onFill: "#ffffff",
   backdrop: "rgba(0, 0, 0, 0.6)",
   canvasSurround: "#2b2b2b",
+  paper: lightColors.paper,
+  checker: lightColors.checker,
 };
 
 const metrics = {
@@ -69,6 +74,7 @@ const metrics = {
   opacity: { disabled: 0.5, pressed: 0.75 },
   shadow: {
     floating: "0 2px 12px rgba(0, 0, 0, 0.16)",
+    paper: "0 1px 3px rgba(0, 0, 0, 0.14)",
     thumb: "0 1px 3px rgba(0, 0, 0, 0.3)",
   },
 };

@@ -28,6 +28,10 @@ interface SliderProps extends SliderScale {
   readonly gradientColors?: readonly string[];
 }
 
+interface LabeledSliderProps extends SliderProps {
+  readonly description?: string;
+}
+
 interface SliderTrackProps extends SliderProps {
   /** A vertical track fills its parent's height and has its maximum at the top. */
   readonly isVertical?: boolean;
@@ -36,7 +40,7 @@ interface SliderTrackProps extends SliderProps {
 }
 
 /** A horizontal slider under its label and value. */
-export function Slider({ onChange, onCommit, ...trackProps }: SliderProps) {
+export function Slider({ description, onChange, onCommit, ...trackProps }: LabeledSliderProps) {
   const { label, value, formatValue = String } = trackProps;
   const [uncommittedValue, setUncommittedValue] = useState<number | null>(null);
   return (
@@ -47,6 +51,11 @@ export function Slider({ onChange, onCommit, ...trackProps }: SliderProps) {
           {formatValue(uncommittedValue ?? value)}
         </Text>
       </View>
+      {description !== undefined && (
+        <Text variant="caption" tone="muted">
+          {description}
+        </Text>
+      )}
       <SliderTrack
         {...trackProps}
         tooltipSide="none"

@@ -1,0 +1,1 @@
+export { NewCanvasScreen as default } from "../gallery/new-canvas/new-canvas-screen";
