@@ -26,8 +26,8 @@ export class FakeBilling implements Billing, StoreAccount {
   purchaseOutcome: PurchaseOutcome = "purchased";
   /** While true, each call to the store rejects. */
   isUnreachable = false;
-  /** A plan that was bought on another device, which only `restore` finds. */
-  restorablePlan: Plan | null = null;
+  /** While true, `restore` finds a yearly plan that was bought on another device. */
+  hasRestorablePlan = false;
   /** The dev backend keys its Studio Assist quota by this id. */
   readonly subscriptionId = Math.random().toString(36).slice(2);
 
@@ -50,7 +50,7 @@ export class FakeBilling implements Billing, StoreAccount {
 
   async restore(): Promise<StoreEntitlement> {
     this.assertReachable();
-    if (this.restorablePlan !== null) this.startPeriod(this.restorablePlan);
+    if (this.hasRestorablePlan) this.startPeriod("yearly");
     return this.getEntitlement();
   }
 
