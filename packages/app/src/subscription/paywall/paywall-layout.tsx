@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+interface PaywallLayoutProps {
+  readonly form: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** Keeps `form` in view: below the scrolling `children` in portrait, beside them in landscape. */
+export function PaywallLayout({ form, children }: PaywallLayoutProps) {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  return (
+    <View style={[styles.pane, isLandscape && styles.sideBySide]}>
+      <ScrollView style={styles.pane}>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={isLandscape ? styles.pane : styles.bottomPane}
+      >
+        <View style={styles.form}>{form}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  pane: { flex: 1 },
+  sideBySide: { flexDirection: "row" },
+  bottomPane: {
+    borderTopColor: theme.colors.border,
+    borderTopWidth: 1,
+    flexGrow: 0,
+    maxHeight: "50%",
+  },
+  content: {
+    gap: theme.space.xl,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+  form: { gap: theme.space.sm, paddingHorizontal: theme.space.lg, paddingVertical: theme.space.md },
+}));
