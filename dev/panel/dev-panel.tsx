@@ -1,0 +1,21 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import type { DevControls } from "../dev-controls";
+import { BillingSection } from "./billing-section";
+import { PANEL_COLORS } from "./panel-inputs";
+import { StorageSection } from "./storage-section";
+
+/** Controls the fakes. It imports no app component, because it also renders without the app. */
+export function DevPanel({ controls }: { readonly controls: DevControls }) {
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
+      <BillingSection billing={controls.billing} />
+      {controls.storage && <StorageSection storage={controls.storage} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: PANEL_COLORS.background, borderRadius: 16, flexGrow: 0, width: 336 },
+  sections: { gap: 24, padding: 16 },
+});
