@@ -72,3 +72,15 @@ export function isolateLayer(revision: Revision, layerId: string): Revision {
   const { name, bitmap } = getLayer(revision, layerId);
   return { ...revision, layers: [createLayer({ id: layerId, name, bitmap })] };
 }
+
+/** Returns the nearest unclipped layer at or below the given one. */
+export function getClippingBase(revision: Revision, layerId: string): Layer {
+  const layer = getLayer(revision, layerId);
+  const candidates = revision.layers.slice(0, revision.layers.indexOf(layer) + 1);
+  return candidates.findLast(({ clipped }) => !clipped) ?? layer;
+}
+
+/** A layer is also hidden when the layer that it is clipped to is. */
+export function isLayerHidden(revision: Revision, layerId: string): boolean {
+  return !getLayer(revision, layerId).visible || !getClippingBase(revision, layerId).visible;
+}

@@ -1,4 +1,4 @@
-import type { Layer, Revision } from "../artwork/revision";
+import { getClippingBase, type Layer, type Revision } from "../artwork/revision";
 import { getLayerIndex } from "../layers/layer-commands";
 
 interface LayerSplit {
@@ -14,9 +14,7 @@ interface LayerSplit {
 export function splitLayers(revision: Revision, layerId: string): LayerSplit {
   const { layers } = revision;
   const editedIndex = getLayerIndex(revision, layerId);
-  let startIndex = editedIndex;
-  while (startIndex > 0 && layers[startIndex]?.clipped) startIndex--;
-
+  const startIndex = layers.indexOf(getClippingBase(revision, layerId));
   const lastBlendedIndex = layers.findLastIndex(
     (layer) => layer.visible && !layer.clipped && layer.blendMode !== "normal",
   );

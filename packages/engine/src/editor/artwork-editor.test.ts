@@ -1,12 +1,12 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { describe, expect, it } from "vitest";
 
-import { createLayer } from "../artwork/revision";
-import { deleteLayer, insertLayer, updateLayer } from "../layers/layer-commands";
+import { deleteLayer } from "../layers/layer-commands";
 import { applyPaintInSlices } from "../paint/apply-paint";
 import { createRectOperation, paintRect } from "../testing/paint-rect";
 import { readCompositePixel } from "../testing/pixels";
 import { createTestEditor, reopenEditor } from "../testing/test-editor";
+import { addLayer, updateActiveLayer } from "../testing/test-layers";
 
 const graphics = await loadGraphics();
 
@@ -17,13 +17,7 @@ const BLUE = [0, 0, 255, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
 function setOpacity(editor, opacity, options) {
-  const { revision, activeLayerId } = editor.store.getState();
-  editor.commit(updateLayer(revision, activeLayerId, { opacity }), options);
-}
-
-function addLayer(editor, id) {
-  const { revision, activeLayerId: layerId } = editor.store.getState();
-  editor.commit(insertLayer(revision, createLayer({ id, name: id }), { side: "above", layerId }));
+  updateActiveLayer(editor, { opacity }, options);
 }
 
 function countUndoSteps(editor) {

@@ -7,7 +7,7 @@ import type { TileCache } from "../tiles/tile-cache";
 import { type EditorStore, getHistoryState } from "./editor-state";
 import type { ThumbnailWriter } from "./thumbnail";
 
-export const SAVE_RETRY_INTERVAL_MS = 3000;
+const SAVE_RETRY_INTERVAL_MS = 3000;
 
 /** The thumbnail and cleanup wait for a pause in painting of this length. */
 const IDLE_DELAY_MS = 2000;

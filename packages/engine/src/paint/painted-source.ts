@@ -1,6 +1,6 @@
 import { BlendMode, type SkCanvas } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import { getLayer, type Revision } from "../artwork/revision";
+import { getLayer, isLayerHidden, type Revision } from "../artwork/revision";
 import type { Rect } from "../geometry/rect";
 import { drawGroup, drawImage, type DrawStyle } from "../graphics/drawing";
 import type { Tile } from "../tiles/tile";
@@ -112,9 +112,10 @@ export function createPaintedSource(
 ): TileSource {
   const { source, mode, selection } = operation;
   const layer = getLayer(revision, operation.layerId);
+  const isHidden = isLayerHidden(revision, layer.id);
 
   function canChangeTile(tileIndex: number): boolean {
-    if (!layer.visible || operation.opacity === 0) return false;
+    if (isHidden || operation.opacity === 0) return false;
     if (selection !== null && !selection.has(tileIndex)) return false;
     if (layer.alphaLock && (mode === "erase" || mode === "behind")) return false;
     return layer.bitmap.has(tileIndex) || (!layer.alphaLock && mode !== "erase");

@@ -1,6 +1,6 @@
 import { isolateLayer } from "../artwork/revision";
 import { renderCompositeRegion } from "../compositor/render-composite";
-import { readImagePixels } from "../graphics/images";
+import { readImagePixels, renderImage } from "../graphics/images";
 import { getCanvasRect } from "../tiles/tile-grid";
 
 // Every function here returns premultiplied RGBA values.
@@ -47,4 +47,28 @@ export function getMaxDifference(first, second) {
     maxDifference = Math.max(maxDifference, Math.abs(first[index] - second[index]));
   }
   return maxDifference;
+}
+
+export function getAlphaChannel(pixels) {
+  return pixels.filter((_, index) => index % 4 === 3);
+}
+
+/** Draws one frame of the screen picture, after `transformCanvas`, into an image of `size`. */
+export function readFramePixels(editor, view = {}) {
+  const { size = editor.store.getState().revision, viewScale = 1, transformCanvas } = view;
+  const picture = editor.screen.recordPicture(viewScale);
+  const image = renderImage(editor.host.graphics, size, (canvas) => {
+    transformCanvas?.(canvas);
+    canvas.drawPicture(picture);
+  });
+  const pixels = readImagePixels(editor.host.graphics, image);
+  image.dispose();
+  picture.dispose();
+  return pixels;
+}
+
+/** Like readFramePixels, once no compositing is pending. */
+export function readScreenPixels(editor, view) {
+  while (!editor.screen.isCurrent) editor.screen.recordPicture(1).dispose();
+  return readFramePixels(editor, view);
 }

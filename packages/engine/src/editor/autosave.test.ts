@@ -1,0 +1,216 @@
+import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { afterEach, describe, expect, it, vi } from "vitest";
+
+import { decodeImage, readImagePixels } from "../graphics/images";
+import { getArtworkPath } from "../storage/artwork-paths";
+import { paintRect } from "../testing/paint-rect";
+import { readCompositePixel } from "../testing/pixels";
+import { createTestEditor, openFileCopy, reopenEditor } from "../testing/test-editor";
+import { closeArtworkEditor, openArtworkEditor } from "./open-editors";
+
+const graphics = await loadGraphics();
+
+const CANVAS_RECT = { x: 0, y: 0, width: 64, height: 64 };
+const RED = [255, 0, 0, 255];
+const BLUE = [0, 0, 255, 255];
+
+function waitForSaveStatus(editor, expectedStatus) {
+  return vi.waitFor(() => expect(editor.store.getState().saveStatus).toBe(expectedStatus));
+}
+
+function listFiles(editor, directory) {
+  const path = getArtworkPath(editor.store.getState().artwork.id, directory);
+  return editor.host.fileStore.getFilePaths(path);
+}
+
+async function readStoredPixel(editor) {
+  return readCompositePixel(await openFileCopy(editor), 5, 5);
+}
+
+async function paintAndFlush(editor, cssColor) {
+  paintRect(editor, CANVAS_RECT, cssColor);
+  await editor.flush();
+}
+
+/** Returns an editor that has saved red, and holds blue that it could not save. */
+async function createEditorWithFullDisk() {
+  const editor = await createTestEditor(graphics, CANVAS_RECT);
+  await paintAndFlush(editor, "red");
+  editor.host.fileStore.isFull = true;
+  await paintAndFlush(editor, "blue");
+  return editor;
+}
+
+function installFakeClock() {
+  vi.useFakeTimers({ shouldAdvanceTime: true, toFake: ["Date", "setTimeout", "clearTimeout"] });
+}
+
+afterEach(() => vi.useRealTimers());
+
+describe("autosave", () => {
+  it("stores an edit without being asked", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+
+    paintRect(editor, CANVAS_RECT, "red");
+    await waitForSaveStatus(editor, "saved");
+
+    expect(await readStoredPixel(editor)).toEqual(RED);
+  });
+
+  it("stores an edit that is made during a save", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    const { fileStore } = editor.host;
+    vi.spyOn(fileStore, "createFile").mockImplementationOnce((path, bytes) => {
+      paintRect(editor, CANVAS_RECT, "blue");
+      return fileStore.createFile(path, bytes);
+    });
+
+    paintRect(editor, CANVAS_RECT, "red");
+    await waitForSaveStatus(editor, "saved");
+
+    expect(await readStoredPixel(editor)).toEqual(BLUE);
+  });
+
+  it("writes only a manifest for an undo", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    await paintAndFlush(editor, "red");
+    const createFile = vi.spyOn(editor.host.fileStore, "createFile");
+
+    editor.undo();
+    await waitForSaveStatus(editor, "saved");
+
+    expect(createFile.mock.calls.map(([path]) => path.split("/")[2])).toEqual(["manifests"]);
+  });
+
+  it("updates the thumbnail after a pause", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    paintRect(editor, CANVAS_RECT, "red");
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    const { id, thumbnailPath } = editor.store.getState().artwork;
+    const bytes = editor.host.fileStore.readFileSync(getArtworkPath(id, thumbnailPath));
+    const pixels = readImagePixels(graphics, decodeImage(graphics, bytes));
+    expect([...pixels.subarray(0, 4)]).toEqual(RED);
+  });
+});
+
+describe("a full disk", () => {
+  it("is reported", async () => {
+    const editor = await createEditorWithFullDisk();
+
+    expect(editor.store.getState().saveStatus).toBe("storageFull");
+  });
+
+  it("keeps the previous version", async () => {
+    const editor = await createEditorWithFullDisk();
+
+    expect(await readStoredPixel(editor)).toEqual(RED);
+  });
+
+  it("is retried without another edit", async () => {
+    installFakeClock();
+    const editor = await createEditorWithFullDisk();
+
+    editor.host.fileStore.isFull = false;
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(await readStoredPixel(editor)).toEqual(BLUE);
+  });
+
+  it("keeps the unsaved work when the artwork is closed and opened again", async () => {
+    const editor = await createEditorWithFullDisk();
+
+    await closeArtworkEditor(editor);
+    const reopened = await openArtworkEditor(editor.host, editor.store.getState().artwork.id);
+
+    expect(readCompositePixel(reopened, 5, 5)).toEqual(BLUE);
+  });
+
+  it("saves and frees a closed artwork once there is room", async () => {
+    installFakeClock();
+    const editor = await createEditorWithFullDisk();
+    await closeArtworkEditor(editor);
+
+    editor.host.fileStore.isFull = false;
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(await readStoredPixel(editor)).toEqual(BLUE);
+    expect(editor.tileCache.byteCount).toBe(0);
+  });
+});
+
+describe("cleanup", () => {
+  async function paintAndUndo(editor, cssColors) {
+    for (const cssColor of cssColors) {
+      await paintAndFlush(editor, cssColor);
+      editor.undo();
+    }
+  }
+
+  it("deletes the tiles of discarded redo steps on close", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    await paintAndUndo(editor, ["red", "lime", "cyan"]);
+    await paintAndFlush(editor, "blue");
+
+    await closeArtworkEditor(editor);
+
+    expect(listFiles(editor, "tiles")).toHaveLength(1);
+  });
+
+  it("keeps the undo history on close", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    for (const cssColor of ["red", "lime", "blue"]) await paintAndFlush(editor, cssColor);
+    await closeArtworkEditor(editor);
+    const reopened = await openFileCopy(editor);
+
+    reopened.undo();
+    reopened.undo();
+
+    expect(readCompositePixel(reopened, 5, 5)).toEqual(RED);
+  });
+
+  it("keeps a version that survives the loss of the last minute's writes", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    const { files } = editor.host.fileStore;
+    await paintAndFlush(editor, "red");
+    const durablePaths = new Set(files.keys());
+    vi.setSystemTime(Date.now() + 61_000);
+    editor.undo();
+    await paintAndUndo(editor, ["lime", "cyan", "blue"]);
+    await closeArtworkEditor(editor);
+
+    const recentPaths = [...files.keys()].filter((path) => !durablePaths.has(path));
+    for (const path of recentPaths) files.delete(path);
+
+    expect(await readStoredPixel(editor)).toEqual(RED);
+  });
+
+  it("deletes old manifests while the artwork stays open", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    for (const cssColor of ["red", "lime", "blue"]) await paintAndFlush(editor, cssColor);
+    vi.setSystemTime(Date.now() + 61_000);
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(listFiles(editor, "manifests")).toHaveLength(2);
+  });
+
+  it("can store a revision that a tool held outside the history during a cleanup", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    await paintAndFlush(editor, "red");
+    const heldRevision = editor.store.getState().revision;
+    editor.undo();
+    await paintAndUndo(editor, ["lime", "cyan"]);
+    vi.setSystemTime(Date.now() + 61_000);
+    await vi.advanceTimersByTimeAsync(5000);
+
+    editor.commit(heldRevision);
+
+    expect(readCompositePixel(await reopenEditor(editor), 5, 5)).toEqual(RED);
+  });
+});
