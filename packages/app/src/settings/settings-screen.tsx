@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../components/ui/screen";
+import { SubscriptionSection } from "../subscription/subscription-section";
+import { AboutSection } from "./about-section";
 import { CanvasSection } from "./canvas-section";
 import { StylusSection } from "./stylus-section";
 
@@ -10,6 +12,8 @@ export function SettingsScreen() {
     <Screen title={t("settings.title")}>
       <CanvasSection />
       <StylusSection />
+      <SubscriptionSection />
+      <AboutSection />
     </Screen>
   );
 }

@@ -22,4 +22,5 @@ export const settingsMessages = {
     label: "Pressure sensitivity",
     description: "Raise it if you have a light hand.",
   },
+  about: "About",
 } as const;
