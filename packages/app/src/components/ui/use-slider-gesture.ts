@@ -1,10 +1,5 @@
 import { useRef, useState } from "react";
-import {
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-  type PanGestureConfig,
-} from "react-native-gesture-handler";
+import { useCompetingGestures, usePanGesture, useTapGesture } from "react-native-gesture-handler";
 
 import type { Point } from "@filbert/engine/geometry/point";
 
@@ -13,9 +8,8 @@ import { getSliderValue, getTrackFraction, type SliderScale } from "./slider-sca
 
 const { sliderTrack: TRACK_THICKNESS_PT, control: THUMB_TARGET_PT } = launchTheme.size;
 
-const VERTICAL_ACTIVATION: PanGestureConfig = { minDistance: 2 };
-// A vertical swipe fails the pan, which leaves it to the scroll view around the slider.
-const HORIZONTAL_ACTIVATION: PanGestureConfig = { activeOffsetX: [-3, 3], failOffsetY: [-10, 10] };
+const ACTIVATION_OFFSET_PT: [number, number] = [-3, 3];
+const FAILURE_OFFSET_PT: [number, number] = [-10, 10];
 
 interface SliderGestureOptions {
   readonly scale: SliderScale;
@@ -46,11 +40,13 @@ export function useSliderGesture({
   }
 
   // The callbacks set React state and use a ref, so they run on the JavaScript thread.
-  const sharedConfig = { disableReanimated: true, enabled: !isDisabled };
-
   const pan = usePanGesture({
-    ...sharedConfig,
-    ...(isVertical ? VERTICAL_ACTIVATION : HORIZONTAL_ACTIVATION),
+    disableReanimated: true,
+    enabled: !isDisabled,
+    activeOffsetX: isVertical ? undefined : ACTIVATION_OFFSET_PT,
+    activeOffsetY: isVertical ? ACTIVATION_OFFSET_PT : undefined,
+    // A vertical swipe fails a horizontal slider, which leaves it to the scroll view around it.
+    failOffsetY: isVertical ? undefined : FAILURE_OFFSET_PT,
     onBegin: (event) => {
       // A drag that starts on the thumb keeps its offset, so that the value does not jump.
       const offset = getTravelPosition(event) - getTrackFraction(scale, value) * travelLength;
@@ -76,7 +72,8 @@ export function useSliderGesture({
   });
 
   const tap = useTapGesture({
-    ...sharedConfig,
+    disableReanimated: true,
+    enabled: !isDisabled,
     maxDistance: 10,
     onActivate: (event) => {
       const nextValue = getSliderValue(scale, getTravelPosition(event) / travelLength);
