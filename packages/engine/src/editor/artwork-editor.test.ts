@@ -20,6 +20,11 @@ function setOpacity(editor, opacity, options) {
   updateActiveLayer(editor, { opacity }, options);
 }
 
+function commitSelection(editor, bounds, undoGroup) {
+  const selection = { mask: new Map(), bounds, outline: [] };
+  editor.commit({ ...editor.store.getState().revision }, { selection, undoGroup });
+}
+
 function countUndoSteps(editor) {
   let stepCount = 0;
   for (; editor.store.getState().canUndo; stepCount++) editor.undo();
@@ -109,6 +114,26 @@ describe("history", () => {
     editor.undo();
 
     expect(editor.store.getState().selection).toBe(selection);
+  });
+
+  it("restores the selection from before a whole undo group", async () => {
+    const editor = await createTestEditor(graphics);
+    for (const bounds of [LEFT_RECT, RIGHT_RECT]) commitSelection(editor, bounds, "threshold");
+
+    editor.undo();
+
+    expect(editor.store.getState().selection).toBeNull();
+  });
+
+  it("does not store the steps that only changed the selection", async () => {
+    const editor = await createTestEditor(graphics);
+    commitSelection(editor, LEFT_RECT);
+    setOpacity(editor, 0.5);
+    commitSelection(editor, RIGHT_RECT);
+
+    const reopened = await reopenEditor(editor);
+
+    expect(countUndoSteps(reopened)).toBe(1);
   });
 });
 

@@ -7,6 +7,7 @@ import type { Rect } from "../geometry/rect";
 import type { DrawCallback } from "../graphics/drawing";
 import { type History, pushEntry, redoEntry, undoEntry } from "../history/history";
 import { getNextActiveLayerId } from "../layers/layer-commands";
+import { LayerThumbnails } from "../layers/layer-thumbnails";
 import { applyPaint } from "../paint/apply-paint";
 import type { PaintOperation } from "../paint/paint-operation";
 import type { Selection } from "../selection/selection";
@@ -34,6 +35,7 @@ interface SelectionChange {
 export class ArtworkEditor {
   readonly store: EditorStore;
   readonly screen: ScreenComposite;
+  readonly layerThumbnails: LayerThumbnails;
   private readonly autosave: Autosave;
   private readonly editQueue = new TaskQueue();
   private readonly selectionChanges = new WeakMap<Revision, SelectionChange>();
@@ -59,6 +61,7 @@ export class ArtworkEditor {
     const thumbnailWriter = new ThumbnailWriter(host, tileCache, artwork);
     this.autosave = new Autosave(this.store, storage, tileCache, thumbnailWriter);
     this.screen = new ScreenComposite(tileCache, history.current, artwork.background);
+    this.layerThumbnails = new LayerThumbnails(tileCache);
     tileCache.onTileDamaged = () => this.store.setState({ hasDamagedTiles: true });
     try {
       this.screen.showPlaceholder((canvas) => drawThumbnail(host, canvas, artwork));
@@ -93,7 +96,9 @@ export class ArtworkEditor {
     const isSameStep = undoGroup !== undefined && undoGroup === this.lastUndoGroup;
     const history = isSameStep ? undoEntry(state.history) : state.history;
     if (selection !== undefined) {
-      this.selectionChanges.set(revision, { before: state.selection, after: selection });
+      const replacedChange = isSameStep ? this.selectionChanges.get(state.revision) : undefined;
+      const before = replacedChange ? replacedChange.before : state.selection;
+      this.selectionChanges.set(revision, { before, after: selection });
     }
     this.setHistory(pushEntry(history, revision), { selection, undoGroup });
   }
@@ -188,14 +193,19 @@ export class ArtworkEditor {
   /** Saves and frees the editor. Returns false, and leaves it usable, when the save failed. */
   async close(): Promise<boolean> {
     const isClosed = await this.editQueue.runTask(() => this.autosave.finish());
-    if (isClosed) this.screen.dispose();
+    if (isClosed) this.disposeImages();
     return isClosed;
   }
 
   /** Frees the editor without saving. */
   async discard(): Promise<void> {
     await this.autosave.stop();
+    this.disposeImages();
+  }
+
+  private disposeImages(): void {
     this.screen.dispose();
+    this.layerThumbnails.dispose();
   }
 
   private changeRunningEditCount(change: number): void {
@@ -210,6 +220,7 @@ export class ArtworkEditor {
     const state = this.store.getState();
     const { selection = state.selection, addedStrokeCount = 0 } = options;
     const revision = history.current;
+    const isSelectionStep = revision.layers === state.revision.layers;
     this.lastUndoGroup = options.undoGroup;
     this.screen.showRevision(revision);
     this.store.setState({
@@ -218,12 +229,12 @@ export class ArtworkEditor {
         ...state.artwork,
         width: revision.width,
         height: revision.height,
-        updatedAt: new Date().toISOString(),
+        updatedAt: isSelectionStep ? state.artwork.updatedAt : new Date().toISOString(),
         layerOrder: revision.layers.map(({ id }) => id),
         strokeCount: state.artwork.strokeCount + addedStrokeCount,
       },
       activeLayerId: getNextActiveLayerId(state.revision, revision, state.activeLayerId),
-      isThumbnailCurrent: false,
+      isThumbnailCurrent: isSelectionStep && state.isThumbnailCurrent,
       selection,
     });
     this.autosave.requestSave();

@@ -102,7 +102,7 @@ export class Autosave {
     if (thumbnailPath === null) return;
     this.store.setState((state) => ({
       artwork: { ...state.artwork, thumbnailPath },
-      isThumbnailCurrent: state.revision === revision,
+      isThumbnailCurrent: state.revision.layers === revision.layers,
     }));
     this.requestSave();
   }

@@ -42,3 +42,13 @@ export function mapHistory<Entry, Result>(
     redoStack: history.redoStack.map(mapEntry),
   };
 }
+
+/** Removes the steps that lead from an entry to the same entry. */
+export function removeRepeatedEntries<Entry>(history: History<Entry>): History<Entry> {
+  function filterStack(stack: readonly Entry[]): Entry[] {
+    return stack.filter((entry, index) => entry !== (stack[index + 1] ?? history.current));
+  }
+
+  const { undoStack, current, redoStack } = history;
+  return { undoStack: filterStack(undoStack), current, redoStack: filterStack(redoStack) };
+}

@@ -1,7 +1,7 @@
 import type { Artwork } from "../artwork/artwork";
 import type { Layer, Revision } from "../artwork/revision";
 import type { EngineHost } from "../editor/engine-host";
-import { type History, mapHistory } from "../history/history";
+import { type History, mapHistory, removeRepeatedEntries } from "../history/history";
 import { processInSlices } from "../tasks/task";
 import type { Bitmap } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
@@ -27,7 +27,8 @@ export interface ArtworkState {
 
 /** Maps one artwork's in-memory revisions to files. Its methods must not run concurrently. */
 export class ArtworkStorage {
-  private readonly paths = new WeakMap<Revision | Bitmap, string>();
+  /** A revision is keyed by its layers, which a step that only changes the selection shares. */
+  private readonly paths = new WeakMap<Revision["layers"] | Bitmap, string>();
   private readonly writtenPaths = new Set<string>();
   /** Revisions that share a bitmap file share one Bitmap, so that diffs by identity stay cheap. */
   private readonly restoredBitmaps = new WeakMap<TileRecord[], Bitmap>();
@@ -59,7 +60,8 @@ export class ArtworkStorage {
     for (const revision of [current, ...undoStack, ...redoStack]) {
       await this.writeRevision(revision);
     }
-    const history = mapHistory(state.history, (entry) => this.getPath(entry, getRevisionPath));
+    const paths = mapHistory(state.history, ({ layers }) => this.getPath(layers, getRevisionPath));
+    const history = removeRepeatedEntries(paths);
     await writeManifest(this.host.fileStore, this.nextManifestSequence++, { ...state, history });
   }
 
@@ -76,7 +78,7 @@ export class ArtworkStorage {
 
   private restoreRevision({ path, width, height, layers }: StoredRevision): Revision {
     const revision = { width, height, layers: layers.map((layer) => this.restoreLayer(layer)) };
-    this.paths.set(revision, path);
+    this.paths.set(revision.layers, path);
     this.writtenPaths.add(path);
     return revision;
   }
@@ -98,7 +100,7 @@ export class ArtworkStorage {
   }
 
   private async writeRevision(revision: Revision): Promise<void> {
-    const path = this.getPath(revision, getRevisionPath);
+    const path = this.getPath(revision.layers, getRevisionPath);
     if (this.writtenPaths.has(path)) return;
     const layers: RevisionRecord["layers"] = [];
     for (const [index, { bitmap, ...properties }] of revision.layers.entries()) {
@@ -128,7 +130,7 @@ export class ArtworkStorage {
     this.writtenPaths.add(path);
   }
 
-  private getPath(value: Revision | Bitmap, createPath: (id: string) => string): string {
+  private getPath(value: Revision["layers"] | Bitmap, createPath: (id: string) => string): string {
     const path = this.paths.get(value) ?? createPath(this.host.createId());
     this.paths.set(value, path);
     return path;

@@ -1,0 +1,42 @@
+import { isolateLayer, type Revision } from "../artwork/revision";
+import { ScaledComposite } from "../compositor/scaled-composite";
+import type { TaskOptions } from "../tasks/task";
+import { TaskQueue } from "../tasks/task-queue";
+import type { TileCache } from "../tiles/tile-cache";
+
+const THUMBNAIL_OPTIONS = { background: "transparent", maxSide: 128 } as const;
+
+/** Renders layer thumbnails, redoing only the tiles that changed since a layer's previous one. */
+export class LayerThumbnails {
+  private readonly composites = new Map<string, ScaledComposite>();
+  /** Concurrent renders would each take a time slice between two frames. */
+  private readonly queue = new TaskQueue();
+
+  constructor(private readonly tileCache: TileCache) {}
+
+  /** Returns a PNG as a data URI. */
+  renderThumbnail(revision: Revision, layerId: string, task?: TaskOptions): Promise<string> {
+    return this.queue.runTask(async () => {
+      this.retainComposites(revision.layers.map(({ id }) => id));
+      const composite =
+        this.composites.get(layerId) ?? new ScaledComposite(this.tileCache, THUMBNAIL_OPTIONS);
+      this.composites.set(layerId, composite);
+      const image = await composite.render(isolateLayer(revision, layerId), task);
+      const base64 = image.encodeToBase64();
+      image.dispose();
+      return `data:image/png;base64,${base64}`;
+    });
+  }
+
+  dispose(): void {
+    void this.queue.runTask(async () => this.retainComposites([]));
+  }
+
+  private retainComposites(layerIds: readonly string[]): void {
+    for (const [layerId, composite] of this.composites) {
+      if (layerIds.includes(layerId)) continue;
+      composite.dispose();
+      this.composites.delete(layerId);
+    }
+  }
+}
