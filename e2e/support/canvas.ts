@@ -1,0 +1,86 @@
+import { expect, type Page } from "@playwright/test";
+import sharp from "sharp";
+
+import { dragPointer, type Point, type PointerOptions, sendPointer } from "./pointer";
+
+export const WHITE = [255, 255, 255];
+
+/** An open canvas in its fitted, unmirrored view. */
+export interface TestCanvas {
+  page: Page;
+  /** Converts canvas pixels to page coordinates. */
+  mapToPage(point: Point): Point;
+}
+
+/** Waits for the Canvas screen, for example after opening an artwork or restarting the app. */
+export async function locateCanvas(
+  page: Page,
+  { width = 512, height = 512 } = {},
+): Promise<TestCanvas> {
+  await page.getByRole("img", { name: "Canvas", exact: true }).locator("canvas").waitFor();
+  const viewport = (await page.getByTestId("canvas-viewport").boundingBox())!;
+  const scale = Math.min(viewport.width / width, viewport.height / height);
+  return {
+    page,
+    mapToPage: ({ x, y }) => ({
+      x: viewport.x + viewport.width / 2 + (x - width / 2) * scale,
+      y: viewport.y + viewport.height / 2 + (y - height / 2) * scale,
+    }),
+  };
+}
+
+/** Creates a canvas, starting from the Gallery. */
+export async function createCanvas(
+  page: Page,
+  { width = 512, height = 512, background = "White" } = {},
+) {
+  await pressButton(page, "New");
+  await page.getByRole("textbox", { name: "Width" }).fill(String(width));
+  await page.getByRole("textbox", { name: "Height" }).fill(String(height));
+  await page.getByRole("radio", { name: background }).click();
+  await pressButton(page, "Create");
+  return locateCanvas(page, { width, height });
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: string) {
+  await getButton(page, name).click();
+}
+
+/** Presses a control of the canvas's More sheet, and waits until the sheet has slid away. */
+export async function selectMenuItem(page: Page, name: string) {
+  await pressButton(page, "More");
+  await pressButton(page, name);
+  await expect(page.getByRole("dialog", { name: "More", includeHidden: true })).toBeHidden();
+}
+
+/** Draws through `points`, given in canvas pixels, by default with a stylus at full pressure. */
+export async function drawStroke(canvas: TestCanvas, points: Point[], options?: PointerOptions) {
+  const pagePoints = points.map(canvas.mapToPage);
+  await dragPointer(canvas.page, pagePoints, options);
+  await sendPointer(canvas.page, "up", pagePoints.at(-1)!, options);
+}
+
+/** Returns the [red, green, blue] that the screen shows at a point of the page. */
+export async function readPagePixel(page: Page, { x, y }: Point) {
+  const clip = { x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 };
+  const bytes = await sharp(await page.screenshot({ clip, scale: "css" }))
+    .raw()
+    .toBuffer();
+  return [...bytes.subarray(0, 3)];
+}
+
+/** Waits until each channel at a point of the page is within 5 of `expectedColor`. */
+export async function expectPagePixel(page: Page, point: Point, expectedColor: number[]) {
+  await expect
+    .poll(() => readPagePixel(page, point))
+    .toEqual(expectedColor.map((channel) => expect.closeTo(channel, -1)));
+}
+
+/** Like `expectPagePixel`, for a point in canvas pixels. */
+export async function expectPixel(canvas: TestCanvas, point: Point, expectedColor: number[]) {
+  await expectPagePixel(canvas.page, canvas.mapToPage(point), expectedColor);
+}

@@ -1,0 +1,1 @@
+export { ArtworkLayout as default } from "../../../canvas/artwork-layout";

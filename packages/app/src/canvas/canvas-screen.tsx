@@ -1,0 +1,78 @@
+import { useIsFocused } from "expo-router";
+import { Fragment, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { SystemBars } from "react-native-edge-to-edge";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { ColorSheet } from "../color/color-sheet";
+import { interceptBackButton } from "../components/ui/back-button";
+import { leaveScreen } from "../components/ui/screen";
+import { showToast } from "../components/ui/toast";
+import { useArtworkEditor } from "./artwork-editor-context";
+import { closeSheet, toggleCanvasMode, useCanvasStore } from "./canvas-store";
+import { CanvasControls } from "./controls/canvas-controls";
+import { CanvasMenu } from "./controls/canvas-menu";
+import { DrawingSurface } from "./surface/drawing-surface";
+import { PalmBlocker } from "./surface/palm-blocker";
+import { useCanvasView } from "./surface/use-canvas-view";
+import { isBrushTool, type ToolController } from "./tool-controller";
+import { useToolController } from "./use-tool-controller";
+
+/** Android's Back leaves one level at a time: full screen, then a tool, then the canvas. */
+function handleBackButton(controller: ToolController): void {
+  if (useCanvasStore.getState().isFullScreen) toggleCanvasMode("isFullScreen");
+  else if (isBrushTool(controller.store.getState().toolId)) controller.runAfterCommit(leaveScreen);
+  else controller.exitTool();
+}
+
+export function CanvasScreen() {
+  const { t } = useTranslation();
+  const editor = useArtworkEditor();
+  const canvasSize = useStore(
+    editor.store,
+    useShallow(({ revision: { width, height } }) => ({ width, height })),
+  );
+  const hasDamagedTiles = useStore(editor.store, (state) => state.hasDamagedTiles);
+  const isFullScreen = useCanvasStore((state) => state.isFullScreen);
+  const isFocused = useIsFocused();
+  const controller = useToolController();
+  const canvasView = useCanvasView(canvasSize);
+
+  useEffect(
+    () => (isFocused ? interceptBackButton(() => handleBackButton(controller)) : undefined),
+    [controller, isFocused],
+  );
+
+  useEffect(() => {
+    if (hasDamagedTiles) showToast({ message: t("canvas.notices.damagedTiles"), isError: true });
+  }, [hasDamagedTiles, t]);
+
+  return (
+    <View style={styles.screen}>
+      {isFullScreen && isFocused && <SystemBars hidden />}
+      <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
+      <CanvasControls controller={controller} canvasView={canvasView} />
+      <PalmBlocker />
+      <CanvasSheets controller={controller} />
+    </View>
+  );
+}
+
+function CanvasSheets({ controller }: { readonly controller: ToolController }) {
+  const { toolId, tool } = useStore(controller.store);
+  const openSheet = useCanvasStore((state) => state.openSheet);
+  return (
+    <>
+      <Fragment key={toolId}>{tool.renderSheet?.()}</Fragment>
+      <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
+      <CanvasMenu controller={controller} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  screen: { backgroundColor: theme.colors.canvasSurround, flex: 1 },
+}));

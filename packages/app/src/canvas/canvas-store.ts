@@ -1,0 +1,45 @@
+import type { BrushTool } from "@filbert/engine/brush/stroke-options";
+import type { Symmetry } from "@filbert/engine/brush/symmetry";
+import { create } from "zustand";
+
+export type CanvasSheet = "brushes" | "color" | "layers" | "menu";
+
+interface CanvasState {
+  /** The brush tool that was selected last. The sliders and the Brush Library apply to it. */
+  readonly brushTool: BrushTool;
+  readonly symmetry: Symmetry | null;
+  readonly isMirrored: boolean;
+  readonly isGrayscale: boolean;
+  readonly isFullScreen: boolean;
+  readonly isStylusDown: boolean;
+  readonly openSheet: CanvasSheet | null;
+}
+
+/** The modes of the open artwork's canvas. None of them is saved with the artwork. */
+export const useCanvasStore = create<CanvasState>(() => ({
+  brushTool: "paint",
+  symmetry: null,
+  isMirrored: false,
+  isGrayscale: false,
+  isFullScreen: false,
+  isStylusDown: false,
+  openSheet: null,
+}));
+
+export function resetCanvasStore(): void {
+  useCanvasStore.setState(useCanvasStore.getInitialState());
+}
+
+export function toggleCanvasMode(mode: "isMirrored" | "isGrayscale" | "isFullScreen"): void {
+  useCanvasStore.setState((state) => ({ [mode]: !state[mode] }));
+}
+
+export function closeSheet(): void {
+  useCanvasStore.setState({ openSheet: null });
+}
+
+export function updateSymmetry(changes: Partial<Symmetry>): void {
+  useCanvasStore.setState(({ symmetry }) => ({
+    symmetry: symmetry && { ...symmetry, ...changes },
+  }));
+}

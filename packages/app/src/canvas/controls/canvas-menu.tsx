@@ -1,0 +1,65 @@
+import Contrast from "lucide-react-native/icons/contrast";
+import Maximize from "lucide-react-native/icons/maximize-2";
+import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
+import TrianglesCenterline from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
+import { useTranslation } from "react-i18next";
+
+import { Sheet } from "../../components/ui/sheet";
+import { useTierLimits } from "../../subscription/entitlement-store";
+import { openPaywall } from "../../subscription/open-paywall";
+import { isFeatureLocked, type ProFeature } from "../../subscription/tier-limits";
+import { closeSheet, toggleCanvasMode, useCanvasStore } from "../canvas-store";
+import type { ToolController } from "../tool-controller";
+import { MenuSection, MenuTile } from "./menu-tile";
+
+/** Every control that is not on the toolbar. */
+export function CanvasMenu({ controller }: { readonly controller: ToolController }) {
+  const { t } = useTranslation();
+  const limits = useTierLimits();
+  const isOpen = useCanvasStore((state) => state.openSheet === "menu");
+  const isMirrored = useCanvasStore((state) => state.isMirrored);
+  const isGrayscale = useCanvasStore((state) => state.isGrayscale);
+  const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
+
+  function getActionProps(action: () => void, feature?: ProFeature) {
+    const isLocked = feature !== undefined && isFeatureLocked(limits, feature);
+    function onPress() {
+      if (isLocked) return openPaywall(feature);
+      closeSheet();
+      action();
+    }
+    return { isLocked, onPress };
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet} title={t("canvas.menu.title")}>
+      <MenuSection title={t("canvas.menu.tools")}>
+        <MenuTile
+          icon={SquareCenterline}
+          label={t("canvas.tools.symmetry")}
+          isSelected={hasSymmetry}
+          {...getActionProps(() => controller.selectTool("symmetry"), "symmetry")}
+        />
+      </MenuSection>
+      <MenuSection title={t("canvas.menu.view")}>
+        <MenuTile
+          icon={TrianglesCenterline}
+          label={t("canvas.menu.mirrorView")}
+          isSelected={isMirrored}
+          {...getActionProps(() => toggleCanvasMode("isMirrored"))}
+        />
+        <MenuTile
+          icon={Contrast}
+          label={t("canvas.menu.grayscale")}
+          isSelected={isGrayscale}
+          {...getActionProps(() => toggleCanvasMode("isGrayscale"))}
+        />
+        <MenuTile
+          icon={Maximize}
+          label={t("canvas.menu.fullScreen")}
+          {...getActionProps(() => toggleCanvasMode("isFullScreen"))}
+        />
+      </MenuSection>
+    </Sheet>
+  );
+}

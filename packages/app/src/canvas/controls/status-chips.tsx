@@ -1,0 +1,95 @@
+import type { LucideIcon } from "lucide-react-native";
+import Settings from "lucide-react-native/icons/settings-2";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+
+import { Icon } from "../../components/ui/icon";
+import { Text } from "../../components/ui/text";
+import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
+import type { ToolController } from "../tool-controller";
+
+/** Shows each mode that changes how the canvas looks or paints. */
+export function StatusChips({ controller }: { readonly controller: ToolController }) {
+  const { t } = useTranslation();
+  const isMirrored = useCanvasStore((state) => state.isMirrored);
+  const isGrayscale = useCanvasStore((state) => state.isGrayscale);
+  const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
+  const isEditingSymmetry = useStore(controller.store, (state) => state.toolId === "symmetry");
+  return (
+    <View pointerEvents="box-none" style={styles.row}>
+      {isMirrored && (
+        <StatusChip
+          icon={X}
+          label={t("canvas.status.mirrored")}
+          actionLabel={t("canvas.status.turnOffMirror")}
+          onPress={() => toggleCanvasMode("isMirrored")}
+        />
+      )}
+      {isGrayscale && (
+        <StatusChip
+          icon={X}
+          label={t("canvas.menu.grayscale")}
+          actionLabel={t("canvas.status.turnOffGrayscale")}
+          onPress={() => toggleCanvasMode("isGrayscale")}
+        />
+      )}
+      {hasSymmetry && !isEditingSymmetry && (
+        <StatusChip
+          icon={Settings}
+          label={t("canvas.tools.symmetry")}
+          actionLabel={t("canvas.status.editSymmetry")}
+          onPress={() => controller.selectTool("symmetry")}
+        />
+      )}
+    </View>
+  );
+}
+
+interface StatusChipProps {
+  readonly label: string;
+  /** The icon and accessibility label of what a press does. */
+  readonly icon: LucideIcon;
+  readonly actionLabel: string;
+  readonly onPress: () => void;
+}
+
+function StatusChip({ icon, label, actionLabel, onPress }: StatusChipProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={actionLabel}
+      onPress={onPress}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <View style={styles.chip}>
+        <Text variant="captionLabel">{label}</Text>
+        <Icon icon={icon} tone="muted" size={14} />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    columnGap: theme.space.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+  },
+  target: { justifyContent: "center", minHeight: theme.size.control },
+  pressed: { opacity: theme.opacity.pressed },
+  chip: {
+    alignItems: "center",
+    backgroundColor: theme.colors.floating,
+    borderRadius: theme.radius.pill,
+    boxShadow: theme.shadow.floating,
+    flexDirection: "row",
+    gap: theme.space.xs,
+    minHeight: 28,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.sm,
+  },
+}));

@@ -1,0 +1,28 @@
+interface FrameTask {
+  /** Schedules the callback for the next animation frame, unless it is scheduled already. */
+  schedule(): void;
+  /** Runs a scheduled callback now. */
+  flush(): void;
+  cancel(): void;
+}
+
+export function createFrameTask(callback: () => void): FrameTask {
+  let frameId: number | null = null;
+
+  function cancelFrame(): void {
+    if (frameId !== null) cancelAnimationFrame(frameId);
+    frameId = null;
+  }
+
+  function flushFrame(): void {
+    if (frameId === null) return;
+    cancelFrame();
+    callback();
+  }
+
+  function scheduleFrame(): void {
+    frameId ??= requestAnimationFrame(flushFrame);
+  }
+
+  return { schedule: scheduleFrame, flush: flushFrame, cancel: cancelFrame };
+}

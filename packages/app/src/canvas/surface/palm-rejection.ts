@@ -1,0 +1,26 @@
+import type { InputCommand } from "@filbert/engine/input/input-event";
+import { t } from "i18next";
+
+import { showToast } from "../../components/ui/toast";
+import { allowFingerPainting, recordStylusSeen } from "../../settings/settings-store";
+import { useCanvasStore } from "../canvas-store";
+
+/** Turns palm rejection on at a stylus's first stroke, and records while a stylus is down. */
+export function trackStylus(command: InputCommand): void {
+  if (command.type === "beginStroke" && command.sample.kind === "stylus") {
+    useCanvasStore.setState({ isStylusDown: true });
+    recordStylusSeen();
+  } else if (command.type === "endStroke" || command.type === "cancelStroke") {
+    useCanvasStore.setState({ isStylusDown: false });
+  }
+}
+
+export function showFingerNotice(): void {
+  showToast({
+    message: t("canvas.notices.fingerRejected"),
+    action: {
+      label: t("canvas.notices.drawWithFinger"),
+      onPress: allowFingerPainting,
+    },
+  });
+}

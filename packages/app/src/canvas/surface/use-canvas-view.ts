@@ -1,0 +1,61 @@
+import type { Rect, Size } from "@filbert/engine/geometry/rect";
+import {
+  fitView,
+  IDENTITY_VIEW,
+  mirrorView,
+  type ViewTransform,
+} from "@filbert/engine/view/view-transform";
+import { useEffect, useEffectEvent, useState } from "react";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+import { useCanvasStore } from "../canvas-store";
+
+export interface CanvasView {
+  readonly view: SharedValue<ViewTransform>;
+  readonly fitScale: number;
+  /** False once a pinch has moved the view away from the fit. */
+  readonly isFitted: SharedValue<boolean>;
+  /** The area that no control covers, or null before the first layout. */
+  readonly viewport: Rect | null;
+  changeViewport(viewport: Rect): void;
+  fitToScreen(): void;
+}
+
+function isLandscape(size: Size): boolean {
+  return size.width > size.height;
+}
+
+export function useCanvasView(canvasSize: Size): CanvasView {
+  const view = useSharedValue(IDENTITY_VIEW);
+  const isFitted = useSharedValue(true);
+  const [viewport, setViewport] = useState<Rect | null>(null);
+  const isMirrored = useCanvasStore((state) => state.isMirrored);
+
+  function fitToViewport(rect: Rect): void {
+    view.set(fitView(canvasSize, rect, isMirrored));
+    isFitted.set(true);
+  }
+
+  const applyMirroring = useEffectEvent((shouldMirror: boolean) => {
+    if (viewport === null || view.get().isMirrored === shouldMirror) return;
+    view.set(mirrorView(view.get(), viewport));
+  });
+  useEffect(() => applyMirroring(isMirrored), [isMirrored]);
+
+  return {
+    view,
+    isFitted,
+    viewport,
+    fitScale: viewport ? fitView(canvasSize, viewport, false).scale : 1,
+    changeViewport(nextViewport) {
+      // A screen that another one covers can be laid out without an area.
+      if (nextViewport.width <= 0 || nextViewport.height <= 0) return;
+      const hasRotated = viewport !== null && isLandscape(viewport) !== isLandscape(nextViewport);
+      if (isFitted.get() || hasRotated) fitToViewport(nextViewport);
+      setViewport(nextViewport);
+    },
+    fitToScreen() {
+      if (viewport) fitToViewport(viewport);
+    },
+  };
+}

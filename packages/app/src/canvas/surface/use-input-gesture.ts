@@ -1,0 +1,67 @@
+import {
+  adaptPanCallback,
+  INITIAL_ADAPTER_STATE,
+  type PanCallback,
+} from "@filbert/engine/input/gesture-adapter";
+import type { InputCommand } from "@filbert/engine/input/input-event";
+import { INITIAL_INPUT_STATE, reduceInput } from "@filbert/engine/input/pointer-machine";
+import { useEffect } from "react";
+import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
+
+const TICK_INTERVAL_MS = 40;
+
+type Timer = SharedValue<ReturnType<typeof setInterval> | null>;
+
+function stopTimer(timer: Timer): void {
+  "worklet";
+  const timerId = timer.get();
+  if (timerId !== null) clearInterval(timerId);
+  timer.set(null);
+}
+
+/** Runs the pointer state machine on the UI thread. `handleCommand` must be a worklet. */
+export function useInputGesture(
+  canFingerPaint: boolean,
+  handleCommand: (command: InputCommand) => void,
+): PanGesture {
+  const adapterState = useSharedValue(INITIAL_ADAPTER_STATE);
+  const inputState = useSharedValue(INITIAL_INPUT_STATE);
+  const tickTimer: Timer = useSharedValue<Timer["value"]>(null);
+
+  function handleCallback(callback: PanCallback): void {
+    "worklet";
+    const adapted = adaptPanCallback(adapterState.get(), callback, performance.now());
+    adapterState.set(adapted.state);
+    for (const event of adapted.events) {
+      const { state, commands } = reduceInput(inputState.get(), event, { canFingerPaint });
+      inputState.set(state);
+      for (const command of commands) handleCommand(command);
+    }
+  }
+
+  useEffect(() => () => scheduleOnUI(stopTimer, tickTimer), [tickTimer]);
+
+  // `maxPointers` is unset, because exceeding it cancels the gesture when a palm lands.
+  return usePanGesture({
+    testID: "canvas-gesture",
+    minDistance: 0,
+    onTouchesDown: (event) =>
+      handleCallback({ type: "touchesDown", touches: event.changedTouches }),
+    onTouchesMove: (event) =>
+      handleCallback({ type: "touchesMove", touches: event.changedTouches }),
+    onTouchesUp: (event) => handleCallback({ type: "touchesUp", touches: event.changedTouches }),
+    onTouchesCancel: () => handleCallback({ type: "touchesCancel" }),
+    onBegin: (event) => {
+      handleCallback({ type: "begin", pose: event.stylusData });
+      stopTimer(tickTimer);
+      tickTimer.set(setInterval(() => handleCallback({ type: "tick" }), TICK_INTERVAL_MS));
+    },
+    onUpdate: (event) => handleCallback({ type: "update", pose: event.stylusData }),
+    onFinalize: () => {
+      stopTimer(tickTimer);
+      handleCallback({ type: "finalize" });
+    },
+  });
+}

@@ -1,0 +1,179 @@
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
+import type { InputCommand, PointerSample } from "@filbert/engine/input/input-event";
+import { TaskQueue } from "@filbert/engine/tasks/task-queue";
+import { getPairCenter, measurePinch, type PointPair } from "@filbert/engine/view/pinch";
+import {
+  mapScreenAngleToCanvas,
+  mapScreenToCanvas,
+  type ViewTransform,
+} from "@filbert/engine/view/view-transform";
+import { createStore, type StoreApi } from "zustand";
+
+import type { Services } from "../services/services";
+import { type CanvasSheet, useCanvasStore } from "./canvas-store";
+import type { CanvasTool, ToolContext, ToolId, ToolPointer } from "./canvas-tool";
+
+type StrokeCommand = Extract<InputCommand, { type: `${string}Stroke` }>;
+
+interface ToolControllerOptions {
+  readonly editor: ArtworkEditor;
+  readonly services: Services;
+  readonly createTool: (toolId: ToolId, context: ToolContext) => CanvasTool;
+  readonly onError: (error: unknown) => void;
+}
+
+interface ToolSelection {
+  readonly toolId: ToolId;
+  readonly previousToolId: ToolId;
+  readonly tool: CanvasTool;
+}
+
+export function isBrushTool(toolId: ToolId) {
+  return toolId === "paint" || toolId === "erase" || toolId === "smudge";
+}
+
+function createToolPointer(sample: PointerSample, view: ViewTransform): ToolPointer {
+  return {
+    ...sample,
+    ...mapScreenToCanvas(view, sample),
+    azimuthAngle: mapScreenAngleToCanvas(view, sample.azimuthAngle),
+    screenPoint: { x: sample.x, y: sample.y },
+    viewScale: view.scale,
+  };
+}
+
+function mapPairToCanvas(view: ViewTransform, [first, second]: PointPair): PointPair {
+  return [mapScreenToCanvas(view, first), mapScreenToCanvas(view, second)];
+}
+
+/**
+ * Owns the selected tool. Every call is queued behind the previous one, so a stroke that starts
+ * during a slow commit is painted afterward instead of being lost.
+ */
+export class ToolController {
+  readonly store: StoreApi<ToolSelection>;
+  private readonly options: ToolControllerOptions;
+  private readonly queue = new TaskQueue();
+  private isPointerDown = false;
+  private isPinchCaptured = false;
+
+  constructor(options: ToolControllerOptions) {
+    this.options = options;
+    const tool = this.createTool("paint");
+    this.store = createStore(() => ({ toolId: "paint", previousToolId: "paint", tool }));
+  }
+
+  /** Ends a stroke that is under way, commits the tool's pending work, then runs `action`. */
+  runAfterCommit(action: () => void): void {
+    this.enqueueTask(async () => {
+      if (this.isPointerDown) this.releasePointer("endPointer");
+      this.releasePinch();
+      await this.tool.commit?.();
+    });
+    this.enqueueTask(action);
+  }
+
+  selectTool(toolId: ToolId): void {
+    this.runAfterCommit(() => {
+      const previous = this.store.getState();
+      if (toolId === previous.toolId) return;
+      if (isBrushTool(toolId)) useCanvasStore.setState({ brushTool: toolId });
+      this.store.setState({
+        toolId,
+        previousToolId: previous.toolId,
+        tool: this.createTool(toolId),
+      });
+      previous.tool.dispose?.();
+    });
+  }
+
+  exitTool(): void {
+    const { toolId, previousToolId } = this.store.getState();
+    this.selectTool(toolId === "eyedropper" ? previousToolId : useCanvasStore.getState().brushTool);
+  }
+
+  openSheet(sheet: CanvasSheet): void {
+    this.runAfterCommit(() => useCanvasStore.setState({ openSheet: sheet }));
+  }
+
+  undo(): void {
+    this.runAfterCommit(() => this.options.editor.undo());
+  }
+
+  redo(): void {
+    this.runAfterCommit(() => this.options.editor.redo());
+  }
+
+  handleStrokeCommand(command: StrokeCommand, view: ViewTransform): void {
+    this.enqueueTask(() => {
+      if (command.type === "beginStroke") this.isPointerDown = true;
+      if (!this.isPointerDown) return;
+      switch (command.type) {
+        case "beginStroke":
+          return this.tool.beginPointer?.(createToolPointer(command.sample, view));
+        case "extendStroke":
+          return this.tool.movePointer?.(createToolPointer(command.sample, view));
+        case "holdStroke":
+          return this.tool.holdPointer?.(createToolPointer(command.sample, view), command.hasMoved);
+        case "endStroke":
+          return this.releasePointer("endPointer");
+        case "cancelStroke":
+          return this.releasePointer("cancelPointer");
+      }
+    });
+  }
+
+  /** Offers a two-finger gesture to the tool, and calls `onDecline` if the view should have it. */
+  beginPinch(start: PointPair, view: ViewTransform, onDecline: () => void): void {
+    this.enqueueTask(() => {
+      const center = mapScreenToCanvas(view, getPairCenter(start));
+      this.isPinchCaptured = this.tool.beginPinch?.(center) ?? false;
+      if (!this.isPinchCaptured) onDecline();
+    });
+  }
+
+  updatePinch(start: PointPair, current: PointPair, view: ViewTransform): void {
+    this.enqueueTask(() => {
+      if (!this.isPinchCaptured) return;
+      this.tool.updatePinch?.(
+        measurePinch(mapPairToCanvas(view, start), mapPairToCanvas(view, current)),
+      );
+    });
+  }
+
+  endPinch(): void {
+    this.enqueueTask(() => this.releasePinch());
+  }
+
+  dispose(): void {
+    this.runAfterCommit(() => this.tool.dispose?.());
+  }
+
+  private get tool(): CanvasTool {
+    return this.store.getState().tool;
+  }
+
+  private createTool(toolId: ToolId): CanvasTool {
+    return this.options.createTool(toolId, {
+      editor: this.options.editor,
+      services: this.options.services,
+      selectTool: (nextToolId) => this.selectTool(nextToolId),
+      exitTool: () => this.exitTool(),
+    });
+  }
+
+  private enqueueTask(task: () => void | Promise<void>): void {
+    this.queue.runTask(async () => task()).catch(this.options.onError);
+  }
+
+  private releasePointer(method: "endPointer" | "cancelPointer"): void {
+    this.isPointerDown = false;
+    this.tool[method]?.();
+  }
+
+  private releasePinch(): void {
+    if (!this.isPinchCaptured) return;
+    this.isPinchCaptured = false;
+    this.tool.endPinch?.();
+  }
+}
