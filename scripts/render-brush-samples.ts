@@ -49,7 +49,9 @@ async function renderCell(graphics: Graphics, brush: BrushPreset): Promise<SkIma
     [SAMPLE_LOOPS, secondColor, Math.min(brush.defaultSize, 24 + brush.defaultSize / 3)],
     [SAMPLE_TAP, firstColor, brush.defaultSize],
   ];
-  strokes.forEach(([samples, color, size], seed) => paintStroke(editor, samples, { brush, color, size, seed }));
+  strokes.forEach(([samples, color, size], seed) =>
+    paintStroke(editor, samples, { brush, color, size, seed }),
+  );
   const { revision } = editor.store.getState();
   const rect = getCanvasRect(CELL_SIZE);
   const image = renderCompositeRegion(editor.tileCache, revision, { background: "white", rect });
@@ -74,14 +76,17 @@ async function main(): Promise<void> {
     },
   });
   const brushes = BRUSH_PRESETS.filter(
-    ({ id, category }) => positionals.length === 0 || positionals.includes(id) || positionals.includes(category),
+    ({ id, category }) =>
+      positionals.length === 0 || positionals.includes(id) || positionals.includes(category),
   );
-  if (brushes.length === 0) throw new Error(`no brush id or category matches ${positionals.join(", ")}`);
+  if (brushes.length === 0)
+    throw new Error(`no brush id or category matches ${positionals.join(", ")}`);
 
   const graphics = await loadGraphics();
   const font = await loadLabelFont(graphics);
   const cells: { label: string; image: SkImage }[] = [];
-  for (const brush of brushes) cells.push({ label: brush.name, image: await renderCell(graphics, brush) });
+  for (const brush of brushes)
+    cells.push({ label: brush.name, image: await renderCell(graphics, brush) });
 
   const columnCount = Number(values.columns);
   const rowCount = Math.ceil(cells.length / columnCount);

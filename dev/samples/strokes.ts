@@ -46,7 +46,11 @@ export function createStrokeOptions(parameters: StrokeParameters): StrokeOptions
 }
 
 /** Paints and commits a stroke one sample at a time, as the Canvas screen does. */
-export function paintStroke(editor: ArtworkEditor, samples: readonly PointerSample[], parameters: StrokeParameters): void {
+export function paintStroke(
+  editor: ArtworkEditor,
+  samples: readonly PointerSample[],
+  parameters: StrokeParameters,
+): void {
   const stroke = new EditorStroke(editor, createStrokeOptions(parameters));
   for (const sample of samples) stroke.addSamples([sample]);
   stroke.finish();
@@ -55,6 +59,11 @@ export function paintStroke(editor: ArtworkEditor, samples: readonly PointerSamp
 /** Opens a new transparent artwork whose files are in memory. */
 export async function openMemoryEditor(graphics: Graphics, size: Size): Promise<ArtworkEditor> {
   const host = { graphics, fileStore: new MemoryFileStore(), createId: () => crypto.randomUUID() };
-  const { id } = await createArtwork(host, { ...size, title: "Strokes", layerName: "Layer 1", background: "transparent" });
+  const { id } = await createArtwork(host, {
+    ...size,
+    title: "Strokes",
+    layerName: "Layer 1",
+    background: "transparent",
+  });
   return openArtworkEditor(host, id);
 }

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../geometry/rect";
 import { interpolateValue } from "../geometry/scalar";
@@ -32,50 +32,86 @@ export function createSampleStroke(bounds: Rect): PointerSample[] {
   });
 }
 
-/** The size and the samples are in points. */
-interface StrokeImageOptions extends Size {
+/** The size is in points. */
+interface StrokePreviewOptions extends Size {
   readonly brush: BrushPreset;
   readonly color: string;
   readonly pixelRatio: number;
-  /** Defaults to the sample stroke. */
-  readonly samples?: readonly PointerSample[];
+  readonly pressureSensitivity?: number;
 }
 
-/** Renders one stroke on a transparent image, which the caller disposes. */
-export function renderStrokeImage(graphics: Graphics, options: StrokeImageOptions): SkImage {
-  const { brush, color, width, height, pixelRatio } = options;
-  const brushSize = Math.min(
-    brush.defaultSize / CANVAS_PIXELS_PER_POINT,
-    height * MAX_SIZE_FRACTION,
-  );
-  const margin = Math.max(brushSize * 0.6, height * 0.2);
-  const bounds = { x: margin, y: margin, width: width - 2 * margin, height: height - 2 * margin };
-  const samples = options.samples ?? createSampleStroke(bounds);
-  const size = { width: Math.ceil(width * pixelRatio), height: Math.ceil(height * pixelRatio) };
-  const stroke = new Stroke(
-    { graphics, size, getTileImage: () => null },
-    {
-      brush,
-      tool: "paint",
-      color,
-      size: brushSize * pixelRatio,
-      opacity: 1,
-      pressureSensitivity: DEFAULT_PRESSURE_SENSITIVITY,
-      viewScale: 1 / pixelRatio,
-      symmetry: null,
-      seed: 1,
-    },
-  );
-  function drawStroke(canvas: SkCanvas): void {
-    for (const tileIndex of stroke.buffer.tileIndexes) stroke.buffer.drawTile(canvas, tileIndex);
-  }
-  try {
-    stroke.addSamples(
-      samples.map((sample) => ({ ...sample, x: sample.x * pixelRatio, y: sample.y * pixelRatio })),
+/** Returns the brush size in points. */
+function getPreviewBrushSize({ brush, height }: StrokePreviewOptions): number {
+  return Math.min(brush.defaultSize / CANVAS_PIXELS_PER_POINT, height * MAX_SIZE_FRACTION);
+}
+
+/** One stroke on a transparent image rather than on an artwork. */
+export class StrokePreview {
+  private readonly stroke: Stroke;
+  private readonly pixelRatio: number;
+
+  constructor(
+    private readonly graphics: Graphics,
+    options: StrokePreviewOptions,
+  ) {
+    const { brush, color, width, height, pixelRatio } = options;
+    const size = { width: Math.ceil(width * pixelRatio), height: Math.ceil(height * pixelRatio) };
+    this.pixelRatio = pixelRatio;
+    this.stroke = new Stroke(
+      { graphics, size, getTileImage: () => null },
+      {
+        brush,
+        tool: "paint",
+        color,
+        size: getPreviewBrushSize(options) * pixelRatio,
+        opacity: 1,
+        pressureSensitivity: options.pressureSensitivity ?? DEFAULT_PRESSURE_SENSITIVITY,
+        viewScale: 1 / pixelRatio,
+        symmetry: null,
+        seed: 1,
+      },
     );
-    stroke.finish();
-    return renderImage(graphics, size, drawStroke);
+  }
+
+  /** Sample positions are in points. */
+  addSamples(samples: readonly PointerSample[]): void {
+    const scale = this.pixelRatio;
+    this.stroke.addSamples(
+      samples.map((sample) => ({ ...sample, x: sample.x * scale, y: sample.y * scale })),
+    );
+  }
+
+  finish(): void {
+    this.stroke.finish();
+  }
+
+  /** Returns the stroke so far. The caller disposes the image. */
+  renderImage(): SkImage {
+    const { buffer } = this.stroke;
+    return renderImage(this.graphics, buffer.size, (canvas) => {
+      for (const tileIndex of buffer.tileIndexes) buffer.drawTile(canvas, tileIndex);
+    });
+  }
+
+  dispose(): void {
+    this.stroke.dispose();
+  }
+}
+
+/** Renders `samples`, or else the sample stroke. The caller disposes the image. */
+export function renderStrokeImage(
+  graphics: Graphics,
+  options: StrokePreviewOptions & { readonly samples?: readonly PointerSample[] },
+): SkImage {
+  const { width, height } = options;
+  const margin = Math.max(getPreviewBrushSize(options) * 0.6, height * 0.2);
+  const bounds = { x: margin, y: margin, width: width - 2 * margin, height: height - 2 * margin };
+  const preview = new StrokePreview(graphics, options);
+  try {
+    preview.addSamples(options.samples ?? createSampleStroke(bounds));
+    preview.finish();
+    return preview.renderImage();
   } finally {
-    stroke.dispose();
+    preview.dispose();
   }
 }
