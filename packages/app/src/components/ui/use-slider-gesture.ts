@@ -10,6 +10,8 @@ const { sliderTrack: TRACK_THICKNESS_PT, control: THUMB_TARGET_PT } = launchThem
 
 const ACTIVATION_OFFSET_PT: [number, number] = [-3, 3];
 const FAILURE_OFFSET_PT: [number, number] = [-10, 10];
+// Gesture Handler warns about an offset option whose value is undefined.
+const UNREACHABLE_OFFSET_PT: [number, number] = [-10_000, 10_000];
 
 interface SliderGestureOptions {
   readonly scale: SliderScale;
@@ -43,10 +45,10 @@ export function useSliderGesture({
   const pan = usePanGesture({
     disableReanimated: true,
     enabled: !isDisabled,
-    activeOffsetX: isVertical ? undefined : ACTIVATION_OFFSET_PT,
-    activeOffsetY: isVertical ? ACTIVATION_OFFSET_PT : undefined,
+    activeOffsetX: ACTIVATION_OFFSET_PT,
+    activeOffsetY: isVertical ? ACTIVATION_OFFSET_PT : UNREACHABLE_OFFSET_PT,
     // A vertical swipe fails a horizontal slider, which leaves it to the scroll view around it.
-    failOffsetY: isVertical ? undefined : FAILURE_OFFSET_PT,
+    failOffsetY: isVertical ? UNREACHABLE_OFFSET_PT : FAILURE_OFFSET_PT,
     onBegin: (event) => {
       // A drag that starts on the thumb keeps its offset, so that the value does not jump.
       const offset = getTravelPosition(event) - getTrackFraction(scale, value) * travelLength;
