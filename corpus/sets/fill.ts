@@ -5,7 +5,7 @@ import path from "node:path";
 import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { createLayer, getLayer } from "@filbert/engine/artwork/revision";
-import { fillLayer } from "@filbert/engine/fill/fill-layer";
+import { applyFloodFill } from "@filbert/engine/fill/flood-fill";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import { decodeImage, getImageSize } from "@filbert/engine/graphics/images";
 import { createImageSource } from "@filbert/engine/paint/tile-sources";
@@ -44,7 +44,7 @@ async function measureFillArea(
     createLayer({ id: "lines", name: "Lines", reference: true, bitmap }),
   ];
 
-  const revision = await fillLayer(
+  const revision = await applyFloodFill(
     tileCache,
     { ...size, layers },
     {

@@ -11,7 +11,7 @@ import { createPaint, drawGroup, drawImage, type DrawStyle } from "../graphics/d
 import type { Graphics } from "../graphics/graphics";
 import { applyPaintInSlices } from "../paint/apply-paint";
 import { inflateRect } from "../selection/bounds";
-import type { EditTarget } from "../selection/selection";
+import type { EditTarget } from "../selection/edit-target";
 import type { TaskOptions } from "../tasks/task";
 import { drawBitmap } from "../tiles/draw-bitmap";
 import type { TileCache } from "../tiles/tile-cache";

@@ -2,7 +2,6 @@ import { BlendMode } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { createLayer, getLayer, type Layer, type Revision } from "../artwork/revision";
 import { insertLayer } from "../layers/layer-commands";
-import { applyPaintInSlices } from "../paint/apply-paint";
 import { createBitmapSource } from "../paint/tile-sources";
 import type { TaskOptions } from "../tasks/task";
 import type { Bitmap } from "../tiles/tile";
@@ -26,21 +25,6 @@ export function extractSelectedPixels(
   return blendBitmap(
     tileCache,
     { size: revision, bitmap, source, blendMode: BlendMode.DstIn },
-    options,
-  );
-}
-
-export function clearSelectedPixels(
-  tileCache: TileCache,
-  revision: Revision,
-  { layerId, selection }: SelectedPixels,
-  options: TaskOptions = {},
-): Promise<Revision> {
-  const source = createBitmapSource(tileCache, revision, selection.mask);
-  return applyPaintInSlices(
-    tileCache,
-    revision,
-    { layerId, source, mode: "erase", opacity: 1, selection: null },
     options,
   );
 }

@@ -33,7 +33,10 @@ export type SelectionShape =
       readonly gapSize: number;
     };
 
-export type SelectionMode = "replace" | "add" | "subtract";
+export const SELECTION_MODES = ["replace", "add", "subtract"] as const;
+
+/** How a shape combines with the current selection. Without one, every mode selects the shape. */
+export type SelectionMode = (typeof SELECTION_MODES)[number];
 
 interface SelectionRequest {
   readonly current: Selection | null;
@@ -94,7 +97,7 @@ export async function selectShape(
         shape,
         getSubtaskOptions(options, 0, 0.3),
       ),
-      blendMode: mode === "subtract" ? BlendMode.DstOut : BlendMode.SrcOver,
+      blendMode: current !== null && mode === "subtract" ? BlendMode.DstOut : BlendMode.SrcOver,
     },
     getSubtaskOptions(options, 0.3, 0.7),
   );

@@ -1,4 +1,3 @@
-import type { Revision } from "../artwork/revision";
 import type { Point } from "../geometry/point";
 import type { Rect } from "../geometry/rect";
 import type { Bitmap } from "../tiles/tile";
@@ -10,12 +9,4 @@ export interface Selection {
   readonly bounds: Rect;
   /** Closed polygons around the selected pixels. */
   readonly outline: readonly (readonly Point[])[];
-}
-
-/** The pixels that a transform or an adjustment changes. */
-export interface EditTarget {
-  readonly revision: Revision;
-  readonly layerId: string;
-  /** Null takes the whole layer. */
-  readonly selection: Selection | null;
 }

@@ -28,6 +28,7 @@ export function rotateVector({ x, y }: Point, angle: number): Point {
 
 /** Returns the canvas position of `anchor`, whose coordinates run from -1 to 1 across the content. */
 export function getAnchorPoint(placement: Placement, anchor: Point): Point {
+  "worklet";
   const { size, center, scaleX, scaleY, rotation } = placement;
   const x = (anchor.x * size.width * scaleX) / 2;
   const y = (anchor.y * size.height * scaleY) / 2;

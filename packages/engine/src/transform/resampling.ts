@@ -25,22 +25,29 @@ export function prefilterImage(
   placement: Placement,
 ): SkImage | null {
   const { size, scaleX, scaleY } = placement;
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  function getReducedLength(length: number, placedLength: number): number {
-    return Math.abs(placedLength) < length * MIN_CUBIC_SCALE ? Math.ceil(length / 2) : length;
-  }
-  const width = getReducedLength(source.width, size.width * scaleX);
-  const height = getReducedLength(source.height, size.height * scaleY);
-  if (width === source.width && height === source.height) return null;
+  const width = image.width();
+  const height = image.height();
+  const stepX = Math.abs(size.width * scaleX) < width * MIN_CUBIC_SCALE ? 0.5 : 1;
+  const stepY = Math.abs(size.height * scaleY) < height * MIN_CUBIC_SCALE ? 0.5 : 1;
+  const halvedSize = { width: Math.ceil(width * stepX), height: Math.ceil(height * stepY) };
+  if (halvedSize.width === width && halvedSize.height === height) return null;
 
-  const target = { x: 0, y: 0, width, height };
-  const halvedImage = renderImage(graphics, target, (canvas) =>
-    canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.None),
-  );
+  // Bilinear sampling is a box filter only at exactly half size, also for an odd length.
+  const paint = createPaint(graphics);
+  paint.setAntiAlias(true);
+  const halvedImage = renderImage(graphics, halvedSize, (canvas) => {
+    canvas.scale(stepX, stepY);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
+  });
+  paint.dispose();
   const reducedImage = prefilterImage(graphics, halvedImage, placement);
   if (reducedImage === null) return halvedImage;
   halvedImage.dispose();
   return reducedImage;
+}
+
+function getReductionFactor(length: number, reducedLength: number): number {
+  return 2 ** Math.ceil(Math.log2(length / reducedLength));
 }
 
 /** Draws `image` over the box of `placement`. `trilinear` suits a view at any zoom. */
@@ -54,7 +61,10 @@ export function drawPlacedImage(
   paint.setAntiAlias(!isPixelExact(placement));
   canvas.save();
   canvas.concat(getPlacementMatrix(placement));
-  canvas.scale(placement.size.width / image.width(), placement.size.height / image.height());
+  canvas.scale(
+    getReductionFactor(placement.size.width, image.width()),
+    getReductionFactor(placement.size.height, image.height()),
+  );
   if (filter === "cubic" && !isPixelExact(placement)) {
     canvas.drawImageCubic(image, 0, 0, CUBIC.b, CUBIC.c, paint);
   } else {

@@ -1,69 +1,12 @@
-import { getDistance, type Point } from "../geometry/point";
+import type { Point } from "../geometry/point";
 import { clampValue } from "../geometry/scalar";
 import type { Pinch } from "../view/pinch";
-import { CORNER_ANCHORS, getAnchorPoint, type Placement, rotateVector } from "./placement";
+import { getAnchorPoint, type Placement, rotateVector } from "./placement";
+import type { TransformHandle } from "./transform-handles";
 
-const HANDLE_HIT_RADIUS_PT = 22;
-const ROTATION_HANDLE_OFFSET_PT = 44;
-/** A touch this far from the center toward an edge moves a box, however small it is on screen. */
-const MOVE_AREA_FRACTION = 0.7;
 const ROTATION_SNAP_STEP_RADIANS = Math.PI / 4;
 const ROTATION_SNAP_RADIANS = (2 * Math.PI) / 180;
 const MAX_SCALE = 64;
-
-export const SCALE_ANCHORS: readonly Point[] = [
-  ...CORNER_ANCHORS,
-  { x: 0, y: -1 },
-  { x: 1, y: 0 },
-  { x: 0, y: 1 },
-  { x: -1, y: 0 },
-];
-
-/** A corner anchor scales uniformly and an edge anchor stretches. */
-export type TransformHandle =
-  | { readonly kind: "move" }
-  | { readonly kind: "rotate" }
-  | { readonly kind: "scale"; readonly anchor: Point };
-
-/** Returns `point` relative to the box's center, along the box's unflipped axes. */
-function getLocalOffset({ center, rotation }: Placement, point: Point): Point {
-  return rotateVector({ x: point.x - center.x, y: point.y - center.y }, -rotation);
-}
-
-/** Whether `point` is in the box after scaling the box by `fraction` about its center. */
-export function isInsideBox(placement: Placement, point: Point, fraction = 1): boolean {
-  const { size, scaleX, scaleY } = placement;
-  const { x, y } = getLocalOffset(placement, point);
-  return (
-    Math.max(Math.abs(x / scaleX) / size.width, Math.abs(y / scaleY) / size.height) <= fraction / 2
-  );
-}
-
-/** `viewScale` is in screen points per canvas pixel. */
-export function getRotationHandlePoint(placement: Placement, viewScale: number): Point {
-  "worklet";
-  const { size, center, scaleY, rotation } = placement;
-  const distance = Math.abs(size.height * scaleY) / 2 + ROTATION_HANDLE_OFFSET_PT / viewScale;
-  const offset = rotateVector({ x: 0, y: -distance }, rotation);
-  return { x: center.x + offset.x, y: center.y + offset.y };
-}
-
-/** Returns the nearest handle in reach of `point`. Anywhere else, a drag moves the content. */
-export function findHandle(placement: Placement, point: Point, viewScale: number): TransformHandle {
-  let handle: TransformHandle = { kind: "move" };
-  if (isInsideBox(placement, point, MOVE_AREA_FRACTION)) return handle;
-  let nearestDistance = HANDLE_HIT_RADIUS_PT / viewScale;
-  if (getDistance(point, getRotationHandlePoint(placement, viewScale)) < nearestDistance) {
-    return { kind: "rotate" };
-  }
-  for (const anchor of SCALE_ANCHORS) {
-    const distance = getDistance(point, getAnchorPoint(placement, anchor));
-    if (distance >= nearestDistance) continue;
-    handle = { kind: "scale", anchor };
-    nearestDistance = distance;
-  }
-  return handle;
-}
 
 function snapRotation(rotation: number): number {
   const snapped = Math.round(rotation / ROTATION_SNAP_STEP_RADIANS) * ROTATION_SNAP_STEP_RADIANS;

@@ -1,11 +1,11 @@
 import { TILE_SIZE } from "../../tiles/tile";
-import { getCanvasRect, getTileIndexes, getTileRect } from "../../tiles/tile-grid";
+import { getAllTileIndexes, getTileRect } from "../../tiles/tile-grid";
 
 const BLACK_PIXEL = 0xff000000;
 
 /** Returns a PixelSource whose packed pixel at (x, y) is `getPixelValue(x, y)`. */
 export function createProceduralSource(size, getPixelValue) {
-  const tiles = getTileIndexes(size, getCanvasRect(size)).map((tileIndex) => {
+  const tiles = getAllTileIndexes(size).map((tileIndex) => {
     const { x, y } = getTileRect(size, tileIndex);
     const pixels = new Int32Array(TILE_SIZE ** 2).map((_pixel, index) =>
       getPixelValue(x + (index % TILE_SIZE), y + Math.floor(index / TILE_SIZE)),

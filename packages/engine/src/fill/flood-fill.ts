@@ -30,7 +30,7 @@ function packOpaqueColor({ skia }: Graphics, color: string): number {
 }
 
 /** Returns `revision` after a flood fill, or `revision` itself for a point outside the canvas. */
-export async function fillLayer(
+export async function applyFloodFill(
   tileCache: TileCache,
   revision: Revision,
   request: FillRequest,
