@@ -1,0 +1,13 @@
+import type { CanvasTool, ToolContext } from "../../canvas/canvas-tool";
+import { AdjustSession } from "./adjust-session";
+import { AdjustSheet } from "./adjust-sheet";
+
+/** Leaving the tool without Apply discards the preview, so `commit` only waits for a running Apply. */
+export function createAdjustTool(context: ToolContext): CanvasTool {
+  const session = new AdjustSession(context);
+  return {
+    commit: () => session.runner.waitUntilIdle(),
+    dispose: () => session.dispose(),
+    renderSheet: () => <AdjustSheet session={session} />,
+  };
+}

@@ -1,0 +1,121 @@
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
+import { SELECTION_MODES, type SelectionMode } from "@filbert/engine/selection/selection-commands";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
+import Eraser from "lucide-react-native/icons/eraser";
+import Lasso from "lucide-react-native/icons/lasso";
+import Move from "lucide-react-native/icons/move";
+import Square from "lucide-react-native/icons/square";
+import SquareDashed from "lucide-react-native/icons/square-dashed";
+import SquareDashedX from "lucide-react-native/icons/square-dashed-x";
+import SquaresExclude from "lucide-react-native/icons/squares-exclude";
+import SquaresSubtract from "lucide-react-native/icons/squares-subtract";
+import SquaresUnite from "lucide-react-native/icons/squares-unite";
+import Wand from "lucide-react-native/icons/wand";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { type StoreApi, useStore } from "zustand";
+
+import { IconButton } from "../../components/ui/icon-button";
+import { Text } from "../../components/ui/text";
+import { ActionButton } from "../controls/action-button";
+import { OptionsBar, OptionsRow } from "../controls/options-bar";
+import { SearchOptions } from "../fill/search-options";
+import type { RepeatableEdit } from "../repeatable-edit";
+import type { TaskRunner } from "../task-runner";
+import { LASSO_SHAPES, useToolPreferences } from "../tool-preferences";
+import {
+  clearActiveSelection,
+  commitSelection,
+  copyActiveSelection,
+  invertActiveSelection,
+} from "./selection-actions";
+
+const SHAPE_ICONS = { freehand: Lasso, rectangle: SquareDashed, color: Wand };
+const MODE_ICONS = { replace: Square, add: SquaresUnite, subtract: SquaresSubtract };
+
+interface SelectionActionsProps {
+  readonly editor: ArtworkEditor;
+  readonly runner: TaskRunner;
+  readonly onTransform: () => void;
+}
+
+function SelectionActions({ editor, runner, onTransform }: SelectionActionsProps) {
+  const { t } = useTranslation();
+  return (
+    <OptionsRow>
+      <ActionButton icon={Move} caption={t("tools.lasso.transform")} onPress={onTransform} />
+      <ActionButton
+        icon={CopyPlus}
+        caption={t("tools.lasso.copy")}
+        label={t("tools.lasso.copyLabel")}
+        onPress={() => void runner.runTask((options) => copyActiveSelection(editor, options))}
+      />
+      <ActionButton
+        icon={Eraser}
+        caption={t("tools.lasso.clear")}
+        onPress={() => void runner.runTask((options) => clearActiveSelection(editor, options))}
+      />
+      <ActionButton
+        icon={SquaresExclude}
+        caption={t("tools.lasso.invert")}
+        onPress={() => void runner.runTask((options) => invertActiveSelection(editor, options))}
+      />
+      <ActionButton
+        icon={SquareDashedX}
+        caption={t("tools.lasso.deselect")}
+        onPress={() => void runner.runTask(() => commitSelection(editor, null))}
+      />
+    </OptionsRow>
+  );
+}
+
+interface LassoBarProps extends SelectionActionsProps {
+  readonly edit: RepeatableEdit;
+  readonly modeStore: StoreApi<SelectionMode>;
+}
+
+export function LassoBar({ edit, modeStore, ...actionProps }: LassoBarProps) {
+  const { t } = useTranslation();
+  const activeShape = useToolPreferences((state) => state.lassoShape);
+  const activeMode = useStore(modeStore);
+  const hasSelection = useStore(actionProps.editor.store, (state) => state.selection !== null);
+  return (
+    <OptionsBar runner={actionProps.runner}>
+      {hasSelection ? (
+        <SelectionActions {...actionProps} />
+      ) : (
+        <Text variant="caption" tone="muted" isCentered style={styles.hint}>
+          {t(`tools.lasso.hints.${activeShape}`)}
+        </Text>
+      )}
+      {activeShape === "color" && <SearchOptions edit={edit} />}
+      <OptionsRow>
+        {LASSO_SHAPES.map((lassoShape) => (
+          <IconButton
+            key={lassoShape}
+            icon={SHAPE_ICONS[lassoShape]}
+            label={t(`tools.lasso.shapes.${lassoShape}`)}
+            isSelected={lassoShape === activeShape}
+            onPress={() => useToolPreferences.setState({ lassoShape })}
+          />
+        ))}
+        <View style={styles.divider} />
+        {SELECTION_MODES.map((mode) => (
+          <IconButton
+            key={mode}
+            icon={MODE_ICONS[mode]}
+            label={t(`tools.lasso.modes.${mode}`)}
+            isSelected={mode === activeMode}
+            onPress={() => modeStore.setState(mode)}
+          />
+        ))}
+      </OptionsRow>
+    </OptionsBar>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  hint: { paddingBottom: theme.space.xs, paddingTop: theme.space.sm },
+  divider: { backgroundColor: theme.colors.border, height: theme.space.xl, width: 1 },
+}));

@@ -1,0 +1,89 @@
+import { getSubtaskOptions } from "@filbert/engine/tasks/task";
+import {
+  drawFloatingContent,
+  type FloatingContent,
+  liftContent,
+  placeContent,
+  placeSelection,
+} from "@filbert/engine/transform/floating-content";
+import {
+  createPlacement,
+  isIdentityPlacement,
+  type Placement,
+} from "@filbert/engine/transform/placement";
+import { createStore } from "zustand";
+
+import type { ToolContext } from "../../canvas/canvas-tool";
+import { createFrameTask } from "../../canvas/frame-task";
+import { ContentLoader } from "../content-loader";
+import { TaskRunner } from "../task-runner";
+
+/** A pending transform. The layer keeps its pixels until `commitPlacement`, so canceling is free. */
+export class TransformSession {
+  readonly runner = new TaskRunner();
+  /** Null while the pixels are being lifted. */
+  readonly placementStore = createStore<Placement | null>(() => null);
+  private readonly previewTask = createFrameTask(() => this.showPreview());
+  private readonly loader: ContentLoader<FloatingContent>;
+
+  constructor(private readonly context: ToolContext) {
+    this.loader = new ContentLoader({
+      context,
+      runner: this.runner,
+      loadContent: liftContent,
+      onChange: (content) =>
+        this.placementStore.setState(content && createPlacement(content.bounds)),
+    });
+  }
+
+  updatePlacement(getNextPlacement: (placement: Placement) => Placement): void {
+    this.placementStore.setState((placement) => placement && getNextPlacement(placement));
+    this.previewTask.schedule();
+  }
+
+  resetPlacement(): void {
+    this.runner.cancelTasks();
+    const { content } = this.loader;
+    if (content !== null) this.updatePlacement(() => createPlacement(content.bounds));
+  }
+
+  async commitPlacement(): Promise<void> {
+    const { editor } = this.context;
+    const { content } = this.loader;
+    const placement = this.placementStore.getState();
+    if (content === null || placement === null || isIdentityPlacement(placement, content.bounds))
+      return;
+    await this.runner.runTask(async (options) => {
+      const { tileCache } = editor;
+      const pixelShare = content.selection === null ? 1 : 0.5;
+      const revision = await placeContent(
+        tileCache,
+        content,
+        placement,
+        getSubtaskOptions(options, 0, pixelShare),
+      );
+      const selection = await placeSelection(
+        tileCache,
+        content,
+        placement,
+        getSubtaskOptions(options, pixelShare, 1),
+      );
+      if (content === this.loader.content) editor.commit(revision, { selection });
+    });
+  }
+
+  dispose(): void {
+    this.previewTask.cancel();
+    this.loader.dispose();
+  }
+
+  private showPreview(): void {
+    const { editor } = this.context;
+    const { content } = this.loader;
+    const placement = this.placementStore.getState();
+    if (content === null || placement === null) return;
+    editor.previewLayer(content.layerId, (canvas) =>
+      drawFloatingContent(editor.tileCache, canvas, content, placement),
+    );
+  }
+}
