@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { Revision } from "../artwork/revision";
+import { getLayer, type Layer, type Revision } from "../artwork/revision";
 import type { History } from "../history/history";
 import type { Selection } from "../selection/selection";
 import type { ArtworkState } from "../storage/artwork-storage";
@@ -21,6 +21,10 @@ export interface EditorState extends ArtworkState {
 }
 
 export type EditorStore = StoreApi<EditorState>;
+
+export function getActiveLayer({ revision, activeLayerId }: EditorState): Layer {
+  return getLayer(revision, activeLayerId);
+}
 
 export function getHistoryState(
   history: History<Revision>,

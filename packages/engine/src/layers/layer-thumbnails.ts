@@ -1,4 +1,4 @@
-import { isolateLayer, type Revision } from "../artwork/revision";
+import { isolateLayer, type Layer, type Revision } from "../artwork/revision";
 import { ScaledComposite } from "../compositor/scaled-composite";
 import type { TaskOptions } from "../tasks/task";
 import { TaskQueue } from "../tasks/task-queue";
@@ -14,14 +14,15 @@ export class LayerThumbnails {
 
   constructor(private readonly tileCache: TileCache) {}
 
-  /** Returns a PNG as a data URI. */
-  renderThumbnail(revision: Revision, layerId: string, task?: TaskOptions): Promise<string> {
+  /** Returns a PNG of `layer` as a data URI, and forgets the layers that `revision` lacks. */
+  renderThumbnail(revision: Revision, layer: Layer, task?: TaskOptions): Promise<string> {
     return this.queue.runTask(async () => {
       this.retainComposites(revision.layers.map(({ id }) => id));
       const composite =
-        this.composites.get(layerId) ?? new ScaledComposite(this.tileCache, THUMBNAIL_OPTIONS);
-      this.composites.set(layerId, composite);
-      const image = await composite.render(isolateLayer(revision, layerId), task);
+        this.composites.get(layer.id) ?? new ScaledComposite(this.tileCache, THUMBNAIL_OPTIONS);
+      this.composites.set(layer.id, composite);
+      const layerRevision = isolateLayer({ ...revision, layers: [layer] }, layer.id);
+      const image = await composite.render(layerRevision, task);
       const base64 = image.encodeToBase64();
       image.dispose();
       return `data:image/png;base64,${base64}`;

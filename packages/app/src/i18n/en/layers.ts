@@ -27,10 +27,9 @@ export const layersMessages = {
   clearSelection: "Clear selection",
   moveUp: "Move up",
   moveDown: "Move down",
+  moved: "Moved to position {{position}} of {{layerCount}}",
   report: "Report generated image",
-  editFailed: "The layer couldn't be changed. Try again.",
-  storageFull: "There isn't enough storage for this change. Free up some space and try again.",
-  progress: { merge: "Merging layers", fill: "Filling layer", clear: "Clearing layer" },
+  updating: "Updating layers",
   restrictions: {
     bottomLayer: "There is no layer below this one.",
     hiddenLayer: "Show both layers to merge them.",

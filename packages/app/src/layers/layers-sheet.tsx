@@ -1,0 +1,109 @@
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
+import { getActiveLayer } from "@filbert/engine/editor/editor-state";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { IconButton } from "../components/ui/icon-button";
+import { ProgressDialog } from "../components/ui/progress-dialog";
+import { Sheet } from "../components/ui/sheet";
+import { useTierLimits } from "../subscription/entitlement-store";
+import { TaskRunner } from "../tools/task-runner";
+import { BlendModePicker } from "./blend-mode-picker";
+import { addEmptyLayer } from "./layer-actions";
+import { LayerControls } from "./layer-controls";
+import { requiresUpgrade } from "./layer-limit";
+import { LayerList } from "./layer-list";
+import { LayerMenu } from "./layer-menu";
+
+type Page = "list" | "blendMode" | "menu";
+
+interface LayersSheetProps {
+  readonly editor: ArtworkEditor;
+  readonly isOpen: boolean;
+  readonly onClose: () => void;
+  /** Adds Report to the menu of a layer that Studio Assist generated. */
+  readonly onReportLayer?: (assistJobId: string) => void;
+}
+
+/** The pages that change the picture leave the top of the screen to the artwork. */
+const MAX_HEIGHT_FRACTIONS: Record<Page, number> = { list: 0.58, blendMode: 0.5, menu: 0.85 };
+
+export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSheetProps) {
+  const { t } = useTranslation();
+  const limits = useTierLimits();
+  const layerCount = useStore(editor.store, ({ revision }) => revision.layers.length);
+  const layerName = useStore(editor.store, (state) => getActiveLayer(state).name);
+  const [taskRunner] = useState(() => new TaskRunner());
+  const [page, setPage] = useState<Page>("list");
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setPage("list");
+  }
+
+  function showList() {
+    setPage("list");
+  }
+
+  const headers = {
+    list: {
+      title: t("layers.title"),
+      detail: t("layers.counter", { used: layerCount, limit: limits.maxLayerCount }),
+      headerActions: (
+        <IconButton
+          icon={Plus}
+          label={t("layers.add")}
+          isLocked={requiresUpgrade(limits, layerCount)}
+          onPress={() => addEmptyLayer(editor)}
+        />
+      ),
+    },
+    blendMode: { title: t("layers.blendMode"), onBack: showList },
+    menu: { title: layerName, onBack: showList },
+  };
+
+  return (
+    <>
+      <Sheet
+        {...headers[page]}
+        isOpen={isOpen}
+        onClose={onClose}
+        backdrop="clear"
+        layout={page === "list" ? "custom" : "rows"}
+        maxHeightFraction={MAX_HEIGHT_FRACTIONS[page]}
+      >
+        {page === "list" && (
+          <>
+            <LayerList editor={editor} onOpenMenu={() => setPage("menu")} />
+            <LayerControls editor={editor} onOpenBlendModes={() => setPage("blendMode")} />
+          </>
+        )}
+        {page === "blendMode" && <BlendModePicker editor={editor} />}
+        {page === "menu" && (
+          <LayerMenu
+            editor={editor}
+            taskRunner={taskRunner}
+            onDone={showList}
+            onReportLayer={onReportLayer}
+          />
+        )}
+      </Sheet>
+      <EditProgress taskRunner={taskRunner} />
+    </>
+  );
+}
+
+function EditProgress({ taskRunner }: { readonly taskRunner: TaskRunner }) {
+  const { t } = useTranslation();
+  const fraction = useStore(taskRunner.progressStore);
+  return (
+    <ProgressDialog
+      isOpen={fraction !== null}
+      title={t("layers.updating")}
+      fraction={fraction ?? 1}
+      onCancel={() => taskRunner.cancelTasks()}
+    />
+  );
+}
