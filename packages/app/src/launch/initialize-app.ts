@@ -1,8 +1,10 @@
+import { deleteStagedArtworks } from "@filbert/engine/storage/staging";
 import { t } from "i18next";
 
 import { useCanvasPreferences } from "../canvas/canvas-preferences";
 import { showToast } from "../components/ui/toast";
 import type { KeyValueStore, Services } from "../services/services";
+import { loadPreferences } from "../settings/load-preferences";
 import { loadFonts } from "../styles/fonts";
 import { useEntitlementStore } from "../subscription/entitlement-store";
 
@@ -21,6 +23,8 @@ export async function initializeApp(services: Services): Promise<void> {
   const keyValueStore = reportWriteFailures(services.keyValueStore);
   await Promise.all([
     loadFonts(),
+    deleteStagedArtworks(services.fileStore),
+    loadPreferences({ ...services, keyValueStore }),
     useEntitlementStore.loadState(keyValueStore),
     useCanvasPreferences.loadState(keyValueStore),
   ]);

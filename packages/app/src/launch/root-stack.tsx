@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+import { useResumeArtwork } from "../canvas/use-resume-artwork";
 import { useServices } from "../services/services-context";
 import { launchTheme } from "../styles/launch-theme";
 import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
@@ -7,6 +8,7 @@ import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
 export function RootStack() {
   const { billing, storeAccount } = useServices();
   useEntitlementRefresh(billing, storeAccount);
+  useResumeArtwork();
 
   return (
     <Stack

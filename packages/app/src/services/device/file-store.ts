@@ -8,6 +8,12 @@ import { Directory, File, Paths } from "expo-file-system";
 /** The platforms report a full disk in localized text only, so free space identifies it. */
 const LOW_STORAGE_BYTE_COUNT = 16 * 1024 * 1024;
 
+/** Returns a StorageFullError when `byteCount` bytes did not fit, and otherwise `error`. */
+export function classifyWriteError(error: unknown, path: string, byteCount: number): unknown {
+  const isFull = Paths.availableDiskSpace < byteCount + LOW_STORAGE_BYTE_COUNT;
+  return isFull ? new StorageFullError(path, { cause: error }) : error;
+}
+
 async function writeNewFile(file: File, bytes: Uint8Array): Promise<void> {
   // iOS cannot open a file that does not exist.
   file.create({ intermediates: true });
@@ -35,8 +41,7 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
       try {
         await writeNewFile(new File(rootDirectory, path), bytes);
       } catch (error) {
-        const isFull = Paths.availableDiskSpace < bytes.length + LOW_STORAGE_BYTE_COUNT;
-        throw isFull ? new StorageFullError(path, { cause: error }) : error;
+        throw classifyWriteError(error, path, bytes.length);
       }
     },
     async listDirectory(path) {
