@@ -1,0 +1,56 @@
+import type { VideoEncoder } from "@filbert/engine/timelapse/video-encoder";
+import { requireNativeModule } from "expo";
+import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { shareAsync } from "expo-sharing";
+import { Linking, Platform } from "react-native";
+
+import type { ImageEncodingRequest, OutputServices } from "../../export/output-services";
+import { deviceDocumentPicker } from "./document-picker";
+import { classifyWriteError } from "./file-store";
+import { deviceTemporaryFiles } from "./temporary-files";
+
+const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
+
+async function encodeImage(request: ImageEncodingRequest): Promise<void> {
+  const context = ImageManipulator.manipulate(request.sourceUri);
+  try {
+    for (const { width, height } of request.resizeSteps) context.resize({ width, height });
+    const image = await context.renderAsync();
+    const saveOptions = { format: SAVE_FORMATS[request.format], compress: request.quality };
+    const { uri } = await image.saveAsync(saveOptions).finally(() => image.release());
+    await new File(uri).move(new File(request.destinationUri), { overwrite: true });
+  } catch (error) {
+    throw classifyWriteError(error, request.destinationUri, 0);
+  } finally {
+    context.release();
+  }
+}
+
+async function requestPhotoPermission(): Promise<boolean> {
+  const isWriteOnly = true;
+  return (await requestPermissionsAsync(isWriteOnly, [])).granted;
+}
+
+export function createDeviceOutputServices(): OutputServices {
+  const isAndroid = Platform.OS === "android";
+  return {
+    temporaryFiles: deviceTemporaryFiles,
+    imageEncoder: { encodeImage },
+    videoEncoder: requireNativeModule<VideoEncoder>("VideoEncoder"),
+    photoLibrary: {
+      requestPermission: requestPhotoPermission,
+      async saveFile(uri) {
+        await Asset.create(uri);
+      },
+      openPermissionSettings: () => Linking.openSettings(),
+    },
+    shareSheet: {
+      isReadDeferred: isAndroid,
+      // iOS takes the type from the extension, and can append a second one for a MIME type.
+      shareFile: (uri, mimeType) => shareAsync(uri, isAndroid ? { mimeType } : {}),
+    },
+    documentPicker: deviceDocumentPicker,
+  };
+}

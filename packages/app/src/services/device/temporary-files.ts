@@ -1,0 +1,63 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+
+import type { TemporaryFile, TemporaryFiles } from "../../export/output-services";
+import { classifyWriteError } from "./file-store";
+
+const ROOT_DIRECTORY_NAME = "output";
+/** How long the app that received a shared file has to read it. */
+const STALE_AGE_MS = 60 * 60 * 1000;
+/** Native code copies what it writes, so a large buffer is written in parts. */
+const MAX_WRITE_BYTES = 4 * 1024 * 1024;
+
+async function appendBytes(file: File, bytes: Uint8Array): Promise<void> {
+  const expectedSize = file.size + bytes.length;
+  const handle = file.open(FileMode.Append);
+  try {
+    for (let offset = 0; offset < bytes.length; offset += MAX_WRITE_BYTES) {
+      await handle.writeBytes(bytes.slice(offset, offset + MAX_WRITE_BYTES));
+    }
+  } finally {
+    handle.close();
+  }
+  if (file.size !== expectedSize) {
+    throw new Error(`${file.uri} has ${file.size} bytes after a write, expected ${expectedSize}`);
+  }
+}
+
+function createFile(fileName: string): TemporaryFile {
+  // deleteStaleFiles reads the creation time from the directory's name.
+  const directory = new Directory(
+    Paths.cache,
+    ROOT_DIRECTORY_NAME,
+    `${Date.now()}-${randomUUID()}`,
+  );
+  const file = new File(directory, fileName);
+  try {
+    file.create({ intermediates: true });
+  } catch (error) {
+    throw classifyWriteError(error, fileName, 0);
+  }
+  return {
+    uri: file.uri,
+    writeBytes: (bytes) =>
+      appendBytes(file, bytes).catch((error: unknown) => {
+        throw classifyWriteError(error, fileName, bytes.length);
+      }),
+    deleteFile() {
+      // The system can empty the cache at any time.
+      if (directory.exists) directory.delete();
+    },
+  };
+}
+
+function deleteStaleFiles(): void {
+  const rootDirectory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME);
+  if (!rootDirectory.exists) return;
+  for (const directory of rootDirectory.list()) {
+    const creationTimeMs = Number.parseInt(directory.name, 10);
+    if (Date.now() - creationTimeMs > STALE_AGE_MS) directory.delete();
+  }
+}
+
+export const deviceTemporaryFiles: TemporaryFiles = { createFile, deleteStaleFiles };
