@@ -1,0 +1,35 @@
+// docs/backup-format.md describes the archive.
+import { z } from "zod";
+
+import { artworkSchema } from "../artwork/artwork";
+import { layerRecordSchema } from "../storage/records";
+
+export const BACKUP_VERSION = 1;
+export const BACKUP_MANIFEST_NAME = "manifest.json";
+/** In each artwork's directory: the path and size of each of its image files. */
+export const FILE_LIST_NAME = "files.json";
+
+/** The manifest also holds the app's preferences, whose schema the caller supplies. */
+export const backupManifestSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  artworks: z
+    .array(artworkSchema)
+    .refine((artworks) => new Set(artworks.map(({ id }) => id)).size === artworks.length, {
+      error: "artwork ids must be unique",
+    }),
+  layers: z.array(layerRecordSchema),
+});
+
+export type BackupManifest = z.infer<typeof backupManifestSchema>;
+
+export class BackupCorruptError extends Error {
+  override name = "BackupCorruptError";
+}
+
+export class BackupVersionError extends Error {
+  override name = "BackupVersionError";
+
+  constructor(version: number) {
+    super(`backup version must be at most ${BACKUP_VERSION}, received ${version}`);
+  }
+}

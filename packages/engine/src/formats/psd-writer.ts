@@ -1,0 +1,210 @@
+import { AlphaType } from "@shopify/react-native-skia/lib/module/skia/types";
+import { type BlendMode, type Layer as PsdLayer, type PixelData, writePsdUint8Array } from "ag-psd";
+
+import type { Background } from "../artwork/artwork";
+import type { Layer, LayerBlendMode, Revision } from "../artwork/revision";
+import { renderCompositeRegion } from "../compositor/render-composite";
+import { intersectRects, type Rect, type Size, unionRects } from "../geometry/rect";
+import { readImagePixels, readSurfacePixels, renderToSurface } from "../graphics/images";
+import {
+  createCheckpoint,
+  getSubtaskOptions,
+  processInSlices,
+  type TaskOptions,
+} from "../tasks/task";
+import { type Tile, TILE_SIZE } from "../tiles/tile";
+import type { TileCache } from "../tiles/tile-cache";
+import { getAllTileIndexes, getCanvasRect, getTileIndexes, getTileRect } from "../tiles/tile-grid";
+import {
+  type CompressedChannels,
+  compressChannels,
+  joinTileRows,
+  type TileRow,
+} from "./psd-channels";
+
+const BYTES_PER_PIXEL = 4;
+/** The reported progress after the layers and after the composite. Serialization follows. */
+const LAYERS_PROGRESS = 0.5;
+const COMPOSITE_PROGRESS = 0.9;
+
+const PSD_BLEND_MODES: Record<LayerBlendMode, BlendMode> = {
+  normal: "normal",
+  multiply: "multiply",
+  screen: "screen",
+  overlay: "overlay",
+  darken: "darken",
+  lighten: "lighten",
+  colorDodge: "color dodge",
+  colorBurn: "color burn",
+  hardLight: "hard light",
+  softLight: "soft light",
+  difference: "difference",
+  exclusion: "exclusion",
+  hue: "hue",
+  saturation: "saturation",
+  color: "color",
+  luminosity: "luminosity",
+};
+
+interface PsdOptions extends TaskOptions {
+  /** "white" adds a layer named `backgroundName` under the others. */
+  readonly background: Background;
+  readonly backgroundName: string;
+}
+
+/** What one tile position of a layer holds. */
+type TileContent = Tile | Background;
+
+interface LayerContent {
+  /** Aligned to tiles, except where the canvas ends. */
+  readonly bounds: Rect;
+  getTileContent(tileIndex: number): TileContent;
+}
+
+function getClippedTileRect(canvasSize: Size, tileIndex: number): Rect {
+  const { x, y } = getTileRect(canvasSize, tileIndex);
+  const width = Math.min(TILE_SIZE, canvasSize.width - x);
+  const height = Math.min(TILE_SIZE, canvasSize.height - y);
+  return { x, y, width, height };
+}
+
+function readContentPixels(tileCache: TileCache, content: TileContent, size: Size): Uint8Array {
+  if (typeof content === "string") {
+    const channelValue = content === "white" ? 255 : 0;
+    return new Uint8Array(size.width * size.height * BYTES_PER_PIXEL).fill(channelValue);
+  }
+  return renderToSurface(
+    tileCache.graphics,
+    size,
+    (canvas) => canvas.drawImage(tileCache.getImage(content), 0, 0),
+    (surface) => readSurfacePixels(surface, size, AlphaType.Unpremul),
+  );
+}
+
+async function compressLayer(
+  tileCache: TileCache,
+  canvasSize: Size,
+  { bounds, getTileContent }: LayerContent,
+  task: TaskOptions,
+): Promise<PsdLayer> {
+  const passCheckpoint = createCheckpoint(task);
+  const compressedTiles = new Map<string, CompressedChannels>();
+
+  function compressTile(tileIndex: number): CompressedChannels {
+    const content = getTileContent(tileIndex);
+    const size = getClippedTileRect(canvasSize, tileIndex);
+    const key = `${typeof content === "string" ? content : content.id} ${size.width}×${size.height}`;
+    const channels =
+      compressedTiles.get(key) ??
+      compressChannels({ ...size, data: readContentPixels(tileCache, content, size) });
+    compressedTiles.set(key, channels);
+    return channels;
+  }
+
+  const { x: left, y: top } = bounds;
+  const bottom = top + bounds.height;
+  const tileRows: TileRow[] = [];
+  for (let y = top; y < bottom; y += TILE_SIZE) {
+    const height = Math.min(TILE_SIZE, bottom - y);
+    const tiles: CompressedChannels[] = [];
+    for (const tileIndex of getTileIndexes(canvasSize, { ...bounds, y, height })) {
+      await passCheckpoint((y - top) / bounds.height);
+      tiles.push(compressTile(tileIndex));
+    }
+    tileRows.push({ height, tiles });
+  }
+  return { left, top, right: left + bounds.width, bottom, rawData: joinTileRows(tileRows) };
+}
+
+/** Returns the layer cropped to its tiles, or null when it has none. */
+function getLayerContent(canvasSize: Size, { bitmap }: Layer): LayerContent | null {
+  if (bitmap.size === 0) return null;
+  const tileRects = [...bitmap.keys()].map((tileIndex) => getTileRect(canvasSize, tileIndex));
+  const bounds = intersectRects(tileRects.reduce(unionRects), getCanvasRect(canvasSize));
+  return (
+    bounds && { bounds, getTileContent: (tileIndex) => bitmap.get(tileIndex) ?? "transparent" }
+  );
+}
+
+function getLayerProperties(layer: Layer): PsdLayer {
+  return {
+    name: layer.name,
+    opacity: layer.opacity,
+    hidden: !layer.visible,
+    blendMode: PSD_BLEND_MODES[layer.blendMode],
+    clipping: layer.clipped,
+    // PSD stores the lock twice, and editors differ in which one they read.
+    transparencyProtected: layer.alphaLock,
+    protected: { transparency: layer.alphaLock },
+  };
+}
+
+async function createPsdLayers(
+  tileCache: TileCache,
+  revision: Revision,
+  options: PsdOptions,
+): Promise<PsdLayer[]> {
+  const psdLayers: PsdLayer[] = [];
+  if (options.background === "white") {
+    const content: LayerContent = {
+      bounds: getCanvasRect(revision),
+      getTileContent: () => "white",
+    };
+    const pixels = await compressLayer(tileCache, revision, content, { signal: options.signal });
+    psdLayers.push({ ...pixels, name: options.backgroundName });
+  }
+  const layerCount = revision.layers.length;
+  for (const [index, layer] of revision.layers.entries()) {
+    const task = getSubtaskOptions(options, index / layerCount, (index + 1) / layerCount);
+    const content = getLayerContent(revision, layer);
+    const pixels = content && (await compressLayer(tileCache, revision, content, task));
+    psdLayers.push({ ...pixels, ...getLayerProperties(layer) });
+  }
+  return psdLayers;
+}
+
+/** Composites tile by tile, which needs one full-size buffer where one Skia image needs four. */
+async function readComposite(
+  tileCache: TileCache,
+  revision: Revision,
+  options: PsdOptions,
+): Promise<PixelData> {
+  const { width, height } = revision;
+  const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
+
+  function copyTile(tileIndex: number): void {
+    const rect = getClippedTileRect(revision, tileIndex);
+    const image = renderCompositeRegion(tileCache, revision, {
+      background: options.background,
+      rect,
+    });
+    const pixels = readImagePixels(tileCache.graphics, image, AlphaType.Unpremul);
+    image.dispose();
+    const rowByteCount = rect.width * BYTES_PER_PIXEL;
+    for (let rowIndex = 0; rowIndex < rect.height; rowIndex++) {
+      const row = pixels.subarray(rowIndex * rowByteCount, (rowIndex + 1) * rowByteCount);
+      data.set(row, ((rect.y + rowIndex) * width + rect.x) * BYTES_PER_PIXEL);
+    }
+  }
+
+  await processInSlices(getAllTileIndexes(revision), copyTile, options);
+  return { width, height, data };
+}
+
+/** Returns a PSD with each layer of `revision` and with the composite, which viewers show. */
+export async function encodePsd(
+  tileCache: TileCache,
+  revision: Revision,
+  options: PsdOptions,
+): Promise<Uint8Array> {
+  const layersTask = getSubtaskOptions(options, 0, LAYERS_PROGRESS);
+  const children = await createPsdLayers(tileCache, revision, { ...options, ...layersTask });
+  const compositeTask = getSubtaskOptions(options, LAYERS_PROGRESS, COMPOSITE_PROGRESS);
+  const imageData = await readComposite(tileCache, revision, { ...options, ...compositeTask });
+  return writePsdUint8Array({
+    width: revision.width,
+    height: revision.height,
+    children,
+    imageData,
+  });
+}
