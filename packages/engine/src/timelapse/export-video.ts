@@ -3,7 +3,7 @@ import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 import type { Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import { readSurfacePixels, renderToSurface } from "../graphics/images";
-import { processInSlices, type TaskOptions } from "../tasks/task";
+import { processInSlices, type TaskOptions, throwIfCanceled } from "../tasks/task";
 import type { Timelapse } from "./timelapse";
 import { FRAME_RATE, getTimestampsUsByPicture } from "./timeline";
 import type { VideoEncoder } from "./video-encoder";
@@ -62,6 +62,7 @@ export async function exportVideo(timelapse: Timelapse, options: VideoOptions): 
     });
     await processInSlices(pictures, appendPicture, options);
     await videoEncoder.finishVideo();
+    throwIfCanceled(options);
   } catch (error) {
     await videoEncoder.cancelVideo();
     throw error;

@@ -1,1 +1,28 @@
-export const backupMessages = {} as const;
+export const backupMessages = {
+  fileTitle: "Filbert backup {{date}}",
+  backingUp: "Backing up",
+  restoring: "Restoring",
+  backupFailed: "The backup couldn't be made",
+  restoreFailed: "The backup couldn't be restored",
+  corrupt: {
+    title: "Backup can't be read.",
+    message: "The file is damaged or isn't a Filbert backup. Your gallery wasn't changed.",
+  },
+  newerVersion: {
+    title: "This backup is from a newer Filbert",
+    message: "Update the app, then restore it again.",
+  },
+  ready_one: "Backup of {{count}} artwork is ready",
+  ready_other: "Backup of {{count}} artworks is ready",
+  readyMessage: "Save the file somewhere off this device, such as a computer or a cloud drive.",
+  saveFile: "Save backup",
+  restored_one: "{{count}} artwork restored",
+  restored_other: "{{count}} artworks restored",
+  damagedArtworks_one: "This artwork is damaged and was left out: {{titles}}.",
+  damagedArtworks_other: "These artworks are damaged and were left out: {{titles}}.",
+  quotedTitle: "“{{title}}”",
+  unreadableArtworks_one: "{{count}} artwork that can't be opened was left out.",
+  unreadableArtworks_other: "{{count}} artworks that can't be opened were left out.",
+  damagedFrames_one: "{{count}} damaged time-lapse frame was left out.",
+  damagedFrames_other: "{{count}} damaged time-lapse frames were left out.",
+} as const;

@@ -1,1 +1,29 @@
-export const exportMessages = {} as const;
+export const exportMessages = {
+  title: "Export",
+  preview: "Preview",
+  previewFailed: "The preview couldn't be drawn.",
+  format: "Format",
+  formats: { png: "PNG", jpeg: "JPEG", psd: "PSD" },
+  scale: "Scale",
+  longSide: "{{longSide}} px",
+  outputSize: "{{width}} × {{height}} px",
+  transparent: "Transparent background",
+  quality: "Quality",
+  psdNote: "A PSD keeps every layer at full size. Share it to your files or to a computer.",
+  saveToPhotos: "Save to photos",
+  share: "Share",
+  fallbackFileName: "Artwork",
+  backgroundLayerName: "Background",
+  exporting: "Exporting",
+  savedToPhotos: "Saved to photos",
+  failed: "The artwork couldn't be exported",
+  failureAdvice: {
+    storageFull: "Storage is full. Free up some space and try again.",
+    other: "Your artworks weren't changed. Try again.",
+  },
+  photoPermission: {
+    title: "Allow saving to photos",
+    message: "Filbert isn't allowed to add to your photos. Allow it in Settings, or use Share.",
+    openSettings: "Open Settings",
+  },
+} as const;

@@ -1,1 +1,19 @@
-export const timelapseMessages = {} as const;
+export const timelapseMessages = {
+  title: "Time-lapse",
+  replay: "Replay",
+  loadFailed: "The time-lapse couldn't be loaded",
+  strokeCount_one: "{{count}} stroke",
+  strokeCount_other: "{{count}} strokes",
+  firstFrameHint: "Keep painting. The replay gains a frame every {{strokeCount}} strokes.",
+  play: "Play",
+  pause: "Pause",
+  position: "Position",
+  frameNumber: "{{number}} of {{total}}",
+  speed: "Speed",
+  speedValue: "{{speed}}×",
+  exportVideo: "Export video",
+  videoDetail: "MP4, {{seconds}} s",
+  fileTitle: "{{title}} time-lapse",
+  exporting: "Exporting video",
+  exportFailed: "The video couldn't be exported",
+} as const;

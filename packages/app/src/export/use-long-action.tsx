@@ -1,0 +1,69 @@
+import { StorageFullError } from "@filbert/engine/storage/file-store";
+import { TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { showMessage } from "../components/ui/dialog-requests";
+import { ProgressDialog } from "../components/ui/progress-dialog";
+
+/** Shows a progress dialog, with a Cancel button, for as long as `operation` runs. */
+export type RunWithProgress = <Result>(
+  title: string,
+  operation: (task: TaskOptions) => Promise<Result>,
+) => Promise<Result>;
+
+interface LongAction {
+  readonly failureTitle: string;
+  runAction(runWithProgress: RunWithProgress): Promise<void>;
+}
+
+interface Progress {
+  readonly title: string;
+  readonly fraction: number;
+  readonly controller: AbortController;
+}
+
+/** Runs one action at a time and reports its failure. Render `progressDialog` in the screen. */
+export function useLongAction() {
+  const { t } = useTranslation();
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const activeController = progress?.controller;
+  useEffect(() => () => activeController?.abort(), [activeController]);
+
+  async function runWithProgress<Result>(
+    title: string,
+    operation: (task: TaskOptions) => Promise<Result>,
+  ): Promise<Result> {
+    const controller = new AbortController();
+    const task = {
+      signal: controller.signal,
+      onProgress: (fraction: number) => setProgress({ title, fraction, controller }),
+    };
+    task.onProgress(0);
+    return operation(task).finally(() => setProgress(null));
+  }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: (action: LongAction) => action.runAction(runWithProgress),
+    onError(error, { failureTitle }) {
+      if (error instanceof TaskCanceledError) return;
+      const cause = error instanceof StorageFullError ? "storageFull" : "other";
+      void showMessage({ title: failureTitle, message: t(`export.failureAdvice.${cause}`) });
+    },
+  });
+
+  function startAction(action: LongAction): void {
+    if (!isPending) mutate(action);
+  }
+
+  const progressDialog = progress && (
+    <ProgressDialog
+      isOpen
+      title={progress.title}
+      fraction={progress.fraction}
+      onCancel={() => progress.controller.abort()}
+    />
+  );
+  return { startAction, progressDialog };
+}

@@ -1,0 +1,63 @@
+import { drawImage, recordPicture } from "@filbert/engine/graphics/drawing";
+import type { Graphics } from "@filbert/engine/graphics/graphics";
+import { TaskQueue } from "@filbert/engine/tasks/task-queue";
+import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
+import type { Timelapse } from "@filbert/engine/timelapse/timelapse";
+import { Canvas, Group, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { memo, useEffect, useState } from "react";
+
+import { createSharedPicture } from "../canvas/surface/shared-picture";
+import { useServices } from "../services/services-context";
+
+interface TimelapsePictureProps {
+  readonly timelapse: Timelapse;
+  readonly pictureIndex: number;
+  readonly scale: number;
+}
+
+async function loadSkiaPicture(
+  graphics: Graphics,
+  timelapse: Timelapse,
+  pictureIndex: number,
+): Promise<SkPicture> {
+  const image = await timelapse.loadPicture(pictureIndex);
+  const picture = recordPicture(graphics, getCanvasRect(timelapse.size), (canvas) =>
+    drawImage(graphics, canvas, image, { isSmooth: true }),
+  );
+  image.dispose();
+  return picture;
+}
+
+/** Loads one picture at a time, and skips those that playback has passed by then. */
+export const TimelapsePicture = memo(function TimelapsePicture({
+  timelapse,
+  pictureIndex,
+  scale,
+}: TimelapsePictureProps) {
+  const { graphics } = useServices();
+  const [{ picture, replacePicture }] = useState(createSharedPicture);
+  const [queue] = useState(() => new TaskQueue());
+
+  useEffect(() => {
+    let isSuperseded = false;
+    void queue.runTask(async () => {
+      if (!isSuperseded) replacePicture(await loadSkiaPicture(graphics, timelapse, pictureIndex));
+    });
+    return () => {
+      isSuperseded = true;
+    };
+  }, [queue, replacePicture, graphics, timelapse, pictureIndex]);
+
+  useEffect(
+    () => () => void queue.runTask(async () => replacePicture(null)),
+    [queue, replacePicture],
+  );
+
+  return (
+    <Canvas colorSpace="srgb" style={{ flex: 1 }}>
+      <Group transform={[{ scale }]}>
+        <Picture picture={picture} />
+      </Group>
+    </Canvas>
+  );
+});

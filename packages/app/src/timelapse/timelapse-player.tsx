@@ -1,0 +1,86 @@
+import { STROKES_PER_FRAME } from "@filbert/engine/timelapse/recorder";
+import type { Timelapse } from "@filbert/engine/timelapse/timelapse";
+import { getHistoryFrameCount, getPictureIndex } from "@filbert/engine/timelapse/timeline";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { IconButton } from "../components/ui/icon-button";
+import { SegmentedControl } from "../components/ui/segmented-control";
+import { SliderTrack } from "../components/ui/slider";
+import { Text } from "../components/ui/text";
+import { PreviewLayout } from "../export/preview-layout";
+import { TimelapsePicture } from "./timelapse-picture";
+import { usePlayback } from "./use-playback";
+
+const SPEEDS = [1, 2, 4, 8];
+
+interface TimelapsePlayerProps {
+  readonly timelapse: Timelapse;
+  readonly strokeCount: number;
+  readonly actions: ReactNode;
+}
+
+export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePlayerProps) {
+  const { t } = useTranslation();
+  const { pictureCount } = timelapse;
+  const frameCount = getHistoryFrameCount(pictureCount);
+  const [speed, setSpeed] = useState(1);
+  const { frameIndex, isPlaying, togglePlayback, seekToFrame } = usePlayback(frameCount, speed);
+  const pictureIndex = getPictureIndex(pictureCount, frameIndex);
+
+  function formatPosition(position: number): string {
+    const number = getPictureIndex(pictureCount, position) + 1;
+    return t("timelapse.frameNumber", { number, total: pictureCount });
+  }
+
+  return (
+    <PreviewLayout
+      pictureSize={timelapse.size}
+      pictureLabel={t("timelapse.replay")}
+      renderPicture={(scale) => (
+        <TimelapsePicture timelapse={timelapse} pictureIndex={pictureIndex} scale={scale} />
+      )}
+      caption={t("timelapse.strokeCount", { count: strokeCount })}
+      actions={actions}
+    >
+      <View style={styles.transport}>
+        <IconButton
+          icon={isPlaying ? Pause : Play}
+          label={t(isPlaying ? "timelapse.pause" : "timelapse.play")}
+          onPress={togglePlayback}
+        />
+        <SliderTrack
+          label={t("timelapse.position")}
+          value={frameIndex}
+          minimum={0}
+          maximum={frameCount - 1}
+          step={1}
+          formatValue={formatPosition}
+          onChange={seekToFrame}
+        />
+      </View>
+      <SegmentedControl
+        label={t("timelapse.speed")}
+        options={SPEEDS.map((value) => ({
+          value,
+          label: t("timelapse.speedValue", { speed: value }),
+        }))}
+        value={speed}
+        onChange={setSpeed}
+      />
+      {strokeCount < STROKES_PER_FRAME && (
+        <Text variant="caption" tone="muted" isCentered>
+          {t("timelapse.firstFrameHint", { strokeCount: STROKES_PER_FRAME })}
+        </Text>
+      )}
+    </PreviewLayout>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  transport: { alignItems: "center", flexDirection: "row", gap: theme.space.sm },
+}));
