@@ -49,6 +49,7 @@ export function useLongAction() {
     onError(error, { failureTitle }) {
       if (error instanceof TaskCanceledError) return;
       const cause = error instanceof StorageFullError ? "storageFull" : "other";
+      if (cause === "other") console.error("long action failed", error);
       void showMessage({ title: failureTitle, message: t(`export.failureAdvice.${cause}`) });
     },
   });
