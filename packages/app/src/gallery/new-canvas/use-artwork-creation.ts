@@ -16,7 +16,7 @@ export function useArtworkCreation() {
     mutationFn: async (canvas: Pick<Artwork, "width" | "height" | "background">) => {
       const entries = await queryClient.ensureQueryData(getGalleryQueryOptions(services));
       const title = createUniqueTitle(t("gallery.untitled"), entries.map(getEntryTitle));
-      const layerName = t("gallery.newCanvas.firstLayerName");
+      const layerName = t("layers.defaultName", { number: 1 });
       return createArtwork(services, { ...canvas, title, layerName });
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: GALLERY_QUERY_KEY }),

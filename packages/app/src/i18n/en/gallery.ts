@@ -61,6 +61,5 @@ export const galleryMessages = {
     white: "White",
     transparent: "Transparent",
     create: "Create",
-    firstLayerName: "Layer 1",
   },
 } as const;
