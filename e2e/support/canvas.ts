@@ -3,6 +3,7 @@ import sharp from "sharp";
 
 import { dragPointer, type Point, type PointerOptions, sendPointer } from "./pointer";
 
+export const BLACK = [0, 0, 0];
 export const WHITE = [255, 255, 255];
 
 /** An open canvas in its fitted, unmirrored view. */
@@ -83,4 +84,11 @@ export async function expectPagePixel(page: Page, point: Point, expectedColor: n
 /** Like `expectPagePixel`, for a point in canvas pixels. */
 export async function expectPixel(canvas: TestCanvas, point: Point, expectedColor: number[]) {
   await expectPagePixel(canvas.page, canvas.mapToPage(point), expectedColor);
+}
+
+/** Presses a side slider at `fraction` of its track, from the bottom. */
+export async function setSideSlider(page: Page, name: "Size" | "Opacity", fraction: number) {
+  const slider = page.getByRole("slider", { name });
+  const { width, height } = (await slider.boundingBox())!;
+  await slider.click({ position: { x: width / 2, y: height * (1 - fraction) } });
 }
