@@ -29,7 +29,9 @@ test.beforeEach(async ({ page }) => {
   await setSideSlider(page, "Size", 0.5);
 });
 
-test("after a stylus stroke, a palm paints nothing until the artist chooses to", async ({ page }) => {
+test("after a stylus stroke, a palm paints nothing until the artist chooses to", async ({
+  page,
+}) => {
   await drawStroke(canvas, createRow(256));
 
   await drawStroke(canvas, createRow(360), { kind: "finger" });
@@ -41,7 +43,9 @@ test("after a stylus stroke, a palm paints nothing until the artist chooses to",
   await expectPixel(canvas, CENTER, BLACK);
 });
 
-test("a palm that lands during a stylus stroke neither interrupts it nor presses a control", async ({ page }) => {
+test("a palm that lands during a stylus stroke neither interrupts it nor presses a control", async ({
+  page,
+}) => {
   const row = createRow(256).map(canvas.mapToPage);
   const eraserBox = (await getButton(page, "Eraser").boundingBox())!;
 
@@ -100,7 +104,9 @@ test("a four-finger tap enters full screen, which has a visible way out", async 
   await expect(getButton(page, "Undo")).toBeDisabled();
 });
 
-test("work painted on a full disk is kept, saved later and on screen after a restart", async ({ page }) => {
+test("work painted on a full disk is kept, saved later and on screen after a restart", async ({
+  page,
+}) => {
   const saveError = page.getByRole("alert").filter({ hasText: "storage is full" });
   await page.evaluate(() => (window.devControls.storage.isFull = true));
   await drawStroke(canvas, createRow(256));

@@ -7,10 +7,12 @@ import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { BrushSheet } from "../brushes/brush-sheet";
 import { ColorSheet } from "../color/color-sheet";
 import { interceptBackButton } from "../components/ui/back-button";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
+import { LayersSheet } from "../layers/layers-sheet";
 import { useArtworkEditor } from "./artwork-editor-context";
 import { closeSheet, toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
@@ -63,10 +65,14 @@ export function CanvasScreen() {
 
 function CanvasSheets({ controller }: { readonly controller: ToolController }) {
   const { toolId, tool } = useStore(controller.store);
+  const editor = useArtworkEditor();
+  const brushTool = useCanvasStore((state) => state.brushTool);
   const openSheet = useCanvasStore((state) => state.openSheet);
   return (
     <>
       <Fragment key={toolId}>{tool.renderSheet?.()}</Fragment>
+      <BrushSheet tool={brushTool} isOpen={openSheet === "brushes"} onClose={closeSheet} />
+      <LayersSheet editor={editor} isOpen={openSheet === "layers"} onClose={closeSheet} />
       <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
       <CanvasMenu controller={controller} />
     </>

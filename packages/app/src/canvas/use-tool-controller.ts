@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
-import { showToast } from "../components/ui/toast";
+import { dismissToast, showToast } from "../components/ui/toast";
 import { useServices } from "../services/services-context";
 import { useIsFeatureLocked } from "../subscription/entitlement-store";
 import { useArtworkEditor } from "./artwork-editor-context";
@@ -25,16 +25,15 @@ export function useToolController(): ToolController {
   );
 
   useEffect(() => {
-    const subscriptions = [
-      AppState.addEventListener("change", (appState) => {
-        if (appState !== "active") controller.runAfterCommit(() => void editor.flush());
-      }),
-      AppState.addEventListener("memoryWarning", () => editor.tileCache.evictStoredTiles()),
-    ];
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState !== "active") controller.runAfterCommit(() => void editor.flush());
+    });
     return () => {
-      for (const subscription of subscriptions) subscription.remove();
+      subscription.remove();
       controller.dispose();
       resetCanvasStore();
+      // The action of a notice would otherwise outlive the editor.
+      dismissToast();
     };
   }, [controller, editor]);
 

@@ -1,5 +1,7 @@
 import Contrast from "lucide-react-native/icons/contrast";
 import Maximize from "lucide-react-native/icons/maximize-2";
+import Move from "lucide-react-native/icons/move";
+import Sliders from "lucide-react-native/icons/sliders-horizontal";
 import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
 import TrianglesCenterline from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import { useTranslation } from "react-i18next";
@@ -34,6 +36,16 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title={t("canvas.menu.title")}>
       <MenuSection title={t("canvas.menu.tools")}>
+        <MenuTile
+          icon={Move}
+          label={t("canvas.tools.transform")}
+          {...getActionProps(() => controller.selectTool("transform"))}
+        />
+        <MenuTile
+          icon={Sliders}
+          label={t("canvas.tools.adjust")}
+          {...getActionProps(() => controller.selectTool("adjust"), "adjustments")}
+        />
         <MenuTile
           icon={SquareCenterline}
           label={t("canvas.tools.symmetry")}

@@ -8,8 +8,10 @@ import { useStore } from "zustand";
 
 import { Icon } from "../../components/ui/icon";
 import { Text } from "../../components/ui/text";
+import { commitSelection } from "../../tools/lasso/selection-actions";
+import { useArtworkEditor } from "../artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
-import type { ToolController } from "../tool-controller";
+import { isBrushTool, type ToolController } from "../tool-controller";
 
 /** Shows each mode that changes how the canvas looks or paints. */
 export function StatusChips({ controller }: { readonly controller: ToolController }) {
@@ -17,7 +19,9 @@ export function StatusChips({ controller }: { readonly controller: ToolControlle
   const isMirrored = useCanvasStore((state) => state.isMirrored);
   const isGrayscale = useCanvasStore((state) => state.isGrayscale);
   const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
-  const isEditingSymmetry = useStore(controller.store, (state) => state.toolId === "symmetry");
+  const toolId = useStore(controller.store, (state) => state.toolId);
+  const editor = useArtworkEditor();
+  const hasSelection = useStore(editor.store, (state) => state.selection !== null);
   return (
     <View pointerEvents="box-none" style={styles.row}>
       {isMirrored && (
@@ -36,7 +40,15 @@ export function StatusChips({ controller }: { readonly controller: ToolControlle
           onPress={() => toggleCanvasMode("isGrayscale")}
         />
       )}
-      {hasSymmetry && !isEditingSymmetry && (
+      {hasSelection && (isBrushTool(toolId) || toolId === "fill") && (
+        <StatusChip
+          icon={X}
+          label={t("canvas.status.selection")}
+          actionLabel={t("canvas.status.deselect")}
+          onPress={() => controller.runAfterCommit(() => commitSelection(editor, null))}
+        />
+      )}
+      {hasSymmetry && toolId !== "symmetry" && (
         <StatusChip
           icon={Settings}
           label={t("canvas.tools.symmetry")}

@@ -1,6 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import Brush from "lucide-react-native/icons/brush";
 import Eraser from "lucide-react-native/icons/eraser";
+import Lasso from "lucide-react-native/icons/lasso";
+import Layers from "lucide-react-native/icons/layers";
+import PaintBucket from "lucide-react-native/icons/paint-bucket";
 import Pointer from "lucide-react-native/icons/pointer";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -17,6 +20,8 @@ const TOOLBAR_TOOLS: readonly { readonly toolId: ToolId; readonly icon: LucideIc
   { toolId: "paint", icon: Brush },
   { toolId: "smudge", icon: Pointer },
   { toolId: "erase", icon: Eraser },
+  { toolId: "fill", icon: PaintBucket },
+  { toolId: "lasso", icon: Lasso },
 ];
 
 export function Toolbar({ controller }: { readonly controller: ToolController }) {
@@ -40,6 +45,11 @@ export function Toolbar({ controller }: { readonly controller: ToolController })
           onPress={() => handleToolPress(toolId)}
         />
       ))}
+      <IconButton
+        icon={Layers}
+        label={t("canvas.layers")}
+        onPress={() => controller.openSheet("layers")}
+      />
       <ColorButton onPress={() => controller.openSheet("color")} />
     </Capsule>
   );

@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
 import { launchTheme } from "../../styles/launch-theme";
+import { SelectionOutline } from "../../tools/lasso/selection-outline";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { useCanvasStore } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
@@ -57,6 +58,7 @@ export function DrawingSurface({ controller, canvasView, canvasSize }: DrawingSu
               {/* Blending in a saturation of zero keeps each pixel's luminosity. */}
               {isGrayscale && <Fill color="black" blendMode="saturation" />}
               <SymmetryGuides canvasSize={canvasSize} view={view} />
+              <SelectionOutline editor={editor} view={view} />
               <Group key={toolId}>{tool.renderOverlay?.(view)}</Group>
             </Group>
           </Canvas>

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { GestureDetector, useManualGesture } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 
 import { useCanvasStore } from "../canvas-store";
@@ -7,18 +6,17 @@ import { useCanvasStore } from "../canvas-store";
 /** Takes the touches that land during a stylus stroke, so that a palm presses no control. */
 export function PalmBlocker() {
   const isStylusDown = useCanvasStore((state) => state.isStylusDown);
-  // On Android, a transparent view stops the gesture handlers below it only if it has one itself.
-  const inertGesture = useManualGesture();
   return (
-    <View pointerEvents={isStylusDown ? "auto" : "none"} style={styles.overlay}>
-      <GestureDetector gesture={inertGesture}>
-        <View collapsable={false} style={styles.target} />
-      </GestureDetector>
-    </View>
+    <View
+      collapsable={false}
+      pointerEvents={isStylusDown ? "auto" : "none"}
+      style={styles.overlay}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { inset: 0, position: "absolute" },
-  target: { flex: 1 },
+  // On Android, gesture handlers receive touches through a view without a background drawable,
+  // and the color "transparent" creates none.
+  overlay: { backgroundColor: "rgba(255, 255, 255, 0)", inset: 0, position: "absolute" },
 });

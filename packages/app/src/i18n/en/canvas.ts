@@ -44,7 +44,8 @@ export const canvasMessages = {
     turnOffMirror: "Turn off mirror view",
     turnOffGrayscale: "Turn off grayscale",
     editSymmetry: "Edit symmetry",
-    busy: "Working",
+    selection: "Selection",
+    deselect: "Deselect",
   },
   eyedropperHint: "Touch the canvas to pick a color.",
   shapes: {
