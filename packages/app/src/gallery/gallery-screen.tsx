@@ -1,6 +1,8 @@
 import type { GalleryEntry } from "@filbert/engine/gallery/gallery";
 import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
+import Archive from "lucide-react-native/icons/archive";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Brush from "lucide-react-native/icons/brush";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,13 +12,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Button } from "../components/ui/button";
+import { useBackupActions } from "../backup/use-backup-actions";
+import { Button, ButtonRow } from "../components/ui/button";
 import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
 import { EmptyState, ErrorState, LoadingState } from "../components/ui/status-view";
 import { useServices } from "../services/services-context";
 import { ArtworkGrid } from "./artwork-grid";
 import { ArtworkMenu } from "./artwork-menu";
+import { BackupSheet } from "./backup-sheet";
 import { getGalleryQueryOptions } from "./gallery-query";
 import { SortSheet } from "./sort-sheet";
 
@@ -24,7 +28,8 @@ export function GalleryScreen() {
   const { t } = useTranslation();
   // Enabling the query refetches it, so the list is current after each visit to another screen.
   const gallery = useQuery({ ...getGalleryQueryOptions(useServices()), enabled: useIsFocused() });
-  const [openSheet, setOpenSheet] = useState<"sort" | "artwork" | null>(null);
+  const { startBackup, startRestore, progressDialog } = useBackupActions();
+  const [openSheet, setOpenSheet] = useState<"sort" | "backup" | "artwork" | null>(null);
   // Outlives the open state, so that the menu keeps its content while it slides out.
   const [menuEntry, setMenuEntry] = useState<GalleryEntry | null>(null);
 
@@ -54,6 +59,13 @@ export function GalleryScreen() {
           icon={ArrowUpDown}
           label={t("gallery.sort.title")}
           onPress={() => setOpenSheet("sort")}
+        />
+      )}
+      {hasArtworks && (
+        <IconButton
+          icon={Archive}
+          label={t("gallery.backup.title")}
+          onPress={() => setOpenSheet("backup")}
         />
       )}
       <IconButton
@@ -86,7 +98,15 @@ export function GalleryScreen() {
             title={t("gallery.emptyTitle")}
             message={t("gallery.emptyMessage")}
           >
-            {newButton}
+            <ButtonRow>
+              <Button
+                variant="outline"
+                icon={ArchiveRestore}
+                label={t("gallery.backup.restore")}
+                onPress={startRestore}
+              />
+              {newButton}
+            </ButtonRow>
           </EmptyState>
         )}
         {hasArtworks && (
@@ -101,6 +121,13 @@ export function GalleryScreen() {
         )}
       </Screen>
       <SortSheet isOpen={openSheet === "sort"} onClose={closeSheet} />
+      <BackupSheet
+        isOpen={openSheet === "backup"}
+        onBackup={startBackup}
+        onRestore={startRestore}
+        onClose={closeSheet}
+      />
+      {progressDialog}
       {menuEntry && (
         <ArtworkMenu
           key={menuEntry.id}

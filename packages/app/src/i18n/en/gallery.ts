@@ -18,6 +18,13 @@ export const galleryMessages = {
     newestCreated: "Newest first",
     oldestCreated: "Oldest first",
   },
+  backup: {
+    title: "Backup and restore",
+    backup: "Backup",
+    backupDescription: "Save every artwork to one file.",
+    restore: "Restore",
+    restoreDescription: "Add the artworks of a backup. Nothing here is replaced.",
+  },
   damaged: {
     title: "Damaged artwork",
     summary: "Can't be opened",
