@@ -6,7 +6,7 @@ import type { DevControls } from "./dev-controls";
 import { FakeBilling } from "./fakes/billing";
 import { DevPanelOverlay } from "./panel/dev-panel-overlay";
 
-const controls: DevControls = { billing: new FakeBilling(), storage: null };
+const controls: DevControls = { billing: new FakeBilling(), storage: null, photoLibrary: null };
 
 function DevWrapper({ children }: PropsWithChildren) {
   return <DevPanelOverlay controls={controls}>{children}</DevPanelOverlay>;

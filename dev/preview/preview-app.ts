@@ -3,15 +3,22 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createCanvasKitGraphics } from "../fakes/canvaskit-graphics";
 import { createFakeServices } from "../fakes/fake-services";
+import { createBrowserOutputServices } from "./browser-output-services";
 import { IndexedDbFileStore } from "./indexed-db-file-store";
 
 export async function registerPreviewApp(): Promise<void> {
+  const graphics = createCanvasKitGraphics(globalThis.CanvasKit);
+  const fileStore = await IndexedDbFileStore.load();
   const services = {
-    ...createFakeServices(createCanvasKitGraphics(globalThis.CanvasKit)),
-    fileStore: await IndexedDbFileStore.load(),
+    ...createFakeServices(graphics, fileStore),
+    ...createBrowserOutputServices(graphics, fileStore),
     keyValueStore: AsyncStorage,
   };
-  window.devControls = { billing: services.billing, storage: services.fileStore };
+  window.devControls = {
+    billing: services.billing,
+    storage: fileStore,
+    photoLibrary: services.photoLibrary,
+  };
   window.parent.postMessage("devControlsReady", location.origin);
   registerApp(services);
 }

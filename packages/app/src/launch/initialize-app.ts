@@ -7,6 +7,7 @@ import type { KeyValueStore, Services } from "../services/services";
 import { loadPreferences } from "../settings/load-preferences";
 import { loadFonts } from "../styles/fonts";
 import { useEntitlementStore } from "../subscription/entitlement-store";
+import { useToolPreferences } from "../tools/tool-preferences";
 
 function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
   return {
@@ -23,6 +24,8 @@ export async function initializeApp(services: Services): Promise<void> {
   const keyValueStore = reportWriteFailures(services.keyValueStore);
   await Promise.all([
     loadFonts(),
+    services.temporaryFiles.deleteStaleFiles(),
+    useToolPreferences.loadState(keyValueStore),
     deleteStagedArtworks(services.fileStore),
     loadPreferences({ ...services, keyValueStore }),
     useEntitlementStore.loadState(keyValueStore),

@@ -1,6 +1,7 @@
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import type { FileStore } from "@filbert/engine/storage/file-store";
 
+import type { OutputServices } from "../export/output-services";
 import type { Billing, StoreAccount } from "../subscription/billing";
 
 export interface KeyValueStore {
@@ -13,7 +14,7 @@ export interface Haptics {
 }
 
 /** Everything that the app needs from outside. The entry point supplies the implementations. */
-export interface Services {
+export interface Services extends OutputServices {
   readonly graphics: Graphics;
   readonly fileStore: FileStore;
   readonly keyValueStore: KeyValueStore;

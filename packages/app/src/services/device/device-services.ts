@@ -8,11 +8,13 @@ import type { Services } from "../services";
 import { createDeviceBilling } from "./billing";
 import { createDeviceFileStore } from "./file-store";
 import { createDeviceGraphics } from "./graphics";
+import { createDeviceOutputServices } from "./output-services";
 
 export function createDeviceServices(
   billing: Billing & StoreAccount = createDeviceBilling(),
 ): Services {
   return {
+    ...createDeviceOutputServices(),
     graphics: createDeviceGraphics(),
     fileStore: createDeviceFileStore(Paths.document),
     keyValueStore: AsyncStorage,
