@@ -22,9 +22,9 @@ function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
 /** Loads everything that the first screen depends on. */
 export async function initializeApp(services: Services): Promise<void> {
   const keyValueStore = reportWriteFailures(services.keyValueStore);
+  services.temporaryFiles.deleteStaleFiles();
   await Promise.all([
     loadFonts(),
-    services.temporaryFiles.deleteStaleFiles(),
     useToolPreferences.loadState(keyValueStore),
     deleteStagedArtworks(services.fileStore),
     loadPreferences({ ...services, keyValueStore }),
