@@ -21,11 +21,18 @@ function createParsedSchema<Value>(parseValue: (text: string) => Value, message:
   });
 }
 
+function createPrivateKeySchema(keyType: "ec" | "rsa") {
+  const message = `must be an ${keyType.toUpperCase()} private key in PEM format`;
+  return createParsedSchema(createPrivateKey, message).refine(
+    (key) => key.asymmetricKeyType === keyType,
+    message,
+  );
+}
+
 const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 const countSchema = z.coerce.number().int().positive();
 const urlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
 const modelUrlSchema = urlSchema.transform((url) => url.replace(/\/v1$/, ""));
-const privateKeySchema = createParsedSchema(createPrivateKey, "must be a PEM private key");
 const certificateSchema = createParsedSchema(
   (base64) => new X509Certificate(Buffer.from(base64, "base64")).raw,
   "must be a base64-encoded certificate",
@@ -57,7 +64,7 @@ const appleSchema = z.object({
   APPLE_APP_ID: countSchema,
   APPLE_ISSUER_ID: z.string(),
   APPLE_KEY_ID: z.string(),
-  APPLE_PRIVATE_KEY: privateKeySchema,
+  APPLE_PRIVATE_KEY: createPrivateKeySchema("ec"),
   APPLE_ROOT_CERTIFICATES: listSchema.pipe(z.array(certificateSchema)),
   // Apple's library verifies no signature in its Xcode and LocalTesting environments.
   APPLE_ENVIRONMENTS: listSchema
@@ -71,7 +78,11 @@ export type AppleConfig = z.infer<typeof appleSchema>;
 const googleSchema = z.object({
   GOOGLE_PACKAGE_NAME: z.string().default(APPLICATION_ID),
   GOOGLE_SERVICE_ACCOUNT_JSON: createParsedSchema<unknown>(JSON.parse, "must be JSON").pipe(
-    z.object({ client_email: z.string(), private_key: privateKeySchema, token_uri: urlSchema }),
+    z.object({
+      client_email: z.string(),
+      private_key: createPrivateKeySchema("rsa"),
+      token_uri: urlSchema,
+    }),
   ),
   GOOGLE_PLAY_API_URL: urlSchema.default("https://androidpublisher.googleapis.com"),
 });
@@ -91,15 +102,22 @@ function parseSettings<Settings>(schema: z.ZodType<Settings>, variables: object)
   throw new ConfigError(`Invalid environment variables:\n${lines.join("\n")}`);
 }
 
-/** An empty variable counts as unset. A store is enabled by setting its credential. */
+/** A store is disabled when none of its variables is set. A partial configuration is an error. */
+function parseStoreSettings<Shape extends z.ZodRawShape>(
+  schema: z.ZodObject<Shape>,
+  variables: object,
+) {
+  const isEnabled = Object.keys(schema.shape).some((name) => name in variables);
+  return isEnabled ? parseSettings(schema, variables) : undefined;
+}
+
+/** An empty variable counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const config = {
     ...parseSettings(serverSchema, variables),
-    apple: variables.APPLE_PRIVATE_KEY ? parseSettings(appleSchema, variables) : undefined,
-    google: variables.GOOGLE_SERVICE_ACCOUNT_JSON
-      ? parseSettings(googleSchema, variables)
-      : undefined,
+    apple: parseStoreSettings(appleSchema, variables),
+    google: parseStoreSettings(googleSchema, variables),
   };
   if (!config.apple && !config.google) {
     throw new ConfigError("APPLE_PRIVATE_KEY or GOOGLE_SERVICE_ACCOUNT_JSON is required");
