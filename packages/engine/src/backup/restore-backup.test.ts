@@ -1,0 +1,191 @@
+import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
+import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
+import fc from "fast-check";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { describe, expect, it, vi } from "vitest";
+import { z } from "zod";
+
+import { openArtworkEditor } from "../editor/open-editors";
+import { listArtworks } from "../gallery/gallery";
+import { StorageFullError } from "../storage/file-store";
+import { TaskCanceledError } from "../tasks/task";
+import { readLayerPixels } from "../testing/pixels";
+import { createTestHost } from "../testing/test-editor";
+import { listFrames } from "../timelapse/frames";
+import { BackupCorruptError, BackupVersionError } from "./backup-format";
+import { restoreBackup } from "./restore-backup";
+import { addPaintedArtwork, createBackup } from "./testing/test-gallery";
+
+const graphics = await loadGraphics();
+const originalHost = createTestHost(graphics);
+const harborId = await addPaintedArtwork(originalHost, "Harbor");
+await addPaintedArtwork(originalHost, "Fox");
+const { archive } = await createBackup(originalHost, { preferences: { edge: "right" } });
+
+function restoreArchive(bytes, host = createTestHost(graphics), task = {}) {
+  const preferencesSchema = z.object({ edge: z.string() });
+  return restoreBackup(host, new MemoryPickedFile(bytes), { preferencesSchema, ...task });
+}
+
+function copyOriginalHost() {
+  return createTestHost(graphics, new MemoryFileStore(originalHost.fileStore.files));
+}
+
+async function findArtwork(host, title) {
+  return (await listArtworks(host)).find(({ artwork }) => artwork.title === title).artwork;
+}
+
+async function readLayers(host, title) {
+  const editor = await openArtworkEditor(host, (await findArtwork(host, title)).id);
+  return editor.store.getState().revision.layers.map(({ id, bitmap: _bitmap, ...properties }) => ({
+    ...properties,
+    pixels: readLayerPixels(editor, id).join(),
+  }));
+}
+
+function editEntryText(path, editText) {
+  const entries = unzipSync(archive);
+  return zipSync({ ...entries, [path]: strToU8(editText(strFromU8(entries[path]))) });
+}
+
+function editManifest(pattern, replacement) {
+  return editEntryText("manifest.json", (text) => text.replaceAll(pattern, replacement));
+}
+
+function omitEntries(pathPart) {
+  return zipSync(unzipSync(archive, { filter: ({ name }) => !name.includes(pathPart) }));
+}
+
+/** Calls `listener` just before the file store writes its `writeNumber`th file. */
+function interceptWrite({ fileStore }, writeNumber, listener) {
+  const createFile = fileStore.createFile.bind(fileStore);
+  const spy = vi.spyOn(fileStore, "createFile").mockImplementation((path, bytes) => {
+    if (spy.mock.calls.length === writeNumber) listener();
+    return createFile(path, bytes);
+  });
+}
+
+describe("an intact backup", () => {
+  it("restores each layer's properties and pixels", async () => {
+    const host = createTestHost(graphics);
+
+    await restoreArchive(archive, host);
+
+    expect(await readLayers(host, "Harbor")).toEqual(
+      await readLayers(copyOriginalHost(), "Harbor"),
+    );
+  });
+
+  it("restores the time-lapse", async () => {
+    const host = createTestHost(graphics);
+
+    await restoreArchive(archive, host);
+
+    expect(await listFrames(host.fileStore, await findArtwork(host, "Fox"))).toHaveLength(1);
+  });
+
+  it("returns the preferences", async () => {
+    expect((await restoreArchive(archive)).preferences).toEqual({ edge: "right" });
+  });
+
+  it("adds copies beside the artworks that it was made from", async () => {
+    const host = copyOriginalHost();
+
+    await restoreArchive(archive, host);
+
+    const titles = (await listArtworks(host)).map(({ artwork }) => artwork.title);
+    expect(titles).toEqual(["Fox", "Fox", "Harbor", "Harbor"]);
+  });
+
+  it("restores after being zipped again: deflated, reordered, nested, with macOS metadata", async () => {
+    const entries = Object.entries(unzipSync(archive)).reverse();
+    const rezippedArchive = zipSync({
+      __MACOSX: { "My backup": { "._manifest.json": Uint8Array.of(0, 5, 22, 7) } },
+      "My backup": { ".DS_Store": Uint8Array.of(0), ...Object.fromEntries(entries) },
+    });
+
+    expect(await restoreArchive(rezippedArchive)).toMatchObject({ artworkCount: 2 });
+  });
+});
+
+describe("a damaged backup", () => {
+  it.each([
+    ["is not a zip", () => strToU8("not a zip")],
+    ["is truncated", () => archive.slice(0, -30)],
+    ["has no manifest", () => omitEntries("manifest.json")],
+    ["has a manifest that is not JSON", () => editManifest("{", "")],
+    ["has a canvas over the size limit", () => editManifest('"width":64', '"width":5000')],
+    ["has a path as an artwork id", () => editManifest(harborId, "../other")],
+    ["has invalid preferences", () => editManifest('"right"', "1")],
+    ["has no intact artwork", () => omitEntries("/tiles/")],
+  ])("is corrupt when it %s", async (_description, createArchive) => {
+    await expect(restoreArchive(createArchive())).rejects.toThrow(BackupCorruptError);
+  });
+
+  it("is told apart from a backup of a newer version", async () => {
+    const newerArchive = editEntryText("manifest.json", () => '{"version":2}');
+
+    await expect(restoreArchive(newerArchive)).rejects.toThrow(BackupVersionError);
+  });
+
+  it("names an artwork with a missing tile and restores the rest", async () => {
+    const result = await restoreArchive(omitEntries(`${harborId}/tiles/`));
+
+    expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
+  });
+
+  it("restores an artwork without its missing time-lapse frame", async () => {
+    const result = await restoreArchive(omitEntries(`${harborId}/timelapse/`));
+
+    expect(result).toMatchObject({ artworkCount: 2, damagedFrameCount: 1 });
+  });
+
+  it("refuses an artwork that lists a path outside its directory", async () => {
+    const editedArchive = editEntryText(`artworks/${harborId}/files.json`, (text) =>
+      text.replace("timelapse/", "timelapse/../../"),
+    );
+
+    expect((await restoreArchive(editedArchive)).damagedTitles).toEqual(["Harbor"]);
+  });
+
+  it("never yields an altered image, whichever byte is changed", async () => {
+    const originalContents = [...originalHost.fileStore.files.values()].map(String);
+    const property = fc.asyncProperty(fc.nat(archive.length - 1), async (offset) => {
+      const host = createTestHost(graphics);
+
+      await restoreArchive(archive.with(offset, ~archive[offset]), host).catch((error) =>
+        expect(error).toBeInstanceOf(BackupCorruptError),
+      );
+
+      const images = [...host.fileStore.files].filter(([path]) => !path.endsWith(".json"));
+      expect(images.filter(([, bytes]) => !originalContents.includes(String(bytes)))).toEqual([]);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+});
+
+describe("an interrupted restore", () => {
+  // Each artwork takes nine writes.
+  const writeNumbers = [1, 2, 7, 9, 10, 18];
+
+  it.each(writeNumbers)("changes nothing when the disk fills at write %i", async (writeNumber) => {
+    const host = copyOriginalHost();
+    interceptWrite(host, writeNumber, () => (host.fileStore.isFull = true));
+
+    await expect(restoreArchive(archive, host)).rejects.toThrow(StorageFullError);
+
+    expect(host.fileStore.files).toEqual(originalHost.fileStore.files);
+  });
+
+  it.each(writeNumbers)("changes nothing when canceled at write %i", async (writeNumber) => {
+    const host = copyOriginalHost();
+    const controller = new AbortController();
+    interceptWrite(host, writeNumber, () => controller.abort());
+
+    const restoring = restoreArchive(archive, host, { signal: controller.signal });
+
+    await expect(restoring).rejects.toThrow(TaskCanceledError);
+    expect(host.fileStore.files).toEqual(originalHost.fileStore.files);
+  });
+});
