@@ -1,8 +1,10 @@
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { ArtworkVersionError } from "@filbert/engine/storage/storage-errors";
+import { startTimelapseRecording } from "@filbert/engine/timelapse/recorder";
 import { Stack, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AppState, Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Screen } from "../components/ui/screen";
@@ -21,7 +23,7 @@ export function ArtworkLayout() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [retryCount, setRetryCount] = useState(0);
   return (
-    <ArtworkStack
+    <ArtworkLoader
       key={`${id}/${retryCount}`}
       artworkId={id}
       onRetry={() => setRetryCount(retryCount + 1)}
@@ -29,12 +31,12 @@ export function ArtworkLayout() {
   );
 }
 
-interface ArtworkStackProps {
+interface ArtworkLoaderProps {
   readonly artworkId: string;
   readonly onRetry: () => void;
 }
 
-function ArtworkStack({ artworkId, onRetry }: ArtworkStackProps) {
+function ArtworkLoader({ artworkId, onRetry }: ArtworkLoaderProps) {
   const { t } = useTranslation();
   const result = useOpenArtwork(artworkId);
 
@@ -57,8 +59,23 @@ function ArtworkStack({ artworkId, onRetry }: ArtworkStackProps) {
       </Screen>
     );
   }
+  return <ArtworkStack editor={result.editor} />;
+}
+
+function ArtworkStack({ editor }: { readonly editor: ArtworkEditor }) {
+  useEffect(() => startTimelapseRecording(editor), [editor]);
+
+  useEffect(() => {
+    // Only iOS sends memory warnings.
+    if (Platform.OS !== "ios") return undefined;
+    const subscription = AppState.addEventListener("memoryWarning", () =>
+      editor.tileCache.evictStoredTiles(),
+    );
+    return () => subscription.remove();
+  }, [editor]);
+
   return (
-    <ArtworkEditorContext value={result.editor}>
+    <ArtworkEditorContext value={editor}>
       <Stack screenOptions={SCREEN_OPTIONS} />
     </ArtworkEditorContext>
   );

@@ -2,7 +2,6 @@ import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { closeArtworkEditor, openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { t } from "i18next";
 import { useEffect, useState } from "react";
-import { AppState, Platform } from "react-native";
 
 import { showToast } from "../components/ui/toast";
 import { useServices } from "../services/services-context";
@@ -48,16 +47,6 @@ export function useOpenArtwork(artworkId: string): OpenResult {
       });
     };
   }, [services, artworkId]);
-
-  useEffect(() => {
-    // Only iOS sends memory warnings.
-    if (result.status !== "open" || Platform.OS !== "ios") return undefined;
-    const { tileCache } = result.editor;
-    const subscription = AppState.addEventListener("memoryWarning", () =>
-      tileCache.evictStoredTiles(),
-    );
-    return () => subscription.remove();
-  }, [result]);
 
   return result;
 }

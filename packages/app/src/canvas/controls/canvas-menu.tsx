@@ -1,6 +1,9 @@
+import { router } from "expo-router";
 import Contrast from "lucide-react-native/icons/contrast";
+import Film from "lucide-react-native/icons/film";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
+import Share from "lucide-react-native/icons/share";
 import Sliders from "lucide-react-native/icons/sliders-horizontal";
 import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
 import TrianglesCenterline from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
@@ -10,6 +13,7 @@ import { Sheet } from "../../components/ui/sheet";
 import { useTierLimits } from "../../subscription/entitlement-store";
 import { openPaywall } from "../../subscription/open-paywall";
 import { isFeatureLocked, type ProFeature } from "../../subscription/tier-limits";
+import { useArtworkEditor } from "../artwork-editor-context";
 import { closeSheet, toggleCanvasMode, useCanvasStore } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
 import { MenuSection, MenuTile } from "./menu-tile";
@@ -17,11 +21,16 @@ import { MenuSection, MenuTile } from "./menu-tile";
 /** Every control that is not on the toolbar. */
 export function CanvasMenu({ controller }: { readonly controller: ToolController }) {
   const { t } = useTranslation();
+  const editor = useArtworkEditor();
   const limits = useTierLimits();
   const isOpen = useCanvasStore((state) => state.openSheet === "menu");
   const isMirrored = useCanvasStore((state) => state.isMirrored);
   const isGrayscale = useCanvasStore((state) => state.isGrayscale);
   const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
+
+  function openScreen(screen: "timelapse" | "export") {
+    router.navigate(`/artwork/${editor.store.getState().artwork.id}/${screen}`);
+  }
 
   function getActionProps(action: () => void, feature?: ProFeature) {
     const isLocked = feature !== undefined && isFeatureLocked(limits, feature);
@@ -70,6 +79,18 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
           icon={Maximize}
           label={t("canvas.menu.fullScreen")}
           {...getActionProps(() => toggleCanvasMode("isFullScreen"))}
+        />
+      </MenuSection>
+      <MenuSection title={t("canvas.menu.artwork")}>
+        <MenuTile
+          icon={Film}
+          label={t("canvas.menu.timelapse")}
+          {...getActionProps(() => openScreen("timelapse"))}
+        />
+        <MenuTile
+          icon={Share}
+          label={t("canvas.menu.export")}
+          {...getActionProps(() => openScreen("export"))}
         />
       </MenuSection>
     </Sheet>

@@ -1,26 +1,81 @@
 import { isLayerHidden } from "@filbert/engine/artwork/revision";
 import { EditorStroke } from "@filbert/engine/brush/editor-stroke";
+import { t } from "i18next";
+import { createStore, type StoreApi, useStore } from "zustand";
 
-import type { CanvasTool, ToolContext } from "../canvas-tool";
+import { useCanvasPreferences } from "../canvas-preferences";
+import type { CanvasTool, ToolContext, ToolPointer } from "../canvas-tool";
+import { HintBar } from "../controls/hint-bar";
+import { createFrameTask } from "../frame-task";
+import { dragSnappedShape, type SnappedShape, snapShape } from "./snapped-shape";
 import { checkLayerVisible } from "../layer-visibility";
 import { getStrokeOptions } from "./stroke-options";
 
-/** Paints, erases or smudges. */
-export function createBrushTool({ editor }: ToolContext): CanvasTool {
+function ShapeHint({ shapeStore }: { readonly shapeStore: StoreApi<SnappedShape | null> }) {
+  const kind = useStore(shapeStore, (shape) => shape?.kind);
+  if (kind === undefined) return null;
+  return <HintBar message={t("canvas.shapes.resizeHint", { shape: t(`canvas.shapes.${kind}`) })} />;
+}
+
+/** Paints, erases or smudges, and snaps the stroke to a shape when the pointer holds at its end. */
+export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
+  const shapeStore = createStore<SnappedShape | null>(() => null);
   let stroke: EditorStroke | null = null;
+  let pointers: ToolPointer[] = [];
+
+  function paintShape(): void {
+    const shape = shapeStore.getState();
+    if (shape !== null) stroke?.replaceWithPolyline(shape.outline);
+  }
+  const repaintTask = createFrameTask(paintShape);
+
+  function resetStroke(): void {
+    repaintTask.cancel();
+    shapeStore.setState(null);
+    stroke = null;
+    pointers = [];
+  }
+
   return {
     beginPointer(pointer) {
       const { revision, activeLayerId } = editor.store.getState();
-      const isVisible = !isLayerHidden(revision, activeLayerId);
-      stroke = isVisible ? new EditorStroke(editor, getStrokeOptions(pointer.viewScale)) : null;
-      stroke?.addSamples([pointer]);
+      if (isLayerHidden(revision, activeLayerId)) return;
+      stroke = new EditorStroke(editor, getStrokeOptions(pointer.viewScale));
+      pointers = [pointer];
+      stroke.addSamples([pointer]);
     },
-    movePointer: (pointer) => stroke?.addSamples([pointer]),
+    movePointer(pointer) {
+      const shape = shapeStore.getState();
+      if (shape === null) {
+        pointers.push(pointer);
+        stroke?.addSamples([pointer]);
+        return;
+      }
+      const draggedShape = dragSnappedShape(shape, pointer);
+      if (draggedShape === shape) return;
+      shapeStore.setState(draggedShape);
+      repaintTask.schedule();
+    },
+    holdPointer(pointer, hasMoved) {
+      const canSnap = hasMoved && useCanvasPreferences.getState().isShapeSnapEnabled;
+      if (!canSnap || stroke === null || shapeStore.getState() !== null) return;
+      const shape = snapShape(pointers, pointer);
+      if (shape === null) return;
+      shapeStore.setState(shape);
+      paintShape();
+      services.haptics.playTick();
+    },
     endPointer() {
       // The notice waits for the lift, because the first finger of a pinch also begins a stroke.
       if (stroke === null) checkLayerVisible(editor);
+      repaintTask.flush();
       stroke?.finish();
+      resetStroke();
     },
-    cancelPointer: () => stroke?.cancel(),
+    cancelPointer() {
+      stroke?.cancel();
+      resetStroke();
+    },
+    renderBar: () => <ShapeHint shapeStore={shapeStore} />,
   };
 }
