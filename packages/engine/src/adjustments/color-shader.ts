@@ -11,28 +11,35 @@ uniform float saturation;
 uniform float brightness;
 uniform float inversion;
 
-// Returns the hue in sixths of a turn.
-float getHue(float3 color, float maximum, float chroma) {
-  float3 sectors = (color.gbr - color.brg) / max(chroma, 0.0001) + float3(0, 2, 4);
-  if (color.r == maximum) return sectors.x;
-  return color.g == maximum ? sectors.y : sectors.z;
+// Hue is in sixths of a turn, and is computed from whichever channel is largest.
+float3 rotateHue(float3 color, float maximum, float chroma) {
+  float3 hues = (color.gbr - color.brg) / chroma + float3(0, 2, 4);
+  float hue = hues.b;
+  if (color.g == maximum) hue = hues.g;
+  if (color.r == maximum) hue = hues.r;
+  float3 ramps = abs(mod(hue + 6 * hueTurns + float3(0, 4, 2), 6) - 3);
+  return maximum - chroma * saturate(2 - ramps);
 }
 
+// Every step scales with alpha, so the color stays premultiplied.
 half4 main(float2 position) {
   float4 pixel = image.eval(position);
-  float3 color = pixel.rgb / max(pixel.a, 0.0001);
-  color = mix(color, 1 - color, inversion);
+  float3 color = pixel.rgb;
+  if (inversion != 0) color = pixel.a - color;
 
   float maximum = max(color.r, max(color.g, color.b));
   float chroma = maximum - min(color.r, min(color.g, color.b));
-  float lightness = maximum - chroma / 2;
-  float hue = getHue(color, maximum, chroma) + 6 * hueTurns;
-  float3 pureColor = saturate(abs(mod(hue + float3(0, 4, 2), 6) - 3) - 1);
-  chroma = min(chroma * (1 + saturation), 1 - abs(2 * lightness - 1));
-  color = lightness + (pureColor - 0.5) * chroma;
+  if (chroma > 0) {
+    if (hueTurns != 0) color = rotateHue(color, maximum, chroma);
+    if (saturation != 0) {
+      float lightness = maximum - chroma / 2;
+      float chromaLimit = pixel.a - abs(2 * lightness - pixel.a);
+      color = lightness + (color - lightness) * min(1 + saturation, chromaLimit / chroma);
+    }
+  }
 
-  color = mix(color, float3(step(0, brightness)), abs(brightness));
-  return half4(color * pixel.a, pixel.a);
+  if (brightness != 0) color = mix(color, float3(pixel.a * step(0, brightness)), abs(brightness));
+  return half4(color, pixel.a);
 }`;
 
 const compiledEffects = new WeakMap<Graphics, SkRuntimeEffect>();

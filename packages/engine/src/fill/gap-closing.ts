@@ -15,8 +15,13 @@ import { dilateRegion, erodeRegion } from "./region-morphology";
 /** Largest area of a corner relative to the square of its opening. It admits wedges down to 3°. */
 const MAX_CORNER_AREA_RATIO = 4;
 
-function getOverlapArea(first: Region, second: Region): number {
-  return getRegionArea(intersectRegions(first, second));
+/** Returns the length of each connected part of `openingPixels` in `component`. */
+function getOpeningLengths(component: Region, openingPixels: Region): number[] {
+  return splitRegion(intersectRegions(component, openingPixels)).map(getRegionArea);
+}
+
+function getMaximum(values: readonly number[]): number {
+  return values.reduce((maximum, value) => Math.max(maximum, value), 0);
 }
 
 /** Returns the core with the most pixels within `distance` of `target`, or null when none has any. */
@@ -30,7 +35,7 @@ async function findNearestCore(
   let nearestCore: Region | null = null;
   let largestArea = 0;
   for (const core of cores) {
-    const area = getOverlapArea(neighborhood, core);
+    const area = getRegionArea(intersectRegions(neighborhood, core));
     if (area <= largestArea) continue;
     nearestCore = core;
     largestArea = area;
@@ -55,9 +60,11 @@ async function addCorners(
   await processInSlices(
     splitRegion(remainder),
     (component) => {
-      const openingLength = getOverlapArea(component, ownOpenings);
-      if (getRegionArea(component) > MAX_CORNER_AREA_RATIO * openingLength ** 2) return;
-      if (openingLength >= getOverlapArea(component, otherOpenings)) corners.push(component);
+      const lengths = getOpeningLengths(component, ownOpenings);
+      const sumOfSquares = lengths.reduce((sum, length) => sum + length ** 2, 0);
+      if (getRegionArea(component) > MAX_CORNER_AREA_RATIO * sumOfSquares) return;
+      const otherLengths = getOpeningLengths(component, otherOpenings);
+      if (getMaximum(lengths) >= getMaximum(otherLengths)) corners.push(component);
     },
     options,
   );

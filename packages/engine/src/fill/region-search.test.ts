@@ -146,8 +146,8 @@ describe("gap closing", () => {
     expect(getRegionBounds(interior)).toMatchObject({ x: 20, width: 185 });
   });
 
-  test("does not leak through a gap into an area narrower than the gap size", async () => {
-    const source = createLineSource(size, (x, y) => x === 110 || (x === 100 && y % 150 > 5));
+  test("does not leak through gaps into an area narrower than the gap size", async () => {
+    const source = createLineSource(size, (x, y) => x === 110 || (x === 100 && y % 60 > 7));
 
     const { interior } = await searchRegion(source, { x: 50, y: 100 }, settings);
 

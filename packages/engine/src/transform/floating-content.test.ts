@@ -83,6 +83,15 @@ test("only the selected pixels move", async () => {
   ]);
 });
 
+test("a selection that covers a whole tile moves that tile's pixels", async () => {
+  const editor = await createMarkedEditor();
+  await selectRect(editor, { x: 0, y: 0, width: 280, height: 280 });
+
+  await moveContent(editor, { x: 150, y: 0 });
+
+  expect([200, 350].map((x) => readLayerPixel(editor, x, 200))).toEqual([TRANSPARENT, BLUE]);
+});
+
 test("the selection follows its pixels", async () => {
   const editor = await createMarkedEditor();
   await selectRect(editor, { ...square, x: 250 });

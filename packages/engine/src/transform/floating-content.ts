@@ -7,10 +7,9 @@ import {
 import { getLayer, type Revision } from "../artwork/revision";
 import type { Size } from "../geometry/rect";
 import { updateLayer } from "../layers/layer-commands";
-import { createBitmapSource } from "../paint/tile-sources";
 import { blendBitmap } from "../selection/blend-bitmap";
 import { getPointBounds, inflateRect } from "../selection/bounds";
-import { extractSelectedPixels } from "../selection/selected-pixels";
+import { splitSelectedPixels } from "../selection/selected-pixels";
 import type { EditTarget } from "../selection/edit-target";
 import type { Selection } from "../selection/selection";
 import { createSelection } from "../selection/selection-commands";
@@ -36,27 +35,19 @@ export async function liftContent(
   target: EditTarget,
   options: TaskOptions = {},
 ): Promise<FloatingContent | null> {
-  const { revision: size, layerId, selection } = target;
-  let { bitmap } = getLayer(target.revision, layerId);
-  let remainder: Bitmap = new Map();
-  if (selection !== null) {
-    const source = createBitmapSource(tileCache, size, selection.mask);
-    remainder = await blendBitmap(
-      tileCache,
-      { size, bitmap, source, blendMode: BlendMode.DstOut },
-      getSubtaskOptions(options, 0, 0.35),
-    );
-    const extractOptions = getSubtaskOptions(options, 0.35, 0.7);
-    bitmap = await extractSelectedPixels(
-      tileCache,
-      target.revision,
-      { layerId, selection },
-      extractOptions,
-    );
-  }
-  const imageOptions = getSubtaskOptions(options, 0.7, 1);
-  const content = await renderContentImage(tileCache, { size, bitmap, margin: 0 }, imageOptions);
-  return content && { ...target, ...content, remainder };
+  const { revision, layerId, selection } = target;
+  const { inside, outside } =
+    selection === null
+      ? { inside: getLayer(revision, layerId).bitmap, outside: new Map() }
+      : await splitSelectedPixels(
+          tileCache,
+          revision,
+          { layerId, selection },
+          getSubtaskOptions(options, 0, 0.7),
+        );
+  const request = { size: revision, bitmap: inside, margin: 0 };
+  const content = await renderContentImage(tileCache, request, getSubtaskOptions(options, 0.7, 1));
+  return content && { ...target, ...content, remainder: outside };
 }
 
 /** Draws the layer as `placeContent` would leave it, for `previewLayer`. */
