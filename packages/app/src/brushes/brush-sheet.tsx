@@ -1,4 +1,5 @@
-import { type BrushTuning, getBrushTuning } from "@filbert/engine/brush/brush-tuning";
+import type { BrushId } from "@filbert/engine/brush/brush-catalog";
+import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import type { BrushTool } from "@filbert/engine/brush/stroke-options";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,16 +25,13 @@ export function BrushSheet({ tool, isOpen, onClose }: BrushSheetProps) {
   const { brush } = useActiveBrush(tool);
   const name = t(`brushes.names.${brush.id}`);
   // The editor is shown while there is a draft.
-  const [draft, setDraft] = useState<BrushTuning | null>(null);
-  const [draftBrushId, setDraftBrushId] = useState(brush.id);
+  const [draft, setDraft] = useState<BrushPreset<BrushId> | null>(null);
   // An expiry can replace the brush under the editor.
-  if (draft !== null && (!isOpen || draftBrushId !== brush.id)) setDraft(null);
+  if (draft !== null && draft.id !== brush.id) setDraft(null);
   const hasUnsavedChanges = draft !== null && !isTuningEqual(draft, brush);
 
   function openEditor() {
-    const { brush: selectedBrush } = getActiveBrush(tool);
-    setDraftBrushId(selectedBrush.id);
-    setDraft(getBrushTuning(selectedBrush));
+    setDraft(getActiveBrush(tool).brush);
   }
 
   function closeEditor() {
@@ -64,18 +62,14 @@ export function BrushSheet({ tool, isOpen, onClose }: BrushSheetProps) {
       isSwipeEnabled={!hasUnsavedChanges}
       onBack={draft === null ? undefined : () => requestExit(closeEditor)}
       onClose={() => requestExit(onClose)}
+      onHidden={closeEditor}
     >
       {draft === null ? (
         <View style={styles.library}>
           <BrushLibrary tool={tool} onEdit={openEditor} onClose={onClose} />
         </View>
       ) : (
-        <BrushEditor
-          brushId={brush.id}
-          draft={draft}
-          onChangeDraft={setDraft}
-          onSaved={closeEditor}
-        />
+        <BrushEditor draft={draft} onChangeDraft={setDraft} onSaved={closeEditor} />
       )}
     </Sheet>
   );

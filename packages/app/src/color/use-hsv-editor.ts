@@ -15,21 +15,23 @@ export interface HsvEditor {
 export function useHsvEditor(): HsvEditor {
   const hexColor = useColorStore((state) => state.color);
   const [pickedColor, setPickedColor] = useState(() => parseHsvColor(hexColor));
-  const [draggedColor, setDraggedColor] = useState<HsvColor | null>(null);
+  const [drag, setDrag] = useState<{ startHexColor: string; color: HsvColor } | null>(null);
+  // The square reports no end for a touch that the system cancels.
+  if (drag !== null && drag.startHexColor !== hexColor) setDrag(null);
   // A gray has no hue in hex, so the picked channels are kept until another control sets the color.
   const committedColor =
     convertHsvToHex(pickedColor) === hexColor ? pickedColor : parseHsvColor(hexColor);
 
   function commitColor(color: HsvColor) {
     setPickedColor(color);
-    setDraggedColor(null);
+    setDrag(null);
     setColor(convertHsvToHex(color));
   }
 
   return {
     committedColor,
-    displayedColor: draggedColor ?? committedColor,
-    previewColor: setDraggedColor,
+    displayedColor: drag?.color ?? committedColor,
+    previewColor: (color) => setDrag({ startHexColor: hexColor, color }),
     commitColor,
   };
 }

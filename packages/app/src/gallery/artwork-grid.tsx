@@ -12,9 +12,11 @@ const MIN_COLUMN_WIDTH_PT = 170;
 const ESTIMATED_CARD_HEIGHT_PT = 230;
 
 const { space, size } = launchTheme;
+// Each card brings half of the gap between columns.
+const SIDE_PADDING_PT = space.lg - space.md / 2;
 const CONTENT_STYLE = {
-  // Each card brings half of the gap between columns.
-  paddingHorizontal: space.lg - space.md / 2,
+  paddingLeft: SIDE_PADDING_PT,
+  paddingRight: SIDE_PADDING_PT,
   // The last row scrolls clear of the floating New button.
   paddingBottom: size.control + space.xl,
 };

@@ -1,10 +1,5 @@
 import { type BrushId, getBrushPreset } from "@filbert/engine/brush/brush-catalog";
-import {
-  applyBrushTuning,
-  type BrushTuning,
-  getBrushTuning,
-} from "@filbert/engine/brush/brush-tuning";
-import { useMemo } from "react";
+import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -17,25 +12,20 @@ import { PreviewPad } from "./preview-pad";
 import { TuningSliders } from "./tuning-sliders";
 
 interface BrushEditorProps {
-  readonly brushId: BrushId;
-  /** The values of the sliders, which are not stored until Save. */
-  readonly draft: BrushTuning;
-  readonly onChangeDraft: (draft: BrushTuning) => void;
+  /** The brush with the values of the sliders, which are not stored until Save. */
+  readonly draft: BrushPreset<BrushId>;
+  readonly onChangeDraft: (draft: BrushPreset<BrushId>) => void;
   readonly onSaved: () => void;
 }
 
-export function BrushEditor({ brushId, draft, onChangeDraft, onSaved }: BrushEditorProps) {
+export function BrushEditor({ draft, onChangeDraft, onSaved }: BrushEditorProps) {
   const { t } = useTranslation();
-  const preset = getBrushPreset(brushId);
-  const name = t(`brushes.names.${brushId}`);
-  const hasOverride = !isTuningEqual(useTunedBrush(brushId), preset);
-  const draftBrush = useMemo(
-    () => applyBrushTuning(getBrushPreset(brushId), draft),
-    [brushId, draft],
-  );
+  const preset = getBrushPreset(draft.id);
+  const name = t(`brushes.names.${draft.id}`);
+  const hasOverride = !isTuningEqual(useTunedBrush(draft.id), preset);
 
   function saveDraft() {
-    saveBrushOverride(brushId, draft);
+    saveBrushOverride(draft.id, draft);
     showToast({ message: t("brushes.editor.saved", { name }) });
     onSaved();
   }
@@ -51,15 +41,18 @@ export function BrushEditor({ brushId, draft, onChangeDraft, onSaved }: BrushEdi
 
   async function resetBrush() {
     if (hasOverride && !(await confirmReset())) return;
-    saveBrushOverride(brushId, preset);
-    onChangeDraft(getBrushTuning(preset));
+    saveBrushOverride(draft.id, preset);
+    onChangeDraft(preset);
   }
 
   return (
     <>
-      <PreviewPad brush={draftBrush} />
+      <PreviewPad brush={draft} />
       <ScrollView alwaysBounceVertical={false}>
-        <TuningSliders tuning={draft} onChange={onChangeDraft} />
+        <TuningSliders
+          tuning={draft}
+          onChange={(changes) => onChangeDraft({ ...draft, ...changes })}
+        />
       </ScrollView>
       <View style={styles.actions}>
         <ButtonRow>

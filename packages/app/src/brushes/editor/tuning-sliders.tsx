@@ -19,7 +19,7 @@ const PERCENT_PARAMETERS = [
 
 interface TuningSlidersProps {
   readonly tuning: BrushTuning;
-  readonly onChange: (tuning: BrushTuning) => void;
+  readonly onChange: (changes: Partial<BrushTuning>) => void;
 }
 
 export function TuningSliders({ tuning, onChange }: TuningSlidersProps) {
@@ -34,7 +34,7 @@ export function TuningSliders({ tuning, onChange }: TuningSlidersProps) {
           label={t(`brushes.editor.parameters.${parameter}`)}
           value={tuning[parameter]}
           formatValue={formatPercent}
-          onChange={(value) => onChange({ ...tuning, [parameter]: value })}
+          onChange={(value) => onChange({ [parameter]: value })}
         />
       ))}
       <View style={styles.pressureRow}>
@@ -44,9 +44,7 @@ export function TuningSliders({ tuning, onChange }: TuningSlidersProps) {
             label={t("brushes.editor.parameters.pressureResponse")}
             value={getPressureResponse(tuning.pressureCurve)}
             formatValue={formatPercent}
-            onChange={(response) =>
-              onChange({ ...tuning, pressureCurve: createPressureCurve(response) })
-            }
+            onChange={(response) => onChange({ pressureCurve: createPressureCurve(response) })}
           />
         </View>
         <PressureCurveGraph curve={tuning.pressureCurve} />
@@ -55,7 +53,7 @@ export function TuningSliders({ tuning, onChange }: TuningSlidersProps) {
         {...TUNING_RANGES.stabilization}
         label={t("brushes.editor.parameters.stabilization")}
         value={tuning.stabilization}
-        onChange={(stabilization) => onChange({ ...tuning, stabilization })}
+        onChange={(stabilization) => onChange({ stabilization })}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,15 +11,16 @@ import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-/** Space between the focused field and the keyboard, for the field's error and the footer. */
-const KEYBOARD_CLEARANCE_PT = 128;
+/** Space that stays free below the focused field, for its error. */
+const ERROR_CLEARANCE_PT = 44;
+const FOOTER_HEIGHT_PT = 68;
 
 interface ScreenProps {
   readonly title: string;
   /** The button before the title. Both `back` and `close` leave the screen. */
   readonly navigation?: "back" | "close" | "none";
   readonly headerActions?: ReactNode;
-  /** Stays below the content and above the keyboard. */
+  /** Stays below the content and, in portrait, above the keyboard. */
   readonly footer?: ReactNode;
   /** When false, `children` fill the screen without padding and do their own scrolling. */
   readonly isScrollable?: boolean;
@@ -42,6 +43,9 @@ export function Screen({
 }: ScreenProps) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // In landscape, a footer above the keyboard would leave no room for the focused field.
+  const isFooterSticky = height > width;
   const safeAreaStyle = {
     paddingTop: top,
     paddingRight: right,
@@ -71,7 +75,7 @@ export function Screen({
       <View style={styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_CLEARANCE_PT}
+            bottomOffset={ERROR_CLEARANCE_PT + (isFooterSticky ? FOOTER_HEIGHT_PT : 0)}
             keyboardShouldPersistTaps="handled"
           >
             <View style={[styles.column, styles.content]}>{children}</View>
@@ -81,7 +85,7 @@ export function Screen({
         )}
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottom }}>
           <View style={[styles.column, styles.footer]}>{footer}</View>
         </KeyboardStickyView>
       )}

@@ -28,6 +28,8 @@ interface SheetProps extends SheetHeaderContent {
   readonly maxHeightFraction?: number;
   /** Set to false while `onClose` may leave the sheet open, because a swipe cannot be refused. */
   readonly isSwipeEnabled?: boolean;
+  /** Called once the sheet has slid out of view. */
+  readonly onHidden?: () => void;
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
@@ -36,14 +38,19 @@ interface SheetProps extends SheetHeaderContent {
  * A bottom sheet over its parent view, which must fill the screen. It is not in a portal, so its
  * content has the screen's context, and a pushed screen such as the Paywall covers it.
  */
-export function Sheet(props: SheetProps) {
+export function Sheet({ onHidden, ...props }: SheetProps) {
   const { isOpen } = props;
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  const unmountSheet = useEffectEvent(() => {
+    setIsMounted(false);
+    onHidden?.();
+  });
+
   useEffect(() => {
     if (isOpen || !isMounted) return undefined;
-    const timer = setTimeout(() => setIsMounted(false), SLIDE_ANIMATION.duration);
+    const timer = setTimeout(() => unmountSheet(), SLIDE_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 

@@ -8,8 +8,8 @@ import { getSliderValue, getTrackFraction, type SliderScale } from "./slider-sca
 
 const { sliderTrack: TRACK_THICKNESS_PT, control: THUMB_TARGET_PT } = launchTheme.size;
 
-const ACTIVATION_OFFSET_PT: [number, number] = [-3, 3];
-const FAILURE_OFFSET_PT: [number, number] = [-10, 10];
+const ACTIVATION_OFFSET_PT: [number, number] = [-6, 6];
+const FAILURE_OFFSET_PT: [number, number] = [-8, 8];
 // Gesture Handler warns about an offset option whose value is undefined.
 const UNREACHABLE_OFFSET_PT: [number, number] = [-10_000, 10_000];
 
