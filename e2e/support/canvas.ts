@@ -1,19 +1,18 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { dragPointer, type Point, type PointerOptions, sendPointer } from "./pointer";
+import { dragPointer, pinchFingers, type Point, type PointerOptions, sendPointer } from "./pointer";
 
 export const BLACK = [0, 0, 0];
 export const WHITE = [255, 255, 255];
 
-/** An open canvas in its fitted, unmirrored view. */
 export interface TestCanvas {
   page: Page;
   /** Converts canvas pixels to page coordinates. */
   mapToPage(point: Point): Point;
 }
 
-/** Waits for the Canvas screen, for example after opening an artwork or restarting the app. */
+/** Waits for the fitted Canvas screen, for example after opening an artwork or restarting the app. */
 export async function locateCanvas(
   page: Page,
   { width = 512, height = 512 } = {},
@@ -91,4 +90,30 @@ export async function setSideSlider(page: Page, name: "Size" | "Opacity", fracti
   const slider = page.getByRole("slider", { name });
   const { width, height } = (await slider.boundingBox())!;
   await slider.click({ position: { x: width / 2, y: height * (1 - fraction) } });
+}
+
+/** Mirrors the view, zooms it by 1.25 and turns it 90° clockwise. Returns the canvas as shown. */
+export async function transformView({ page, mapToPage }: TestCanvas): Promise<TestCanvas> {
+  const viewport = (await page.getByTestId("canvas-viewport").boundingBox())!;
+  const x = viewport.x + viewport.width / 2;
+  const y = viewport.y + viewport.height / 2;
+  await selectMenuItem(page, "Mirror view");
+  await pinchFingers(
+    page,
+    [
+      { x: x - 40, y },
+      { x: x + 40, y },
+    ],
+    [
+      { x, y: y - 50 },
+      { x, y: y + 50 },
+    ],
+  );
+  return {
+    page,
+    mapToPage(point) {
+      const fitted = mapToPage(point);
+      return { x: x - 1.25 * (fitted.y - y), y: y - 1.25 * (fitted.x - x) };
+    },
+  };
 }

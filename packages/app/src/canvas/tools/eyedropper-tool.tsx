@@ -1,49 +1,76 @@
 import { t } from "i18next";
 import { makeMutable } from "react-native-reanimated";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import { selectColor } from "../../color/color-store";
 import type { CanvasTool, ToolContext, ToolPointer } from "../canvas-tool";
 import { HintBar } from "../controls/hint-bar";
+import { createFrameTask } from "../frame-task";
 import { createSharedPicture } from "../surface/shared-picture";
 import { Magnifier, recordMagnifier } from "./magnifier";
 import { sampleColor } from "./sample-color";
 
+interface ColorHintProps {
+  readonly colorStore: StoreApi<string | null>;
+  readonly idleMessage: string | undefined;
+}
+
+function ColorHint({ colorStore, idleMessage }: ColorHintProps) {
+  const message = useStore(colorStore)?.toUpperCase() ?? idleMessage;
+  return message === undefined ? null : <HintBar message={message} />;
+}
+
 /** Shows the magnifier while the pointer is down, and selects the color where it lifts. */
-function createColorSampler({ editor, services }: ToolContext): CanvasTool {
+function createColorSampler({ editor, services }: ToolContext, idleMessage?: string): CanvasTool {
   const { picture, replacePicture } = createSharedPicture();
   const screenPoint = makeMutable({ x: 0, y: 0 });
-  let sampledColor: string | null = null;
+  const colorStore = createStore<string | null>(() => null);
+  let pointer: ToolPointer | null = null;
 
-  function samplePointer(pointer: ToolPointer): void {
+  const sampleTask = createFrameTask(() => {
+    if (pointer === null) return;
     const { color, region } = sampleColor(editor, pointer);
-    sampledColor = color;
+    colorStore.setState(color);
     screenPoint.set(pointer.screenPoint);
     replacePicture(recordMagnifier(services.graphics, region, color));
     region.dispose();
+  });
+
+  function samplePointer(nextPointer: ToolPointer): void {
+    pointer = nextPointer;
+    sampleTask.schedule();
+  }
+
+  function clearSample(): void {
+    sampleTask.cancel();
+    colorStore.setState(null);
+    replacePicture(null);
   }
 
   return {
     beginPointer: samplePointer,
     movePointer: samplePointer,
     endPointer() {
-      replacePicture(null);
-      if (sampledColor !== null) selectColor(sampledColor);
+      sampleTask.flush();
+      const color = colorStore.getState();
+      if (color !== null) selectColor(color);
+      clearSample();
     },
-    cancelPointer: () => replacePicture(null),
+    cancelPointer: clearSample,
+    renderBar: () => <ColorHint colorStore={colorStore} idleMessage={idleMessage} />,
     renderOverlay: (view) => <Magnifier picture={picture} screenPoint={screenPoint} view={view} />,
   };
 }
 
 /** Picks one color, then returns to the previous tool. */
 export function createEyedropperTool(context: ToolContext): CanvasTool {
-  const sampler = createColorSampler(context);
+  const sampler = createColorSampler(context, t("canvas.eyedropperHint"));
   return {
     ...sampler,
     endPointer() {
       sampler.endPointer?.();
       context.exitTool();
     },
-    renderBar: () => <HintBar message={t("canvas.eyedropperHint")} />,
   };
 }
 
@@ -73,6 +100,12 @@ export function addEyedropperOnHold(context: ToolContext, tool: CanvasTool): Can
       <>
         {tool.renderOverlay?.(view)}
         {sampler.renderOverlay?.(view)}
+      </>
+    ),
+    renderBar: () => (
+      <>
+        {sampler.renderBar?.()}
+        {tool.renderBar?.()}
       </>
     ),
   };

@@ -32,7 +32,11 @@ function scaleOutline({ fittedOutline, holdPoint }: SnappedShape, pointer: Point
     x: getMidrange(fittedOutline.map((point) => point.x)),
     y: getMidrange(fittedOutline.map((point) => point.y)),
   };
-  const scale = getDistance(center, pointer) / getDistance(center, holdPoint);
+  const holdDistance = getDistance(center, holdPoint);
+  const outerRadius = Math.max(...fittedOutline.map((point) => getDistance(center, point)));
+  // An edge can pass through the center, where the plain ratio of distances would be unbounded.
+  const referenceDistance = Math.max(holdDistance, outerRadius / 2);
+  const scale = 1 + (getDistance(center, pointer) - holdDistance) / referenceDistance;
   return fittedOutline.map((point) => ({
     x: interpolateValue(center.x, point.x, scale),
     y: interpolateValue(center.y, point.y, scale),
