@@ -9,7 +9,7 @@ import {
   getButton,
   locateCanvas,
   pressButton,
-  setSideSlider,
+  setSlider,
   type TestCanvas,
   WHITE,
 } from "./support/canvas";
@@ -26,7 +26,7 @@ let canvas: TestCanvas;
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
   canvas = await createCanvas(page);
-  await setSideSlider(page, "Size", 0.5);
+  await setSlider(page, "Size", 0.5);
 });
 
 test("after a stylus stroke, a palm paints nothing until the artist chooses to", async ({

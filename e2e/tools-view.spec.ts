@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import {
@@ -9,8 +9,9 @@ import {
   expectPixel,
   getButton,
   pressButton,
+  selectHexColor,
   selectMenuItem,
-  setSideSlider,
+  setSlider,
   type TestCanvas,
   transformView,
   WHITE,
@@ -36,20 +37,12 @@ function createColumn(x: number) {
   return [150, 200, 256, 310, 360].map((y) => ({ x, y }));
 }
 
-async function selectHexColor(page: Page, hexColor: string) {
-  await pressButton(page, "Color");
-  await page.getByRole("textbox", { name: "Hex" }).fill(hexColor);
-  await page.keyboard.press("Enter");
-  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
-  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
-}
-
 let canvas: TestCanvas;
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
   canvas = await createCanvas(page);
-  await setSideSlider(page, "Size", 0.37);
+  await setSlider(page, "Size", 0.37);
 });
 
 test("a held rough circle becomes a clean one, which finger taps undo and restore", async ({

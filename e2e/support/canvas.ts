@@ -85,11 +85,23 @@ export async function expectPixel(canvas: TestCanvas, point: Point, expectedColo
   await expectPagePixel(canvas.page, canvas.mapToPage(point), expectedColor);
 }
 
-/** Presses a side slider at `fraction` of its track, from the bottom. */
-export async function setSideSlider(page: Page, name: "Size" | "Opacity", fraction: number) {
-  const slider = page.getByRole("slider", { name });
+/** Presses a slider at `fraction` of its track, from the left or from the bottom. */
+export async function setSlider(page: Page, name: string, fraction: number) {
+  const slider = page.getByRole("slider", { name, exact: true });
   const { width, height } = (await slider.boundingBox())!;
-  await slider.click({ position: { x: width / 2, y: height * (1 - fraction) } });
+  const position =
+    width > height
+      ? { x: width * fraction, y: height / 2 }
+      : { x: width / 2, y: height * (1 - fraction) };
+  await slider.click({ position });
+}
+
+export async function selectHexColor(page: Page, hexColor: string) {
+  await pressButton(page, "Color");
+  await page.getByRole("textbox", { name: "Hex" }).fill(hexColor);
+  await page.keyboard.press("Enter");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
 }
 
 /** Mirrors the view, zooms it by 1.25 and turns it 90° clockwise. Returns the canvas as shown. */
