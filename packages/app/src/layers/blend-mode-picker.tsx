@@ -10,7 +10,7 @@ import { useStore } from "zustand";
 import { useIsFeatureLocked } from "../subscription/entitlement-store";
 import { openPaywall } from "../subscription/open-paywall";
 import { commitLayerChanges } from "./layer-actions";
-import { ToggleChip } from "./toggle-chip";
+import { ToggleChip } from "../components/ui/toggle-chip";
 
 /** A layer that got a blend mode during a subscription stays editable after it expires. */
 export function useAreBlendModesLocked(currentMode: LayerBlendMode): boolean {

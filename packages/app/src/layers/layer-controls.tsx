@@ -15,7 +15,7 @@ import { formatPercent } from "../components/ui/slider-scale";
 import { Text } from "../components/ui/text";
 import { useAreBlendModesLocked } from "./blend-mode-picker";
 import { commitLayerChanges } from "./layer-actions";
-import { ToggleChip } from "./toggle-chip";
+import { ToggleChip } from "../components/ui/toggle-chip";
 
 interface LayerControlsProps {
   readonly editor: ArtworkEditor;

@@ -1,8 +1,8 @@
 import { Pressable } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ProBadge, useLockableLabel } from "../components/ui/pro-badge";
-import { Text } from "../components/ui/text";
+import { ProBadge, useLockableLabel } from "./pro-badge";
+import { Text } from "./text";
 
 interface ToggleChipProps {
   readonly role: "switch" | "radio";
