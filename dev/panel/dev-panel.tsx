@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 
 import type { DevControls } from "../dev-controls";
+import { AssistSection } from "./assist-section";
 import { BillingSection } from "./billing-section";
 import { PANEL_COLORS } from "./panel-inputs";
 import { StorageSection } from "./storage-section";
@@ -11,6 +12,7 @@ export function DevPanel({ controls }: { readonly controls: DevControls }) {
     <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
       <BillingSection billing={controls.billing} />
       {controls.storage && <StorageSection storage={controls.storage} />}
+      <AssistSection controls={controls} />
     </ScrollView>
   );
 }

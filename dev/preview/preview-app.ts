@@ -1,6 +1,7 @@
 import { registerApp } from "@filbert/app/src/register-app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { getDevApiUrl } from "../api-url";
 import { createCanvasKitGraphics } from "../fakes/canvaskit-graphics";
 import { createFakeServices } from "../fakes/fake-services";
 import { createBrowserOutputServices } from "./browser-output-services";
@@ -9,13 +10,16 @@ import { IndexedDbFileStore } from "./indexed-db-file-store";
 export async function registerPreviewApp(): Promise<void> {
   const graphics = createCanvasKitGraphics(globalThis.CanvasKit);
   const fileStore = await IndexedDbFileStore.load();
+  const apiUrl = getDevApiUrl(location.host);
   const services = {
-    ...createFakeServices(graphics, fileStore),
+    ...createFakeServices(graphics, { fileStore, apiUrl }),
     ...createBrowserOutputServices(graphics, fileStore),
     keyValueStore: AsyncStorage,
   };
   window.devControls = {
     billing: services.billing,
+    apiUrl,
+    network: services.backend.network,
     storage: fileStore,
     photoLibrary: services.photoLibrary,
   };

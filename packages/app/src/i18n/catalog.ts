@@ -8,6 +8,7 @@ import { exportMessages } from "./en/export";
 import { galleryMessages } from "./en/gallery";
 import { launchMessages } from "./en/launch";
 import { layersMessages } from "./en/layers";
+import { privacyMessages } from "./en/privacy";
 import { settingsMessages } from "./en/settings";
 import { subscriptionMessages } from "./en/subscription";
 import { timelapseMessages } from "./en/timelapse";
@@ -24,6 +25,7 @@ export const englishCatalog = {
   gallery: galleryMessages,
   launch: launchMessages,
   layers: layersMessages,
+  privacy: privacyMessages,
   settings: settingsMessages,
   subscription: subscriptionMessages,
   timelapse: timelapseMessages,

@@ -1,6 +1,7 @@
 import { deleteStagedArtworks } from "@filbert/engine/storage/staging";
 import { t } from "i18next";
 
+import { loadAssistState } from "../assist/cancel-job";
 import { useCanvasPreferences } from "../canvas/canvas-preferences";
 import { showToast } from "../components/ui/toast";
 import type { KeyValueStore, Services } from "../services/services";
@@ -25,6 +26,7 @@ export async function initializeApp(services: Services): Promise<void> {
   services.temporaryFiles.deleteStaleFiles();
   await Promise.all([
     loadFonts(),
+    loadAssistState(keyValueStore),
     useToolPreferences.loadState(keyValueStore),
     deleteStagedArtworks(services.fileStore),
     loadPreferences({ ...services, keyValueStore }),

@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 
+import { useCancellationQueue } from "../assist/use-cancellation-queue";
+import { useSubscriptionLink } from "../backend/use-subscription-link";
 import { useResumeArtwork } from "../canvas/use-resume-artwork";
 import { useServices } from "../services/services-context";
 import { launchTheme } from "../styles/launch-theme";
@@ -8,6 +10,8 @@ import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
 export function RootStack() {
   const { billing, storeAccount } = useServices();
   useEntitlementRefresh(billing, storeAccount);
+  useSubscriptionLink();
+  useCancellationQueue();
   useResumeArtwork();
 
   return (

@@ -1,6 +1,7 @@
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import type { FileStore } from "@filbert/engine/storage/file-store";
 
+import type { BackendConnection } from "../backend/backend-connection";
 import type { OutputServices } from "../export/output-services";
 import type { Billing, StoreAccount } from "../subscription/billing";
 
@@ -9,7 +10,7 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   playTick(): void;
 }
 
@@ -18,6 +19,7 @@ export interface Services extends OutputServices {
   readonly graphics: Graphics;
   readonly fileStore: FileStore;
   readonly keyValueStore: KeyValueStore;
+  readonly backend: BackendConnection;
   readonly haptics: Haptics;
   readonly billing: Billing;
   readonly storeAccount: StoreAccount;

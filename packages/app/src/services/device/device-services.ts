@@ -5,19 +5,23 @@ import { selectionAsync } from "expo-haptics";
 
 import type { Billing, StoreAccount } from "../../subscription/billing";
 import type { Services } from "../services";
-import { createDeviceBilling } from "./billing";
+import { createDeviceBackendConnection } from "./backend-connection";
 import { createDeviceFileStore } from "./file-store";
 import { createDeviceGraphics } from "./graphics";
 import { createDeviceOutputServices } from "./output-services";
 
-export function createDeviceServices(
-  billing: Billing & StoreAccount = createDeviceBilling(),
-): Services {
+interface DeviceOptions {
+  readonly apiUrl: string;
+  readonly billing: Billing & StoreAccount;
+}
+
+export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Services {
   return {
     ...createDeviceOutputServices(),
     graphics: createDeviceGraphics(),
     fileStore: createDeviceFileStore(Paths.document),
     keyValueStore: AsyncStorage,
+    backend: createDeviceBackendConnection(apiUrl),
     haptics: { playTick: () => void selectionAsync() },
     billing,
     storeAccount: billing,

@@ -1,0 +1,1 @@
+export { AssistScreen as default } from "../../../assist/assist-screen";

@@ -1,0 +1,174 @@
+import { StorageFullError } from "@filbert/engine/storage/file-store";
+import { readLayerPixel } from "@filbert/engine/testing/pixels";
+import { expect, test, vi } from "vitest";
+
+import { fetchEntitlement } from "../backend/entitlement-sync";
+import { fetchJob } from "./assist-api";
+import { storeJob, useAssistStore } from "./assist-store";
+import { cancelJob, loadAssistState, sendCancellations } from "./cancel-job";
+import { addResultLayer, discardResult, getResultPath } from "./job-result";
+import { POLL_TIMEOUT_MS, pollJob } from "./poll-job";
+import { submitJob } from "./submit-job";
+import { createAssistFixture, getStoredJob } from "./testing/assist-fixture";
+
+const colorizeRequest = { mode: "colorize", prompt: "" };
+
+async function startJob({ outcome = "done", request = colorizeRequest } = {}) {
+  const { services, editor } = await createAssistFixture({ outcome });
+  await submitJob(services, editor, request);
+  await vi.waitUntil(
+    async () => (await fetchJob(services.backend, getStoredJob().jobId)).status === outcome,
+    { timeout: 30_000 },
+  );
+  return { services, editor };
+}
+
+async function downloadJob(request = colorizeRequest) {
+  const { services, editor } = await startJob({ request });
+  await pollJob(services, getStoredJob());
+  return { services, editor, job: getStoredJob() };
+}
+
+function expirePollTimeout() {
+  storeJob({ ...getStoredJob(), acceptedAtMs: Date.now() - POLL_TIMEOUT_MS });
+}
+
+function getLayerNames(editor) {
+  return editor.store.getState().revision.layers.map(({ name }) => name);
+}
+
+test.each([
+  [colorizeRequest, ["Result", "Lines"]],
+  [{ mode: "style", preset: "comic" }, ["Lines", "Result"]],
+  [{ mode: "reference", prompt: "a heron", aspectRatio: 2 }, ["Lines", "Result"]],
+])("the result of %j gives the layer order %j", async (request, expectedNames) => {
+  const { editor, job } = await downloadJob(request);
+
+  await addResultLayer(editor, job, "Result");
+
+  expect(getLayerNames(editor)).toEqual(expectedNames);
+});
+
+test("the result lines up with the canvas", async () => {
+  const { editor, job } = await downloadJob();
+
+  await addResultLayer(editor, job, "Result");
+
+  const brightness = [17, 23, 57, 63].map((x) =>
+    Math.max(...readLayerPixel(editor, x, 40).slice(0, 3)),
+  );
+  expect(brightness.map((value) => value < 100)).toEqual([false, true, true, false]);
+});
+
+test("a result layer keeps its job id for reports", async () => {
+  const { editor, job } = await downloadJob();
+
+  await addResultLayer(editor, job, "Result");
+
+  expect(editor.store.getState().revision.layers[0].assistJobId).toBe(job.jobId);
+});
+
+test("a downloaded result survives a restart", async () => {
+  const { services, job } = await downloadJob();
+
+  await loadAssistState(services.keyValueStore);
+
+  expect(getStoredJob()).toMatchObject({ status: "downloaded", jobId: job.jobId });
+});
+
+test("discarding a result deletes its file", async () => {
+  const { services, job } = await downloadJob();
+
+  await discardResult(services.fileStore, job);
+
+  expect(services.fileStore.files.has(getResultPath(job))).toBe(false);
+});
+
+test.each(["blocked", "failed"])("a %s job fails with that reason", async (outcome) => {
+  const { services } = await startJob({ outcome });
+
+  await pollJob(services, getStoredJob());
+
+  expect(getStoredJob()).toMatchObject({ status: "failed", reason: outcome });
+});
+
+test("a request over the quota is refused", async () => {
+  const { services, editor } = await createAssistFixture({ assistUsed: 80 });
+
+  await submitJob(services, editor, colorizeRequest);
+
+  expect(getStoredJob().reason).toBe("quotaExceeded");
+});
+
+test("a poll without a connection leaves the job pending", async () => {
+  const { services } = await startJob();
+  services.backend.network.setOffline(true);
+
+  await pollJob(services, getStoredJob());
+
+  expect(getStoredJob().status).toBe("pending");
+});
+
+test("a full disk leaves the job pending", async () => {
+  const { services } = await startJob();
+  services.fileStore.isFull = true;
+
+  await expect(pollJob(services, getStoredJob())).rejects.toThrow(StorageFullError);
+
+  expect(getStoredJob().status).toBe("pending");
+});
+
+test("a job that is still pending after the poll timeout fails", async () => {
+  const { services } = await startJob({ outcome: "pending" });
+  expirePollTimeout();
+
+  await pollJob(services, getStoredJob());
+
+  expect(getStoredJob().reason).toBe("timeout");
+});
+
+test("a job that finished while the screen was closed is delivered after the timeout", async () => {
+  const { services } = await startJob();
+  expirePollTimeout();
+
+  await pollJob(services, getStoredJob());
+
+  expect(getStoredJob().status).toBe("downloaded");
+});
+
+test("a job that timed out offline is refunded on the next connection", async () => {
+  const { services } = await startJob();
+  services.backend.network.setOffline(true);
+  expirePollTimeout();
+  await pollJob(services, getStoredJob());
+
+  services.backend.network.setOffline(false);
+  await sendCancellations(services.backend);
+
+  expect((await fetchEntitlement(services.backend)).assistUsed).toBe(0);
+});
+
+test("a job that is canceled during its upload does not come back", async () => {
+  const { services, editor } = await createAssistFixture();
+  const submission = submitJob(services, editor, colorizeRequest);
+
+  cancelJob(getStoredJob());
+  await submission;
+
+  expect(getStoredJob()).toBeUndefined();
+});
+
+test("an upload that a restart interrupted is canceled", async () => {
+  const { services } = await createAssistFixture();
+  storeJob({
+    status: "submitting",
+    artworkId: "a",
+    layerId: "b",
+    idempotencyKey: "key",
+    request: colorizeRequest,
+  });
+
+  await loadAssistState(services.keyValueStore);
+
+  expect(useAssistStore.getState().canceledKeys).toEqual(["key"]);
+});

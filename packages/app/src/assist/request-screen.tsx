@@ -1,0 +1,72 @@
+import { jobRequestSchema } from "@filbert/protocol/assist";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { useSubscriptionLink } from "../backend/use-subscription-link";
+import { useArtworkEditor } from "../canvas/artwork-editor-context";
+import { Button } from "../components/ui/button";
+import { Screen } from "../components/ui/screen";
+import { Text } from "../components/ui/text";
+import { useServices } from "../services/services-context";
+import { useIsFeatureLocked } from "../subscription/entitlement-store";
+import { type FailedJob, removeJob } from "./assist-store";
+import { QuotaCard } from "./quota-card";
+import { type RequestDraft, RequestForm } from "./request-form";
+import { startGeneration } from "./start-generation";
+import { getUploadRevision, isRevisionBlank } from "./upload-image";
+
+const INITIAL_DRAFT: RequestDraft = { mode: "reference", prompt: "", preset: "watercolor" };
+
+/** After a failure, the form shows the reason and holds the same request for a retry. */
+export function RequestScreen({ failedJob }: { readonly failedJob?: FailedJob }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const editor = useArtworkEditor();
+  const editorState = useStore(editor.store);
+  const isLocked = useIsFeatureLocked("studioAssist");
+  const { isBackendReachable } = useSubscriptionLink();
+  const [draft, setDraft] = useState<RequestDraft>({ ...INITIAL_DRAFT, ...failedJob?.request });
+
+  const { width, height } = editorState.revision;
+  const request = jobRequestSchema.safeParse({ ...draft, aspectRatio: width / height }).data;
+  const uploadRevision = getUploadRevision(editorState, draft.mode);
+  const isSourceBlank = uploadRevision !== null && isRevisionBlank(uploadRevision);
+  const canGenerate = isBackendReachable && request !== undefined && !isSourceBlank;
+
+  function changeDraft(changes: Partial<RequestDraft>): void {
+    setDraft({ ...draft, ...changes });
+    if (failedJob) removeJob(failedJob);
+  }
+
+  const footer = (
+    <>
+      {!isBackendReachable && (
+        <Text aria-live="polite" tone="muted" isCentered>
+          {t("assist.needsConnection")}
+        </Text>
+      )}
+      {isBackendReachable && failedJob && (
+        <Text role="alert" tone="error" isCentered>
+          {t(`assist.failures.${failedJob.reason}`)}
+        </Text>
+      )}
+      <Button
+        label={t("assist.generate")}
+        icon={Sparkles}
+        variant="primary"
+        isLocked={isLocked}
+        isDisabled={!canGenerate}
+        onPress={() => request && void startGeneration(services, editor, request)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t("assist.title")} footer={footer}>
+      <RequestForm draft={draft} isSourceBlank={isSourceBlank} onChange={changeDraft} />
+      {!isLocked && <QuotaCard />}
+    </Screen>
+  );
+}
