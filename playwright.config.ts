@@ -3,7 +3,9 @@ import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
-const previewUrl = `http://localhost:${process.env.PORT ?? 8081}`;
+// With PORT set to that of a running preview, the tests use it instead of starting their own.
+const previewPort = process.env.PORT ?? "8181";
+const previewUrl = `http://localhost:${previewPort}`;
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);
@@ -34,7 +36,9 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: "npm run dev",
+    command: "tsx e2e/support/start-preview.ts",
+    env: { PORT: previewPort },
+    gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
     url: previewUrl,
     reuseExistingServer: !process.env.CI,
     timeout: 300_000,
