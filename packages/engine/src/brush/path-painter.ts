@@ -1,9 +1,8 @@
-import { getDistance } from "../geometry/point";
 import { CHECKPOINT_COUNT, type StrokeBuffer } from "./buffer/stroke-buffer";
 import type { Dab } from "./dabs/dab";
+import { type DabMethod, getDabMethod } from "./dabs/dab-method";
 import { DabPipeline } from "./dabs/dab-pipeline";
 import { DabPlacer, type PlacementState } from "./dabs/dab-placer";
-import { hasSolidOutline } from "./dabs/outline-renderer";
 import { getTaperLength, NO_TAPER } from "./dabs/taper";
 import type { PathPoint } from "./path/path-point";
 import type { StrokeOptions } from "./stroke-options";
@@ -23,6 +22,7 @@ interface PathCheckpoint {
 /** Paints one mark into its own buffer: a freehand line, a polyline or a dot. */
 export class PathPainter {
   readonly buffer: StrokeBuffer;
+  private readonly method: DabMethod;
   private readonly pipeline: DabPipeline;
   private readonly placer: DabPlacer;
   private readonly taperLength: number;
@@ -33,11 +33,12 @@ export class PathPainter {
     target: StrokeTarget,
     private readonly options: StrokeOptions,
   ) {
-    this.pipeline = new DabPipeline(target, options);
+    this.method = getDabMethod(options);
+    this.pipeline = new DabPipeline(target, options, this.method);
     this.buffer = this.pipeline.stages.buffer;
     this.taperLength = getTaperLength(options);
     const taper = { ...NO_TAPER, startLength: this.taperLength };
-    this.placer = new DabPlacer(options, this.pipeline.stages.minStep, taper);
+    this.placer = new DabPlacer(options, this.method, taper);
   }
 
   extendLine(points: readonly PathPoint[]): void {
@@ -72,9 +73,8 @@ export class PathPainter {
     const { brush } = this.options;
     this.placer.taper = NO_TAPER;
     this.placer.advanceTo(point);
-    const dabCount = hasSolidOutline(brush)
-      ? 1
-      : Math.max(1, Math.round(DOT_TRAVEL / brush.spacing));
+    const dabCount =
+      this.method === "sweep" ? 1 : Math.max(1, Math.round(DOT_TRAVEL / brush.spacing));
     const dabs = this.placer
       .placeVertexDab()
       .flatMap((dab) =>
@@ -105,7 +105,8 @@ export class PathPainter {
     for (const point of points) {
       for (const dab of this.placer.advanceTo(point)) {
         run.push(dab);
-        if (getDistance(run[0] ?? dab, dab) < MAX_RUN_LENGTH) continue;
+        const { x, y } = run[0] ?? dab;
+        if (Math.abs(dab.x - x) + Math.abs(dab.y - y) < MAX_RUN_LENGTH) continue;
         this.pipeline.drawDabs(run, previousDab);
         previousDab = dab;
         run = [];
@@ -114,9 +115,9 @@ export class PathPainter {
     this.pipeline.drawDabs(run, previousDab);
   }
 
-  /** Takes a solid outline exactly to the current point. A stamp there would break the spacing. */
+  /** Takes a sweep exactly to the current point. A stamp there would break the spacing. */
   private paintVertex(): void {
-    if (!hasSolidOutline(this.options.brush)) return;
+    if (this.method !== "sweep") return;
     const previousDab = this.placer.state.lastDab;
     this.pipeline.drawDabs(this.placer.placeVertexDab(), previousDab);
   }

@@ -37,7 +37,10 @@ export class Stroke {
 
   addSamples(samples: readonly PointerSample[]): void {
     if (this.isPolyline) return;
-    const points = samples.filter(isFiniteSample).flatMap((sample) => this.path.addSample(sample));
+    const points: PathPoint[] = [];
+    for (const sample of samples) {
+      if (isFiniteSample(sample)) points.push(...this.path.addSample(sample));
+    }
     const dot = this.path.getTapPoint();
     if (dot === null) {
       this.setDot(null);

@@ -6,22 +6,15 @@ import type { StrokeTarget } from "../stroke-target";
 import { type DabTransform, getSymmetryTransforms } from "../symmetry";
 import { ColorPickup, LayerSampler } from "./color-pickup";
 import type { Dab, DabRenderer } from "./dab";
-import { hasSolidOutline, OutlineRenderer } from "./outline-renderer";
+import type { DabMethod } from "./dab-method";
 import { SmudgeRenderer } from "./smudge-renderer";
 import { StampRenderer } from "./stamp-renderer";
-
-// Shortest distance between dabs, in pixels, at which each renderer still gains from more of them.
-const MIN_STAMP_STEP = 0.24;
-const MIN_OUTLINE_STEP = 1.5;
-const MIN_SMUDGE_STEP = 2;
-/** A smudge dab costs three blends, so large ones keep this fraction of the size between them. */
-const MIN_SMUDGE_SPACING = 0.05;
+import { SweepRenderer } from "./sweep-renderer";
 
 /** The parts that turn dabs into pixels, as the tool and the brush's data select them. */
 interface PipelineStages {
   readonly buffer: StrokeBuffer;
   readonly renderer: DabRenderer;
-  readonly minStep: number;
   /** One for each symmetry copy, when the material picks up color. */
   readonly pickups?: readonly ColorPickup[];
   readonly resources?: readonly { dispose(): void }[];
@@ -34,11 +27,10 @@ function createSmudgeStages(target: StrokeTarget, options: StrokeOptions): Pipel
     if (image !== null) canvas.drawImage(image, rect.x, rect.y);
   });
   const buffer = new StrokeBuffer(size, surfaces, null);
-  const minStep = Math.max(MIN_SMUDGE_STEP, options.size * MIN_SMUDGE_SPACING);
-  return { buffer, renderer: new SmudgeRenderer(graphics, buffer, options), minStep };
+  return { buffer, renderer: new SmudgeRenderer(graphics, buffer, options) };
 }
 
-function createOutlineStages(
+function createSweepStages(
   { graphics, size }: StrokeTarget,
   options: StrokeOptions,
 ): PipelineStages {
@@ -51,8 +43,8 @@ function createOutlineStages(
     : new MaterialRenderer(graphics, size, material, color, null);
   const buffer = new StrokeBuffer(size, new TileSurfaces(graphics, size), materialRenderer);
   const dabColor = isOpaque ? color : graphics.skia.Color("black");
-  const renderer = new OutlineRenderer(graphics, buffer, tip, dabColor);
-  return { buffer, renderer, minStep: MIN_OUTLINE_STEP };
+  const renderer = new SweepRenderer(graphics, buffer, tip, dabColor);
+  return { buffer, renderer };
 }
 
 function createStampStages(
@@ -71,7 +63,6 @@ function createStampStages(
   const stages = {
     buffer,
     renderer: new StampRenderer(graphics, buffer, options),
-    minStep: MIN_STAMP_STEP,
   };
   if (colorSurfaces === null) return stages;
 
@@ -87,10 +78,10 @@ export class DabPipeline {
   readonly stages: PipelineStages;
   private readonly transforms: DabTransform[];
 
-  constructor(target: StrokeTarget, options: StrokeOptions) {
+  constructor(target: StrokeTarget, options: StrokeOptions, method: DabMethod) {
     this.transforms = getSymmetryTransforms(options.symmetry);
-    if (options.tool === "smudge") this.stages = createSmudgeStages(target, options);
-    else if (hasSolidOutline(options.brush)) this.stages = createOutlineStages(target, options);
+    if (method === "smudge") this.stages = createSmudgeStages(target, options);
+    else if (method === "sweep") this.stages = createSweepStages(target, options);
     else this.stages = createStampStages(target, options, this.transforms.length);
   }
 

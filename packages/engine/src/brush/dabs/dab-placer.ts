@@ -1,10 +1,10 @@
 import { getDistance } from "../../geometry/point";
-import { clampValue, interpolateValue } from "../../geometry/scalar";
 import { BRUSH_SIZE_RANGE } from "../brush-tuning";
 import { interpolatePathPoint, type PathPoint } from "../path/path-point";
 import { getRandomValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
 import type { Dab } from "./dab";
+import { type DabMethod, getMinStep } from "./dab-method";
 import { getTaperScale, type Taper } from "./taper";
 
 /** Offset of a fully scattered dab, in diameters. */
@@ -17,8 +17,6 @@ const TILT_FLOW_LOSS = 0.5;
 const DEPLETION_LENGTH = 10;
 /** Travel, in diameters, over which a tip completes 63% of a turn. */
 const TURN_LENGTH = 0.15;
-/** Keeps a tip that is much narrower than its brush size from placing dabs that add nothing. */
-const MIN_STEP_PER_SIZE = 0.015;
 
 const RANDOM_CHANNELS = { size: 0, flow: 1, scatterAngle: 2, scatterRadius: 3, angle: 4 };
 
@@ -47,8 +45,7 @@ export class DabPlacer {
 
   constructor(
     private readonly options: StrokeOptions,
-    /** Shortest distance between dabs, in pixels. */
-    private readonly minStep: number,
+    private readonly method: DabMethod,
     public taper: Taper,
   ) {}
 
@@ -65,10 +62,9 @@ export class DabPlacer {
     let { heading, lastDab, stepFraction } = this.state;
     if (lastDab === null) heading = direction;
     const dabs: Dab[] = [];
-    let point = start;
     let offset = 0;
+    let step = this.getStep(this.getDiameter(start, distance), distance);
     while (offset < length) {
-      const step = this.getStep(point, distance + offset);
       const stepRemainder = (1 - stepFraction) * step;
       const advance = Math.min(stepRemainder, length - offset);
       heading = this.turnHeading(heading, direction, advance);
@@ -78,12 +74,16 @@ export class DabPlacer {
       }
       offset += advance;
       stepFraction = 0;
-      point = interpolatePathPoint(start, end, offset / length);
+      const point = interpolatePathPoint(start, end, offset / length);
+      step = this.getStep(this.getDiameter(point, distance + offset), distance + offset);
       lastDab = this.createDab(point, distance + offset, heading, lastDab);
       dabs.push(lastDab);
     }
     this.state = { point: end, distance: distance + length, heading, lastDab, stepFraction };
-    return dabs;
+    // A sweep is straight, so it follows a curve only if it has dabs at the curve's vertices.
+    const isVertexDue =
+      this.method === "sweep" && stepFraction * step >= this.getNominalStep(lastDab?.diameter ?? 0);
+    return isVertexDue ? dabs.concat(this.placeVertexDab()) : dabs;
   }
 
   /** Returns a dab exactly at the current point, for a corner or an end that has none yet. */
@@ -110,21 +110,28 @@ export class DabPlacer {
     return Math.min(size * point.width * scale, BRUSH_SIZE_RANGE.maximum);
   }
 
-  private getStep(point: PathPoint, distance: number): number {
-    const { brush, size } = this.options;
-    const step = brush.spacing * Math.max(this.getDiameter(point, distance), 1);
-    return Math.max(step, this.minStep, size * MIN_STEP_PER_SIZE);
+  /** Returns the distance to the next dab that the brush's spacing asks for. */
+  private getNominalStep(diameter: number): number {
+    return this.options.brush.spacing * Math.max(diameter, 1);
   }
 
-  private getFlow(point: PathPoint, distance: number): number {
+  private getStep(diameter: number, distance: number): number {
+    const isTapered = getTaperScale(this.taper, distance) < 1;
+    const minStep = getMinStep(this.method, this.options.size, diameter, isTapered);
+    return Math.max(this.getNominalStep(diameter), minStep);
+  }
+
+  private getAlpha(point: PathPoint, distance: number, diameter: number): number {
     const { brush, size } = this.options;
     const pressure = point.pressure * Math.sqrt(getTaperScale(this.taper, distance));
-    let flow = brush.flow * interpolateValue(1, pressure, brush.pressureFlow);
+    let flow = brush.flow * (1 - brush.pressureFlow * (1 - pressure));
     if (brush.tiltWidth > 0) flow *= 1 - TILT_FLOW_LOSS * point.tilt;
     if (brush.depletion > 0) {
       flow *= 1 - brush.depletion * (1 - Math.exp(-distance / (DEPLETION_LENGTH * size)));
     }
-    return flow;
+    // One dab stands for all those that the spacing would place within the minimum step.
+    const mergedCount = this.getStep(diameter, distance) / this.getNominalStep(diameter);
+    return mergedCount === 1 ? flow : 1 - (1 - Math.min(flow, 1)) ** mergedCount;
   }
 
   private createDab(point: PathPoint, distance: number, heading: number, lastDab: Dab | null): Dab {
@@ -132,7 +139,7 @@ export class DabPlacer {
     const index = lastDab === null ? 0 : lastDab.index + 1;
     let { x, y } = point;
     let diameter = this.getDiameter(point, distance);
-    let alpha = this.getFlow(point, distance);
+    let alpha = this.getAlpha(point, distance, diameter);
     let angle = (brush.angleDegrees * Math.PI) / 180;
 
     if (brush.scatter > 0) {
@@ -152,6 +159,6 @@ export class DabPlacer {
     if (brush.rotation === "random") {
       angle += 2 * Math.PI * getRandomValue(seed, index, RANDOM_CHANNELS.angle);
     }
-    return { index, x, y, diameter, alpha: clampValue(alpha, 0, 1), angle, isMirrored: false };
+    return { index, x, y, diameter, alpha, angle, isMirrored: false };
   }
 }

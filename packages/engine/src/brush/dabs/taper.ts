@@ -23,6 +23,7 @@ export function getTaperLength({ brush, size }: StrokeOptions): number {
 
 /** Returns the fraction of the full width at `distance` along the path. */
 export function getTaperScale(taper: Taper, distance: number): number {
+  if (distance >= taper.startLength && taper.pathLength - distance >= taper.endLength) return 1;
   const startFraction = taper.startLength > 0 ? distance / taper.startLength : 1;
   const endFraction = taper.endLength > 0 ? (taper.pathLength - distance) / taper.endLength : 1;
   return interpolateValue(TAPER_TIP_SCALE, 1, easeOut(startFraction) * easeOut(endFraction));

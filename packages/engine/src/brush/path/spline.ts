@@ -23,6 +23,13 @@ function getTangent(before: Point, point: Point, after: Point): Point {
   };
 }
 
+/** Returns the difference between the chord and `tangent` scaled to the chord's length. */
+function getChordDeviation(start: Point, end: Point, tangent: Point | null): Point {
+  if (tangent === null) return { x: 0, y: 0 };
+  const length = getDistance(start, end);
+  return { x: tangent.x * length - (end.x - start.x), y: tangent.y * length - (end.y - start.y) };
+}
+
 /** Flattens a cubic Hermite segment, without its start. A null tangent follows the chord. */
 function flattenSegment(
   start: PathPoint,
@@ -30,13 +37,8 @@ function flattenSegment(
   end: PathPoint,
   endTangent: Point | null,
 ): PathPoint[] {
-  const length = getDistance(start, end);
-  function getChordDeviation(tangent: Point | null): Point {
-    if (tangent === null) return { x: 0, y: 0 };
-    return { x: tangent.x * length - (end.x - start.x), y: tangent.y * length - (end.y - start.y) };
-  }
-  const first = getChordDeviation(startTangent);
-  const second = getChordDeviation(endTangent);
+  const first = getChordDeviation(start, end, startTangent);
+  const second = getChordDeviation(start, end, endTangent);
   const deviation = Math.hypot(first.x, first.y) + Math.hypot(second.x, second.y);
   const stepCount = Math.max(1, Math.ceil(Math.sqrt(deviation / (4 * FLATNESS_TOLERANCE))));
 

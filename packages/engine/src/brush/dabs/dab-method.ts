@@ -1,0 +1,45 @@
+import type { StrokeOptions } from "../stroke-options";
+
+/** How dabs become pixels. */
+export type DabMethod = "stamp" | "sweep" | "smudge";
+
+/** With more spacing than this, the separate dabs are meant to be seen. */
+const MAX_SWEEP_SPACING = 0.15;
+
+// Steps are in pixels, and spacings are fractions of the brush size.
+const SWEEP_STEP = 24;
+const TAPERED_SWEEP_STEP = 4;
+const MIN_STAMP_STEP = 1;
+const MIN_STAMP_SPACING = 0.015;
+const MIN_SMUDGE_STEP = 1;
+const MIN_SMUDGE_SPACING = 0.05;
+
+/** Dabs are swept when they would merge into one opaque shape with a sharp edge. */
+export function getDabMethod({ brush, tool }: StrokeOptions): DabMethod {
+  if (tool === "smudge") return "smudge";
+  const { tip, spacing, flow, jitter, scatter, pressureFlow, tiltWidth, depletion } = brush;
+  const isSharp = tip.shape === "nib" || (tip.shape === "round" && tip.hardness === 1);
+  const isUniform = [jitter, scatter, pressureFlow, tiltWidth, depletion].every(
+    (value) => value === 0,
+  );
+  return isSharp && isUniform && flow === 1 && spacing <= MAX_SWEEP_SPACING ? "sweep" : "stamp";
+}
+
+/** Returns the distance below which closer dabs would cost time and look the same. */
+export function getMinStep(
+  method: DabMethod,
+  size: number,
+  diameter: number,
+  isTapered: boolean,
+): number {
+  switch (method) {
+    case "sweep":
+      return isTapered ? TAPERED_SWEEP_STEP : SWEEP_STEP;
+    case "smudge":
+      return Math.max(MIN_SMUDGE_STEP, size * MIN_SMUDGE_SPACING);
+    case "stamp": {
+      const maxJoinedStep = Math.max(diameter, 2) / 3;
+      return Math.min(Math.max(MIN_STAMP_STEP, size * MIN_STAMP_SPACING), maxJoinedStep);
+    }
+  }
+}
