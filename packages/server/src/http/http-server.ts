@@ -2,6 +2,8 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 
 const DRAIN_TIMEOUT_MS = 5000;
+/** Exceeds the usual 60 s of a reverse proxy, which would otherwise reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface HttpServer {
   readonly url: string;
@@ -14,8 +16,8 @@ export async function startHttpServer(
   listener: RequestListener,
   { host, port }: { host: string; port: number },
 ): Promise<HttpServer> {
-  const server = createServer(listener).listen(port, host);
-  await once(server, "listening");
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  await once(server.listen(port, host), "listening");
   const address = server.address();
   const boundPort = typeof address === "object" && address ? address.port : port;
   return {

@@ -22,7 +22,8 @@ async function startAssistWorkers(boss: PgBoss, context: WorkerContext): Promise
   await boss.createQueue(ASSIST_QUEUE, {
     notify: true,
     retryLimit: 0,
-    expireInSeconds: JOB_TIMEOUT_MS / 1000,
+    // A job's own timeout comes first. This one only ends the queue entry of a dead worker.
+    expireInSeconds: (2 * JOB_TIMEOUT_MS) / 1000,
   });
   const options = {
     localConcurrency: context.config.WORKER_COUNT,

@@ -1,7 +1,6 @@
 import {
   APIError,
   APIException,
-  type Environment,
   type LastTransactionsItem,
   SignedDataVerifier,
   Status,
@@ -93,7 +92,7 @@ export class AppleStore {
     // Online checks validate certificates at the current date instead of the signing date, which
     // would reject a paying subscriber's stored transaction once its certificate has expired.
     const enableOnlineChecks = false;
-    this.environments = config.APPLE_ENVIRONMENTS.map((environment: Environment) => ({
+    this.environments = config.APPLE_ENVIRONMENTS.map((environment) => ({
       verifier: new SignedDataVerifier(
         config.APPLE_ROOT_CERTIFICATES,
         enableOnlineChecks,
