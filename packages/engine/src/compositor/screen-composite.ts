@@ -9,7 +9,7 @@ import {
   roundRectOut,
   unionRects,
 } from "../geometry/rect";
-import { clipCanvas, type DrawCallback, recordPicture } from "../graphics/drawing";
+import { clipCanvas, copyImage, type DrawCallback, recordPicture } from "../graphics/drawing";
 import { renderImage } from "../graphics/images";
 import type { PaintOperation } from "../paint/paint-operation";
 import { TIME_SLICE_MS } from "../tasks/task";
@@ -17,9 +17,8 @@ import type { TileCache } from "../tiles/tile-cache";
 import { getCanvasRect, getClippedTileRect, getTileIndexes } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
 import { LayerPreview } from "./layer-preview";
-import { PaintPreview } from "./paint-preview";
+import { CachingCompositor } from "./caching-compositor";
 import { Placeholder } from "./placeholder";
-import { renderCompositeTile } from "./render-composite";
 import { getChangedTileIndexes } from "./revision-diff";
 import { TileImages } from "./tile-images";
 
@@ -37,7 +36,7 @@ export class ScreenComposite {
   private readonly listeners = new Set<() => void>();
   private readonly images: TileImages;
   private readonly placeholder: Placeholder;
-  private readonly paintPreview: PaintPreview;
+  private readonly compositor: CachingCompositor;
   private readonly staleTileIndexes = new Set<number>();
   private readonly dirtyPaintRects = new Map<number, Rect>();
   private readonly paintedTileIndexes = new Set<number>();
@@ -52,7 +51,7 @@ export class ScreenComposite {
   ) {
     this.images = new TileImages(tileCache);
     this.placeholder = new Placeholder(tileCache.graphics);
-    this.paintPreview = new PaintPreview(tileCache, background);
+    this.compositor = new CachingCompositor(tileCache, background);
     this.revision = { ...revision, layers: [] };
     this.showRevision(revision);
   }
@@ -135,7 +134,7 @@ export class ScreenComposite {
     this.endPaintPreview();
     this.endLayerPreview();
     this.discardImages();
-    this.paintPreview.dispose();
+    this.compositor.dispose();
   }
 
   private notifyListeners(): void {
@@ -169,15 +168,14 @@ export class ScreenComposite {
   private renderTiles(): void {
     const startMs = performance.now();
     if (this.operation !== null) {
-      const drawTile = this.paintPreview.createTileDrawer(this.revision, this.operation);
+      const drawTile = this.compositor.createPaintDrawer(this.revision, this.operation);
       for (const [tileIndex, dirtyRect] of this.dirtyPaintRects) {
         this.setImage(tileIndex, this.renderPaintedTile(tileIndex, dirtyRect, drawTile));
         if (performance.now() - startMs > PAINT_TIME_SLICE_MS) return;
       }
     }
     for (const tileIndex of this.staleTileIndexes) {
-      const options = { background: this.background, tileIndex };
-      this.setImage(tileIndex, renderCompositeTile(this.tileCache, this.revision, options));
+      this.setImage(tileIndex, this.compositor.renderTile(this.revision, tileIndex));
       if (performance.now() - startMs > TIME_SLICE_MS) return;
     }
   }
@@ -193,7 +191,7 @@ export class ScreenComposite {
     const previousImage = this.images.getImage(tileIndex);
     return renderImage(graphics, tileRect, (canvas) => {
       if (previousImage === null) canvas.clear(backgroundColor);
-      else canvas.drawImage(previousImage, 0, 0);
+      else copyImage(graphics, canvas, previousImage);
       canvas.translate(-tileRect.x, -tileRect.y);
       clipCanvas(canvas, this.staleTileIndexes.has(tileIndex) ? tileRect : dirtyRect);
       canvas.clear(backgroundColor);

@@ -10,7 +10,7 @@ import { clearLayer, fillLayer } from "../layers/layer-content";
 import { getMergeRestriction, mergeLayerDown } from "../layers/merge-layers";
 import { readCompositePixels, readLayerPixels, readScreenPixels } from "../testing/pixels";
 import { createTestEditor } from "../testing/test-editor";
-import { addLayer, paintSoftDisc, updateActiveLayer } from "../testing/test-layers";
+import { addLayer, createSoftDiscOperation, updateActiveLayer } from "../testing/test-layers";
 import { closeArtworkEditor, openArtworkEditor } from "./open-editors";
 
 const graphics = await loadGraphics();
@@ -20,8 +20,12 @@ const RUN_OPTIONS = { seed: 20_270_107, numRuns: 12 };
 
 /** Each action runs on the active layer. One that does not apply to it does nothing. */
 const ACTIONS = {
-  paint: ({ editor }, { disc, color, mode, opacity }) =>
-    paintSoftDisc(editor, disc, color, { mode, opacity }),
+  paint({ editor }, { disc, color, mode, opacity }) {
+    const operation = createSoftDiscOperation(editor, disc, color, { mode, opacity });
+    editor.previewPaint(operation, { ...disc, width: 8, height: 8 });
+    readScreenPixels(editor);
+    editor.commitStroke(operation);
+  },
   add: ({ editor }) => addLayer(editor, editor.host.createId()),
   update: ({ editor }, { changes }) => updateActiveLayer(editor, changes),
   duplicate: (session) =>

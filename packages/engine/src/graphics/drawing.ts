@@ -60,6 +60,16 @@ export function drawImage(
   paint.dispose();
 }
 
+/** Replaces the pixels under `image`, which is several times faster than blending with them. */
+export function copyImage(
+  graphics: Graphics,
+  canvas: SkCanvas,
+  image: SkImage,
+  origin?: Point,
+): void {
+  drawImage(graphics, canvas, image, { origin, blendMode: BlendMode.Src });
+}
+
 export function drawImageWithPaint(
   canvas: SkCanvas,
   image: SkImage,

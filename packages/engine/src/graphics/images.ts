@@ -7,7 +7,7 @@ import {
 
 import type { Size } from "../geometry/rect";
 import { TILE_SIZE } from "../tiles/tile";
-import { clipCanvas, type DrawCallback } from "./drawing";
+import { clipCanvas, copyImage, type DrawCallback } from "./drawing";
 import type { Graphics } from "./graphics";
 
 // On the phone, a canvas retains its disposed surface until garbage collection, so the surfaces
@@ -83,7 +83,7 @@ export function readImagePixels(
   return renderToSurface(
     graphics,
     size,
-    (canvas) => canvas.drawImage(image, 0, 0),
+    (canvas) => copyImage(graphics, canvas, image),
     (surface) => readSurfacePixels(surface, size, alphaType),
   );
 }
@@ -105,7 +105,7 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxSide = Inf
       throw new RangeError(`image size ${size.width}×${size.height} exceeds maxSide ${maxSide}`);
     }
     // An encoded image can be decoded again at each draw, so it is drawn once into a raster.
-    return renderImage(graphics, size, (canvas) => canvas.drawImage(encodedImage, 0, 0));
+    return renderImage(graphics, size, (canvas) => copyImage(graphics, canvas, encodedImage));
   } finally {
     encodedImage.dispose();
   }
