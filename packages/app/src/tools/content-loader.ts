@@ -7,7 +7,7 @@ import { shallow } from "zustand/shallow";
 
 import type { ToolContext } from "../canvas/canvas-tool";
 import { showToast } from "../components/ui/toast";
-import { checkLayerVisible } from "./layer-visibility";
+import { checkLayerVisible } from "../canvas/layer-visibility";
 import type { TaskRunner } from "./task-runner";
 
 interface ContentLoaderOptions<Content> {

@@ -1,14 +1,5 @@
 import type { Point } from "../geometry/point";
-import { clampValue } from "../geometry/scalar";
-
-function getSegmentDistance(point: Point, start: Point, end: Point): number {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
-  const fraction =
-    projection === 0 ? 0 : clampValue(projection / (deltaX ** 2 + deltaY ** 2), 0, 1);
-  return Math.hypot(start.x + fraction * deltaX - point.x, start.y + fraction * deltaY - point.y);
-}
+import { getSegmentDistance } from "../geometry/polyline";
 
 /** Ramer–Douglas–Peucker: returns a subset of `points` that stays within `tolerance` of them all. */
 export function simplifyPolyline(points: readonly Point[], tolerance: number): Point[] {
@@ -18,7 +9,7 @@ export function simplifyPolyline(points: readonly Point[], tolerance: number): P
   let splitIndex = 0;
   let largestDistance = tolerance;
   points.forEach((point, index) => {
-    const distance = getSegmentDistance(point, start, end);
+    const distance = getSegmentDistance(point, [start, end]);
     if (distance <= largestDistance) return;
     splitIndex = index;
     largestDistance = distance;

@@ -3,7 +3,6 @@ export const toolsMessages = {
   stop: "Stop",
   failed: "That didn't work, and your artwork is unchanged. Try again.",
   storageFull: "There isn't enough storage for this change. Free up some space and try again.",
-  hiddenLayer: "This layer is hidden. Show it in Layers to change it.",
   emptyLayer: "This layer is empty. Paint on it or choose another layer.",
   emptySelection: "Nothing on this layer is inside the selection.",
   percent: "{{value}}%",
@@ -22,19 +21,22 @@ export const toolsMessages = {
       referenceLayer: "Reference",
     },
     missingReference:
-      "No layer is the reference yet. Mark your line art as the reference in Layers.",
+      "There is no reference layer yet. In Layers, turn on Fill reference for your line art.",
   },
   lasso: {
-    shapes: { freehand: "Freehand", rectangle: "Rectangle", color: "Select by color" },
-    modes: {
-      replace: "New selection",
-      add: "Add to selection",
-      subtract: "Subtract from selection",
+    shapes: {
+      freehand: {
+        caption: "Freehand",
+        label: "Freehand",
+        hint: "Draw around what you want to select",
+      },
+      rectangle: { caption: "Rectangle", label: "Rectangle", hint: "Drag to select a rectangle" },
+      color: { caption: "Color", label: "Select by color", hint: "Tap an area to select it" },
     },
-    hints: {
-      freehand: "Draw around what you want to select",
-      rectangle: "Drag to select a rectangle",
-      color: "Tap an area to select it",
+    modes: {
+      replace: { caption: "New", label: "New selection" },
+      add: { caption: "Add", label: "Add to selection" },
+      subtract: { caption: "Subtract", label: "Subtract from selection" },
     },
     transform: "Transform",
     copy: "Copy",

@@ -4,6 +4,7 @@ import {
   NEUTRAL_ADJUSTMENTS,
 } from "@filbert/engine/adjustments/adjustments";
 import { getLayer } from "@filbert/engine/artwork/revision";
+import Contrast from "lucide-react-native/icons/contrast";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,20 +13,25 @@ import { useStore } from "zustand";
 
 import { useArtworkEditor } from "../../canvas/artwork-editor-context";
 import { Button, ButtonRow } from "../../components/ui/button";
-import { IconButton } from "../../components/ui/icon-button";
 import { ProgressBar } from "../../components/ui/progress-bar";
 import { Sheet } from "../../components/ui/sheet";
-import { SwitchRow } from "../../components/ui/switch-row";
+import { ActionButton } from "../controls/action-button";
 import { InlineSlider } from "../controls/inline-slider";
 import type { TaskRunner } from "../task-runner";
 import type { AdjustSession } from "./adjust-session";
 
+const NEUTRAL_SNAP_DISTANCE = 2;
 const SLIDERS = [
   { name: "hue", unit: "degrees", exponent: 1 },
   { name: "saturation", unit: "percent", exponent: 1 },
   { name: "brightness", unit: "percent", exponent: 1 },
   { name: "blurRadius", unit: "pixels", exponent: 2 },
 ] as const;
+
+/** A finger cannot stop on exactly zero in the middle of a track. */
+function snapToNeutral(value: number): number {
+  return Math.abs(value) <= NEUTRAL_SNAP_DISTANCE ? 0 : value;
+}
 
 function AdjustProgress({ runner }: { readonly runner: TaskRunner }) {
   const { t } = useTranslation();
@@ -49,12 +55,20 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
       maxHeightFraction={0.6}
       onClose={() => session.cancelAndExit()}
       headerActions={
-        <IconButton
-          icon={RotateCcw}
-          label={t("common.reset")}
-          isDisabled={isNeutral(adjustments) || isApplying}
-          onPress={() => session.updateAdjustments(NEUTRAL_ADJUSTMENTS)}
-        />
+        <View style={styles.headerActions}>
+          <ActionButton
+            icon={Contrast}
+            caption={t("tools.adjust.invert")}
+            isSelected={adjustments.isInverted}
+            onPress={() => session.updateAdjustments({ isInverted: !adjustments.isInverted })}
+          />
+          <ActionButton
+            icon={RotateCcw}
+            caption={t("common.reset")}
+            isDisabled={isNeutral(adjustments)}
+            onPress={() => session.updateAdjustments(NEUTRAL_ADJUSTMENTS)}
+          />
+        </View>
       }
       footer={
         <>
@@ -80,19 +94,19 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
             {...ADJUSTMENT_RANGES[name]}
             label={t(`tools.adjust.${name}`)}
             value={adjustments[name]}
-            onChange={(value) => session.updateAdjustments({ [name]: value })}
+            onChange={(value) =>
+              session.updateAdjustments({
+                [name]: name === "blurRadius" ? value : snapToNeutral(value),
+              })
+            }
           />
         ))}
       </View>
-      <SwitchRow
-        label={t("tools.adjust.invert")}
-        value={adjustments.isInverted}
-        onChange={(isInverted) => session.updateAdjustments({ isInverted })}
-      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  headerActions: { flexDirection: "row", gap: theme.space.sm, marginRight: theme.space.sm },
   sliders: { paddingHorizontal: theme.space.lg },
 }));

@@ -11,6 +11,8 @@ interface ActionButtonProps {
   /** The accessibility label, for a caption that is abbreviated. */
   readonly label?: string;
   readonly isPrimary?: boolean;
+  readonly isSelected?: boolean;
+  readonly isDisabled?: boolean;
   readonly onPress: () => void;
 }
 
@@ -20,18 +22,32 @@ export function ActionButton({
   caption,
   label = caption,
   isPrimary,
+  isSelected,
+  isDisabled,
   onPress,
 }: ActionButtonProps) {
-  const tone = isPrimary ? "accent" : "default";
+  const tone = isPrimary || isSelected ? "accent" : "default";
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon icon={icon} tone={tone} />
-      <Text variant={isPrimary ? "captionLabel" : "caption"} tone={tone} numberOfLines={1}>
+      <Text
+        variant={isPrimary ? "captionLabel" : "caption"}
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {caption}
       </Text>
     </Pressable>
@@ -41,13 +57,15 @@ export function ActionButton({
 const styles = StyleSheet.create((theme) => ({
   button: {
     alignItems: "center",
-    borderRadius: theme.size.control / 2,
+    borderRadius: theme.radius.sheet,
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: "center",
-    minHeight: theme.size.row,
+    minHeight: theme.size.capsule,
     minWidth: theme.size.control,
     padding: theme.space.xs,
   },
+  selected: { backgroundColor: theme.colors.selectedFill },
+  disabled: { opacity: theme.opacity.disabled },
   pressed: { backgroundColor: theme.colors.pressedFill },
 }));

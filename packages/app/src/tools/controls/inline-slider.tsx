@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { SliderTrack } from "../../components/ui/slider";
 import { Text } from "../../components/ui/text";
 
-const LABEL_WIDTH_PT = 66;
-const VALUE_WIDTH_PT = 42;
+const LABEL_WIDTH_PT = 68;
+const VALUE_WIDTH_PT = 40;
 
 interface InlineSliderProps {
   readonly label: string;
@@ -48,5 +48,5 @@ export function InlineSlider({ unit, minimum = 0, ...trackProps }: InlineSliderP
 
 const styles = StyleSheet.create((theme) => ({
   row: { alignItems: "center", flexDirection: "row", flexGrow: 1, gap: theme.space.xs },
-  value: { fontVariant: ["tabular-nums"], textAlign: "right" },
+  value: { fontVariant: ["tabular-nums"], textAlign: "center" },
 }));

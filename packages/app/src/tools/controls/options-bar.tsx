@@ -28,7 +28,7 @@ export function OptionsRow({ children }: { readonly children: ReactNode }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { alignSelf: "center", gap: theme.space.sm, maxWidth: 400, width: "100%" },
+  container: { gap: theme.space.sm },
   bar: { alignItems: "stretch" },
-  row: { alignItems: "center", flexDirection: "row", justifyContent: "space-around" },
+  row: { alignItems: "center", flexDirection: "row", padding: theme.space.xs },
 }));

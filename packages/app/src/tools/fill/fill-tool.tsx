@@ -4,7 +4,7 @@ import type { Point } from "@filbert/engine/geometry/point";
 import type { CanvasTool, ToolContext } from "../../canvas/canvas-tool";
 import { useColorStore } from "../../color/color-store";
 import { OptionsBar } from "../controls/options-bar";
-import { checkLayerVisible } from "../layer-visibility";
+import { checkLayerVisible } from "../../canvas/layer-visibility";
 import { RepeatableEdit } from "../repeatable-edit";
 import { TaskRunner } from "../task-runner";
 import { useToolPreferences } from "../tool-preferences";

@@ -16,7 +16,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type StoreApi, useStore } from "zustand";
 
-import { IconButton } from "../../components/ui/icon-button";
 import { Text } from "../../components/ui/text";
 import { ActionButton } from "../controls/action-button";
 import { OptionsBar, OptionsRow } from "../controls/options-bar";
@@ -86,26 +85,28 @@ export function LassoBar({ edit, modeStore, ...actionProps }: LassoBarProps) {
         <SelectionActions {...actionProps} />
       ) : (
         <Text variant="caption" tone="muted" isCentered style={styles.hint}>
-          {t(`tools.lasso.hints.${activeShape}`)}
+          {t(`tools.lasso.shapes.${activeShape}.hint`)}
         </Text>
       )}
       {activeShape === "color" && <SearchOptions edit={edit} />}
       <OptionsRow>
         {LASSO_SHAPES.map((lassoShape) => (
-          <IconButton
+          <ActionButton
             key={lassoShape}
             icon={SHAPE_ICONS[lassoShape]}
-            label={t(`tools.lasso.shapes.${lassoShape}`)}
+            caption={t(`tools.lasso.shapes.${lassoShape}.caption`)}
+            label={t(`tools.lasso.shapes.${lassoShape}.label`)}
             isSelected={lassoShape === activeShape}
             onPress={() => useToolPreferences.setState({ lassoShape })}
           />
         ))}
         <View style={styles.divider} />
         {SELECTION_MODES.map((mode) => (
-          <IconButton
+          <ActionButton
             key={mode}
             icon={MODE_ICONS[mode]}
-            label={t(`tools.lasso.modes.${mode}`)}
+            caption={t(`tools.lasso.modes.${mode}.caption`)}
+            label={t(`tools.lasso.modes.${mode}.label`)}
             isSelected={mode === activeMode}
             onPress={() => modeStore.setState(mode)}
           />
@@ -116,6 +117,11 @@ export function LassoBar({ edit, modeStore, ...actionProps }: LassoBarProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  hint: { paddingBottom: theme.space.xs, paddingTop: theme.space.sm },
-  divider: { backgroundColor: theme.colors.border, height: theme.space.xl, width: 1 },
+  hint: { paddingHorizontal: theme.space.md, paddingTop: theme.space.sm },
+  divider: {
+    backgroundColor: theme.colors.border,
+    height: theme.space.xl,
+    marginHorizontal: 2,
+    width: 1,
+  },
 }));

@@ -11,7 +11,7 @@ import { t } from "i18next";
 import { showToast } from "../../components/ui/toast";
 import { checkLayerLimit } from "../../layers/layer-limit";
 import { getNextLayerName } from "../../layers/layer-names";
-import { checkLayerVisible } from "../layer-visibility";
+import { checkLayerVisible } from "../../canvas/layer-visibility";
 
 /** Changes the selection as an undo step, which takes a revision of its own. */
 export function commitSelection(editor: ArtworkEditor, selection: Selection | null): void {
