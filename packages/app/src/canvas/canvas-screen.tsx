@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { Fragment, useEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
@@ -7,16 +7,13 @@ import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { BrushSheet } from "../brushes/brush-sheet";
-import { ColorSheet } from "../color/color-sheet";
 import { interceptBackButton } from "../components/ui/back-button";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
-import { LayersSheet } from "../layers/layers-sheet";
 import { useArtworkEditor } from "./artwork-editor-context";
-import { closeSheet, toggleCanvasMode, useCanvasStore } from "./canvas-store";
+import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
-import { CanvasMenu } from "./controls/canvas-menu";
+import { CanvasSheets } from "./controls/canvas-sheets";
 import { DrawingSurface } from "./surface/drawing-surface";
 import { PalmBlocker } from "./surface/palm-blocker";
 import { useCanvasView } from "./surface/use-canvas-view";
@@ -60,22 +57,6 @@ export function CanvasScreen() {
       <PalmBlocker />
       <CanvasSheets controller={controller} />
     </View>
-  );
-}
-
-function CanvasSheets({ controller }: { readonly controller: ToolController }) {
-  const { toolId, tool } = useStore(controller.store);
-  const editor = useArtworkEditor();
-  const brushTool = useCanvasStore((state) => state.brushTool);
-  const openSheet = useCanvasStore((state) => state.openSheet);
-  return (
-    <>
-      <Fragment key={toolId}>{tool.renderSheet?.()}</Fragment>
-      <BrushSheet tool={brushTool} isOpen={openSheet === "brushes"} onClose={closeSheet} />
-      <LayersSheet editor={editor} isOpen={openSheet === "layers"} onClose={closeSheet} />
-      <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
-      <CanvasMenu controller={controller} />
-    </>
   );
 }
 

@@ -24,7 +24,8 @@ interface ToolControllerOptions {
 
 interface ToolSelection {
   readonly toolId: ToolId;
-  readonly previousToolId: ToolId;
+  /** Equals `toolId`, except that under the eyedropper it is the tool to return to. */
+  readonly mainToolId: ToolId;
   readonly tool: CanvasTool;
 }
 
@@ -60,7 +61,7 @@ export class ToolController {
   constructor(options: ToolControllerOptions) {
     this.options = options;
     const tool = this.createTool("paint");
-    this.store = createStore(() => ({ toolId: "paint", previousToolId: "paint", tool }));
+    this.store = createStore(() => ({ toolId: "paint", mainToolId: "paint", tool }));
   }
 
   /** Ends a stroke that is under way, commits the tool's pending work, then runs `action`. */
@@ -80,7 +81,7 @@ export class ToolController {
       if (isBrushTool(toolId)) useCanvasStore.setState({ brushTool: toolId });
       this.store.setState({
         toolId,
-        previousToolId: previous.toolId,
+        mainToolId: toolId === "eyedropper" ? previous.mainToolId : toolId,
         tool: this.createTool(toolId),
       });
       previous.tool.dispose?.();
@@ -88,8 +89,8 @@ export class ToolController {
   }
 
   exitTool(): void {
-    const { toolId, previousToolId } = this.store.getState();
-    this.selectTool(toolId === "eyedropper" ? previousToolId : useCanvasStore.getState().brushTool);
+    const { toolId, mainToolId } = this.store.getState();
+    this.selectTool(toolId === "eyedropper" ? mainToolId : useCanvasStore.getState().brushTool);
   }
 
   openSheet(sheet: CanvasSheet): void {

@@ -5,6 +5,7 @@ import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
 import Share from "lucide-react-native/icons/share";
 import Sliders from "lucide-react-native/icons/sliders-horizontal";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
 import TrianglesCenterline from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import { useTranslation } from "react-i18next";
@@ -28,7 +29,7 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
   const isGrayscale = useCanvasStore((state) => state.isGrayscale);
   const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
 
-  function openScreen(screen: "timelapse" | "export") {
+  function openScreen(screen: "assist" | "timelapse" | "export") {
     router.navigate(`/artwork/${editor.store.getState().artwork.id}/${screen}`);
   }
 
@@ -82,6 +83,11 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
         />
       </MenuSection>
       <MenuSection title={t("canvas.menu.artwork")}>
+        <MenuTile
+          icon={Sparkles}
+          label={t("canvas.menu.assist")}
+          {...getActionProps(() => openScreen("assist"), "studioAssist")}
+        />
         <MenuTile
           icon={Film}
           label={t("canvas.menu.timelapse")}

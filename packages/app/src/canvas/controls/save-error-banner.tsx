@@ -35,9 +35,10 @@ const styles = StyleSheet.create((theme) => ({
     alignSelf: "center",
     gap: theme.space.sm,
     marginTop: theme.space.sm,
-    maxWidth: "100%",
+    maxWidth: 400,
+    width: "100%",
     padding: 6,
     paddingLeft: theme.space.md,
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 }));

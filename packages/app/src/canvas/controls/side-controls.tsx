@@ -28,13 +28,12 @@ interface SideControlsProps {
 /** The eyedropper, between the size and opacity sliders when the tool paints with a brush. */
 export function SideControls({ controller, view, edge }: SideControlsProps) {
   const { t } = useTranslation();
-  const { toolId, previousToolId } = useStore(controller.store);
+  const { toolId, mainToolId } = useStore(controller.store);
   const brushTool = useCanvasStore((state) => state.brushTool);
   const { size, opacity } = useActiveBrush(brushTool);
   const [preview, setPreview] = useState<BrushPreviewProps | null>(null);
 
   const isEyedropper = toolId === "eyedropper";
-  const mainToolId = isEyedropper ? previousToolId : toolId;
   const edgeStyle = edge === "left" ? styles.leftEdge : styles.rightEdge;
   const tooltipSide = edge === "left" ? "right" : "left";
   const eyedropperButton = (
@@ -52,7 +51,7 @@ export function SideControls({ controller, view, edge }: SideControlsProps) {
   }
 
   if (mainToolId === "fill") return <Capsule style={edgeStyle}>{eyedropperButton}</Capsule>;
-  if (!isBrushTool(mainToolId) && mainToolId !== "symmetry") return null;
+  if (!isBrushTool(mainToolId)) return null;
   return (
     <>
       {preview && <BrushPreview {...preview} />}

@@ -6,6 +6,7 @@ import {
   type ViewTransform,
 } from "@filbert/engine/view/view-transform";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import { useCanvasStore } from "../canvas-store";
@@ -21,10 +22,6 @@ export interface CanvasView {
   fitToScreen(): void;
 }
 
-function isLandscape(size: Size): boolean {
-  return size.width > size.height;
-}
-
 export function useCanvasView(canvasSize: Size): CanvasView {
   const view = useSharedValue(IDENTITY_VIEW);
   const isFitted = useSharedValue(true);
@@ -35,6 +32,16 @@ export function useCanvasView(canvasSize: Size): CanvasView {
     view.set(fitView(canvasSize, rect, isMirrored));
     isFitted.set(true);
   }
+
+  function fitToScreen(): void {
+    if (viewport !== null) fitToViewport(viewport);
+  }
+
+  // Turning the phone could leave a zoomed canvas off the screen.
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const handleOrientationChange = useEffectEvent(fitToScreen);
+  useEffect(() => handleOrientationChange(), [isLandscape]);
 
   const applyMirroring = useEffectEvent((shouldMirror: boolean) => {
     if (viewport === null || view.get().isMirrored === shouldMirror) return;
@@ -50,12 +57,9 @@ export function useCanvasView(canvasSize: Size): CanvasView {
     changeViewport(nextViewport) {
       // A screen that another one covers can be laid out without an area.
       if (nextViewport.width <= 0 || nextViewport.height <= 0) return;
-      const hasRotated = viewport !== null && isLandscape(viewport) !== isLandscape(nextViewport);
-      if (isFitted.get() || hasRotated) fitToViewport(nextViewport);
+      if (isFitted.get()) fitToViewport(nextViewport);
       setViewport(nextViewport);
     },
-    fitToScreen() {
-      if (viewport) fitToViewport(viewport);
-    },
+    fitToScreen,
   };
 }

@@ -1,13 +1,17 @@
 import { RADIAL_SEGMENT_RANGE } from "@filbert/engine/brush/symmetry";
-import { getDistance, type Point } from "@filbert/engine/geometry/point";
+import type { Point } from "@filbert/engine/geometry/point";
+import Check from "lucide-react-native/icons/check";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Button, ButtonRow } from "../../components/ui/button";
 import { Capsule } from "../../components/ui/capsule";
 import { SegmentedControl } from "../../components/ui/segmented-control";
 import { Slider } from "../../components/ui/slider";
+import { ActionButton } from "../../tools/controls/action-button";
+import { OptionsRow } from "../../tools/controls/options-bar";
 import { updateSymmetry, useCanvasStore } from "../canvas-store";
 
 const SYMMETRY_MODES = ["vertical", "horizontal", "both", "radial"] as const;
@@ -46,27 +50,20 @@ export function SymmetryBar({ canvasCenter, onClose }: SymmetryBarProps) {
         value={symmetry.mode}
         onChange={(mode) => updateSymmetry({ mode })}
       />
-      <ButtonRow>
-        <Button
-          variant="ghost"
-          isFlexible
-          label={t("canvas.symmetry.turnOff")}
-          onPress={disableSymmetry}
-        />
-        <Button
-          variant="ghost"
-          isFlexible
-          label={t("canvas.symmetry.recenter")}
-          isDisabled={getDistance(symmetry.center, canvasCenter) === 0}
+      <OptionsRow>
+        <ActionButton icon={X} caption={t("canvas.symmetry.turnOff")} onPress={disableSymmetry} />
+        <ActionButton
+          icon={LocateFixed}
+          caption={t("canvas.symmetry.recenter")}
           onPress={() => updateSymmetry({ center: canvasCenter })}
         />
-        <Button variant="primary" isFlexible label={t("common.done")} onPress={onClose} />
-      </ButtonRow>
+        <ActionButton icon={Check} caption={t("common.done")} isPrimary onPress={onClose} />
+      </OptionsRow>
     </Capsule>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { alignItems: "stretch", gap: theme.space.xs, padding: theme.space.xs },
+  bar: { alignItems: "stretch", padding: theme.space.xs, paddingBottom: 0 },
   slider: { paddingHorizontal: theme.space.md, paddingTop: theme.space.sm },
 }));

@@ -1,0 +1,34 @@
+import { Fragment, useState } from "react";
+import { useStore } from "zustand";
+
+import { ReportSheet } from "../../assist/report-sheet";
+import { BrushSheet } from "../../brushes/brush-sheet";
+import { ColorSheet } from "../../color/color-sheet";
+import { LayersSheet } from "../../layers/layers-sheet";
+import { useArtworkEditor } from "../artwork-editor-context";
+import { closeSheet, useCanvasStore } from "../canvas-store";
+import type { ToolController } from "../tool-controller";
+import { CanvasMenu } from "./canvas-menu";
+
+export function CanvasSheets({ controller }: { readonly controller: ToolController }) {
+  const editor = useArtworkEditor();
+  const { toolId, tool } = useStore(controller.store);
+  const brushTool = useCanvasStore((state) => state.brushTool);
+  const openSheet = useCanvasStore((state) => state.openSheet);
+  const [reportedJobId, setReportedJobId] = useState<string | null>(null);
+  return (
+    <>
+      <Fragment key={toolId}>{tool.renderSheet?.()}</Fragment>
+      <BrushSheet tool={brushTool} isOpen={openSheet === "brushes"} onClose={closeSheet} />
+      <LayersSheet
+        editor={editor}
+        isOpen={openSheet === "layers"}
+        onClose={closeSheet}
+        onReportLayer={setReportedJobId}
+      />
+      <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
+      <CanvasMenu controller={controller} />
+      <ReportSheet jobId={reportedJobId} onClose={() => setReportedJobId(null)} />
+    </>
+  );
+}
