@@ -4,6 +4,7 @@ import type { DevControls } from "../dev-controls";
 import { AssistSection } from "./assist-section";
 import { BillingSection } from "./billing-section";
 import { PANEL_COLORS } from "./panel-inputs";
+import { PhotosSection } from "./photos-section";
 import { StorageSection } from "./storage-section";
 
 /** Controls the fakes. It imports no app component, because it also renders without the app. */
@@ -12,6 +13,7 @@ export function DevPanel({ controls }: { readonly controls: DevControls }) {
     <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
       <BillingSection billing={controls.billing} />
       {controls.storage && <StorageSection storage={controls.storage} />}
+      {controls.photoLibrary && <PhotosSection photoLibrary={controls.photoLibrary} />}
       <AssistSection controls={controls} />
     </ScrollView>
   );
