@@ -6,15 +6,15 @@ export const subscriptionMessages = {
   features: {
     brushes: {
       title: "All {{pro.brushCount}} brushes",
-      description: "Add watercolor, oil, chalk and sparkle to your {{free.brushCount}}.",
+      description: "Watercolor, oil, chalk, sparkle and more.",
     },
     layers: {
       title: "Up to {{pro.maxLayerCount}} layers",
-      description: "Go past {{free.maxLayerCount}} and keep sketch, lines, color and light apart.",
+      description: "Keep sketch, lines and color apart. Free has {{free.maxLayerCount}}.",
     },
     canvasSize: {
       title: "Canvases up to {{pro.maxCanvasSidePx}} px",
-      description: "Go past {{free.maxCanvasSidePx}} px for fine detail and print.",
+      description: "Room for detail and print. Free stops at {{free.maxCanvasSidePx}} px.",
     },
     blendModes: {
       title: "16 blend modes",
@@ -30,7 +30,7 @@ export const subscriptionMessages = {
     },
     fullResolutionExport: {
       title: "Full-resolution export",
-      description: "Export every pixel, beyond {{free.maxExportSidePx}} px.",
+      description: "Keep every pixel. Free stops at {{free.maxExportSidePx}} px.",
     },
     transparentExport: {
       title: "Transparent PNG",

@@ -1,13 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
 import Blend from "lucide-react-native/icons/blend";
 import Brush from "lucide-react-native/icons/brush";
-import Clapperboard from "lucide-react-native/icons/clapperboard";
 import FileStack from "lucide-react-native/icons/file-stack";
-import FlipHorizontal from "lucide-react-native/icons/flip-horizontal-2";
+import Film from "lucide-react-native/icons/film";
 import ImageUp from "lucide-react-native/icons/image-up";
 import Layers from "lucide-react-native/icons/layers";
 import Scaling from "lucide-react-native/icons/scaling";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
 import SquareDashed from "lucide-react-native/icons/square-dashed";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { useTranslation } from "react-i18next";
@@ -24,12 +24,12 @@ const FEATURE_ICONS: Record<ProFeature, LucideIcon> = {
   layers: Layers,
   canvasSize: Scaling,
   blendModes: Blend,
-  symmetry: FlipHorizontal,
+  symmetry: SquareCenterline,
   adjustments: SlidersHorizontal,
   fullResolutionExport: ImageUp,
   transparentExport: SquareDashed,
   psdExport: FileStack,
-  timelapseVideo: Clapperboard,
+  timelapseVideo: Film,
   studioAssist: WandSparkles,
 };
 

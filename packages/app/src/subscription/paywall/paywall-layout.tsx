@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { LegalLinks } from "./legal-links";
+
 interface PaywallLayoutProps {
   readonly form: ReactNode;
   readonly children: ReactNode;
 }
 
-/** Keeps `form` in view: below the scrolling `children` in portrait, beside them in landscape. */
+/** Keeps `form` and the legal links in view, below or beside the scrolling `children`. */
 export function PaywallLayout({ form, children }: PaywallLayoutProps) {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -21,6 +23,7 @@ export function PaywallLayout({ form, children }: PaywallLayoutProps) {
         style={isLandscape ? styles.pane : styles.bottomPane}
       >
         <View style={styles.form}>{form}</View>
+        <LegalLinks />
       </ScrollView>
     </View>
   );
@@ -40,5 +43,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,
   },
-  form: { gap: theme.space.sm, paddingHorizontal: theme.space.lg, paddingVertical: theme.space.md },
+  form: { gap: theme.space.sm, paddingHorizontal: theme.space.lg, paddingTop: theme.space.md },
 }));

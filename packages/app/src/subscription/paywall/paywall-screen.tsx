@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/ui/button";
 import { leaveScreen, Screen } from "../../components/ui/screen";
+import { Text } from "../../components/ui/text";
 import { showToast } from "../../components/ui/toast";
 import { useIsFeatureLocked } from "../entitlement-store";
 import { PRO_FEATURES } from "../tier-limits";
 import { FeatureList } from "./feature-list";
 import { PaywallLayout } from "./paywall-layout";
 import { PurchaseForm } from "./purchase-form";
-import { RenewalTerms } from "./renewal-terms";
 import { useCheckout } from "./use-checkout";
 
 export function PaywallScreen() {
@@ -53,7 +53,9 @@ export function PaywallScreen() {
     >
       <PaywallLayout form={purchaseForm}>
         <FeatureList firstFeature={feature} />
-        <RenewalTerms />
+        <Text variant="caption" tone="muted">
+          {t("subscription.paywall.renewalTerms")}
+        </Text>
       </PaywallLayout>
     </Screen>
   );
