@@ -36,5 +36,7 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // The first render transpiles React Native when Jest's cache is cold.
-  testTimeout: 300_000,
+  testTimeout: 180_000,
+  // Skia's test environment has no teardown, so pending timers would keep Jest running.
+  forceExit: true,
 };
