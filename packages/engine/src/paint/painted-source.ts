@@ -37,13 +37,13 @@ class TilePainter {
   drawUnlocked(): void {
     const { mode, opacity } = this.operation;
     if (mode !== "replace") {
-      this.drawTile(this.layerTile);
+      this.drawLayer();
       this.blendSource(PAINT_BLEND_MODES[mode]);
     } else if (this.maskTile === undefined && opacity === 1) {
       this.drawSource();
     } else {
       // layer × (1 − coverage) + source × coverage
-      this.drawTile(this.layerTile);
+      this.drawLayer();
       this.blendThroughSelection(BlendMode.DstOut, () => this.drawWhite());
       this.blendSource(BlendMode.Plus);
     }
@@ -52,7 +52,7 @@ class TilePainter {
   /** Source-atop, and modulation by an opaque color, both keep the destination's alpha exactly. */
   drawAlphaLocked(): void {
     const { mode } = this.operation;
-    this.drawTile(this.layerTile);
+    this.drawLayer();
     if (mode === "paint") {
       this.blendSource(BlendMode.SrcATop);
     } else if (mode === "multiply") {
@@ -65,8 +65,9 @@ class TilePainter {
     }
   }
 
-  drawUnchanged(): void {
-    this.drawTile(this.layerTile);
+  /** Always the first draw on a transparent buffer, so it copies instead of blending. */
+  drawLayer(): void {
+    this.drawTile(this.layerTile, BlendMode.Src);
   }
 
   private blendSource(blendMode: BlendMode): void {
@@ -126,7 +127,7 @@ export function createPaintedSource(
     tileIndexes,
     drawTile(canvas, tileIndex) {
       const painter = new TilePainter(tileCache, canvas, revision, operation, tileIndex);
-      if (!tileIndexes.has(tileIndex)) painter.drawUnchanged();
+      if (!tileIndexes.has(tileIndex)) painter.drawLayer();
       else if (layer.alphaLock) painter.drawAlphaLocked();
       else painter.drawUnlocked();
     },

@@ -1,0 +1,137 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { launchApp, test } from "./support/app";
+import {
+  createCanvas,
+  drawStroke,
+  expectPixel,
+  locateCanvas,
+  pressButton,
+  selectHexColor,
+  WHITE,
+} from "./support/canvas";
+import {
+  closeLayers,
+  expectLayerNames,
+  getLayersSheet,
+  openLayers,
+  selectLayerAction,
+} from "./support/layers";
+import { dragPointer, sendPointer } from "./support/pointer";
+import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
+
+const FINGER = { kind: "finger" } as const;
+const BLACK = [0, 0, 0];
+/** A canvas point that the open sheet does not cover. */
+const TOP_POINT = { x: 256, y: 40 };
+
+async function addLayers(page: Page, layerCount: number) {
+  for (let index = 0; index < layerCount; index++) await pressButton(page, "Add layer");
+}
+
+async function getRestingBox(locator: Locator) {
+  await locator.click({ trial: true });
+  return (await locator.boundingBox())!;
+}
+
+async function enlargeBrush(page: Page) {
+  const slider = page.getByRole("slider", { name: "Size" });
+  const { width, height } = await getRestingBox(slider);
+  await slider.click({ position: { x: width / 2, y: height / 2 } });
+}
+
+test("a free artist's fourth layer opens the Paywall and is not added", async ({ page }) => {
+  await launchApp(page);
+  await createCanvas(page);
+  await openLayers(page);
+  await addLayers(page, 2);
+
+  await pressButton(page, "Add layer, Pro");
+
+  await expect(getPaywallHeading(page)).toBeVisible();
+  await pressButton(page, "Close");
+  await expect(getLayersSheet(page)).toContainText("3/3");
+  await expectLayerNames(page, ["Layer 3", "Layer 2", "Layer 1"]);
+});
+
+test("a clipped Multiply layer shows only over the lower layer's pixels", async ({ page }) => {
+  await launchApp(page);
+  await activatePro(page);
+  const canvas = await createCanvas(page);
+  await enlargeBrush(page);
+  await selectHexColor(page, "#ffff00");
+  await drawStroke(canvas, [100, 256, 400].map((y) => ({ x: 256, y })));
+
+  await openLayers(page);
+  await addLayers(page, 1);
+  await page.getByRole("switch", { name: "Clip" }).click();
+  await pressButton(page, "Blend mode, Normal");
+  await page.getByRole("radio", { name: "Multiply" }).click();
+  await closeLayers(page);
+  await selectHexColor(page, "#00ffff");
+  await drawStroke(canvas, [110, 256, 480].map((x) => ({ x, y: 256 })));
+
+  await expectPixel(canvas, { x: 256, y: 256 }, [0, 255, 0]);
+  await expectPixel(canvas, { x: 350, y: 256 }, WHITE);
+});
+
+test("a five-layer artwork opens and paints after Pro expires", async ({ page }) => {
+  await launchApp(page);
+  await activatePro(page);
+  await createCanvas(page);
+  await openLayers(page);
+  await addLayers(page, 4);
+  await closeLayers(page);
+  await pressButton(page, "Gallery");
+
+  await expirePro(page);
+  await pressButton(page, "Open Untitled");
+  const canvas = await locateCanvas(page);
+  await drawStroke(canvas, [110, 256, 400].map((x) => ({ x, y: 256 })));
+
+  await expectPixel(canvas, { x: 256, y: 256 }, BLACK);
+  await openLayers(page);
+  await expect(getLayersSheet(page)).toContainText("5/3");
+});
+
+test("an opacity drag shows at once and is one undo step", async ({ page }) => {
+  await launchApp(page);
+  const canvas = await createCanvas(page);
+  await openLayers(page);
+  await selectLayerAction(page, "Layer 1", "Fill with current color");
+  const track = await getRestingBox(page.getByRole("slider", { name: "Layer opacity" }));
+  const points = [0.95, 0.8, 0.65, 0.5].map((fraction) => ({
+    x: track.x + track.width * fraction,
+    y: track.y + track.height / 2,
+  }));
+
+  await dragPointer(page, points, FINGER);
+  await expectPixel(canvas, TOP_POINT, [128, 128, 128]);
+  await sendPointer(page, "up", points.at(-1)!, FINGER);
+  await closeLayers(page);
+  await pressButton(page, "Undo");
+
+  await expectPixel(canvas, TOP_POINT, BLACK);
+});
+
+test("dragging a row reorders the layers", async ({ page }) => {
+  await launchApp(page);
+  await createCanvas(page);
+  await openLayers(page);
+  await addLayers(page, 2);
+  const handle = await getRestingBox(page.getByTestId("drag-handle-Layer 1"));
+  const topHandle = page.getByTestId("drag-handle-Layer 3");
+  const topY = (await getRestingBox(topHandle)).y;
+  const points = [0, 0.1, 0.3, 0.5, 0.7, 0.9, 1].map((fraction) => ({
+    x: handle.x + handle.width / 2,
+    y: handle.y + handle.height / 2 + (topY - handle.y) * fraction,
+  }));
+
+  await dragPointer(page, points, FINGER);
+  await expect.poll(async () => (await topHandle.boundingBox())!.y).toBeGreaterThan(topY);
+  await sendPointer(page, "up", points.at(-1)!, FINGER);
+  await closeLayers(page);
+  await openLayers(page);
+
+  await expectLayerNames(page, ["Layer 1", "Layer 3", "Layer 2"]);
+});

@@ -1,0 +1,31 @@
+import { expect, type Page } from "@playwright/test";
+
+import { pressButton } from "./canvas";
+
+export function getLayersSheet(page: Page) {
+  return page.getByRole("dialog", { name: "Layers", exact: true });
+}
+
+export async function openLayers(page: Page) {
+  await pressButton(page, "Layers");
+  await expect(getLayersSheet(page)).toBeVisible();
+}
+
+/** Closes the sheet from any of its pages, and waits until it has slid away. */
+export async function closeLayers(page: Page) {
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
+}
+
+/** Expects the open list to show `expectedNames`, top layer first. */
+export async function expectLayerNames(page: Page, expectedNames: string[]) {
+  const rows = getLayersSheet(page).getByRole("radio");
+  await expect
+    .poll(() => rows.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel)))
+    .toEqual(expectedNames);
+}
+
+export async function selectLayerAction(page: Page, layerName: string, actionName: string) {
+  await pressButton(page, `Actions for ${layerName}`);
+  await pressButton(page, actionName);
+}
