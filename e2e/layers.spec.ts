@@ -8,6 +8,7 @@ import {
   locateCanvas,
   pressButton,
   selectHexColor,
+  setSlider,
   WHITE,
 } from "./support/canvas";
 import {
@@ -22,7 +23,6 @@ import { activatePro, expirePro, getPaywallHeading } from "./support/subscriptio
 
 const FINGER = { kind: "finger" } as const;
 const BLACK = [0, 0, 0];
-/** A canvas point that the open sheet does not cover. */
 const TOP_POINT = { x: 256, y: 40 };
 
 async function addLayers(page: Page, layerCount: number) {
@@ -32,12 +32,6 @@ async function addLayers(page: Page, layerCount: number) {
 async function getRestingBox(locator: Locator) {
   await locator.click({ trial: true });
   return (await locator.boundingBox())!;
-}
-
-async function enlargeBrush(page: Page) {
-  const slider = page.getByRole("slider", { name: "Size" });
-  const { width, height } = await getRestingBox(slider);
-  await slider.click({ position: { x: width / 2, y: height / 2 } });
 }
 
 test("a free artist's fourth layer opens the Paywall and is not added", async ({ page }) => {
@@ -58,9 +52,12 @@ test("a clipped Multiply layer shows only over the lower layer's pixels", async 
   await launchApp(page);
   await activatePro(page);
   const canvas = await createCanvas(page);
-  await enlargeBrush(page);
+  await setSlider(page, "Size", 0.5);
   await selectHexColor(page, "#ffff00");
-  await drawStroke(canvas, [100, 256, 400].map((y) => ({ x: 256, y })));
+  await drawStroke(
+    canvas,
+    [100, 256, 400].map((y) => ({ x: 256, y })),
+  );
 
   await openLayers(page);
   await addLayers(page, 1);
@@ -69,7 +66,10 @@ test("a clipped Multiply layer shows only over the lower layer's pixels", async 
   await page.getByRole("radio", { name: "Multiply" }).click();
   await closeLayers(page);
   await selectHexColor(page, "#00ffff");
-  await drawStroke(canvas, [110, 256, 480].map((x) => ({ x, y: 256 })));
+  await drawStroke(
+    canvas,
+    [110, 256, 480].map((x) => ({ x, y: 256 })),
+  );
 
   await expectPixel(canvas, { x: 256, y: 256 }, [0, 255, 0]);
   await expectPixel(canvas, { x: 350, y: 256 }, WHITE);
@@ -87,7 +87,10 @@ test("a five-layer artwork opens and paints after Pro expires", async ({ page })
   await expirePro(page);
   await pressButton(page, "Open Untitled");
   const canvas = await locateCanvas(page);
-  await drawStroke(canvas, [110, 256, 400].map((x) => ({ x, y: 256 })));
+  await drawStroke(
+    canvas,
+    [110, 256, 400].map((x) => ({ x, y: 256 })),
+  );
 
   await expectPixel(canvas, { x: 256, y: 256 }, BLACK);
   await openLayers(page);
@@ -106,7 +109,7 @@ test("an opacity drag shows at once and is one undo step", async ({ page }) => {
   }));
 
   await dragPointer(page, points, FINGER);
-  await expectPixel(canvas, TOP_POINT, [128, 128, 128]);
+  await expectPixel(await locateCanvas(page), TOP_POINT, [128, 128, 128]);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
   await closeLayers(page);
   await pressButton(page, "Undo");

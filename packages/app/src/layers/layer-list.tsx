@@ -5,16 +5,15 @@ import Sortable from "react-native-sortables";
 import { useStore } from "zustand";
 
 import { useServices } from "../services/services-context";
+import { useTierLimits } from "../subscription/entitlement-store";
 import { commitLayerMove } from "./layer-actions";
-import { LayerRow } from "./layer-row";
+import { LAYER_ROW_HEIGHT_PT, LayerRow } from "./layer-row";
 import { useRowVisibility } from "./use-row-visibility";
 
 interface LayerListProps {
   readonly editor: ArtworkEditor;
   readonly onOpenMenu: () => void;
 }
-
-const SCROLL_VIEW_STYLE = { flexGrow: 0, flexShrink: 1 };
 
 /** The layers with the top one first, reordered by dragging a row's grip. */
 export function LayerList({ editor, onOpenMenu }: LayerListProps) {
@@ -24,13 +23,15 @@ export function LayerList({ editor, onOpenMenu }: LayerListProps) {
   const rows = useMemo(() => [...layers].reverse(), [layers]);
   const activeRowIndex = rows.findIndex(({ id }) => id === activeLayerId);
   const { scrollRef, scrollHandlers } = useRowVisibility(activeRowIndex, rows.length);
+  // Sized for the limit, so that adding a layer does not move the Add button from under the finger.
+  const height = Math.max(useTierLimits().maxLayerCount, rows.length) * LAYER_ROW_HEIGHT_PT;
 
   return (
     <Animated.ScrollView
       {...scrollHandlers}
       ref={scrollRef}
       alwaysBounceVertical={false}
-      style={SCROLL_VIEW_STYLE}
+      style={{ flexGrow: 0, flexShrink: 1, height }}
     >
       <Sortable.Grid
         data={rows}
@@ -48,6 +49,7 @@ export function LayerList({ editor, onOpenMenu }: LayerListProps) {
         scrollableRef={scrollRef}
         overDrag="none"
         dragActivationDelay={0}
+        dragActivationFailOffset={LAYER_ROW_HEIGHT_PT}
         enableActiveItemSnap={false}
         activeItemScale={1}
         autoScrollActivationOffset={28}

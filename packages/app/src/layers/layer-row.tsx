@@ -17,6 +17,8 @@ import { Text } from "../components/ui/text";
 import { commitLayerChanges, commitLayerMove } from "./layer-actions";
 import { LayerThumbnail } from "./layer-thumbnail";
 
+export const LAYER_ROW_HEIGHT_PT = 56;
+
 interface LayerRowProps {
   readonly editor: ArtworkEditor;
   readonly layer: Layer;
@@ -118,7 +120,7 @@ const styles = StyleSheet.create((theme) => ({
   activeRow: { backgroundColor: theme.colors.selectedFill },
   grip: {
     alignItems: "center",
-    height: theme.size.row,
+    height: LAYER_ROW_HEIGHT_PT,
     justifyContent: "center",
     width: theme.size.control,
   },
@@ -127,7 +129,7 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     flexDirection: "row",
     gap: theme.space.xs,
-    minHeight: theme.size.row + theme.space.xs,
+    minHeight: LAYER_ROW_HEIGHT_PT,
   },
   labels: { flex: 1, paddingLeft: theme.space.sm },
   pressed: { opacity: theme.opacity.pressed },

@@ -27,8 +27,8 @@ interface LayersSheetProps {
   readonly onReportLayer?: (assistJobId: string) => void;
 }
 
-/** The pages that change the picture leave the top of the screen to the artwork. */
-const MAX_HEIGHT_FRACTIONS: Record<Page, number> = { list: 0.58, blendMode: 0.5, menu: 0.85 };
+/** The largest share of a portrait screen that the pages which change the picture cover. */
+export const LAYERS_SHEET_HEIGHT_FRACTION = 0.55;
 
 export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSheetProps) {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSh
         onClose={onClose}
         backdrop="clear"
         layout={page === "list" ? "custom" : "rows"}
-        maxHeightFraction={MAX_HEIGHT_FRACTIONS[page]}
+        maxHeightFraction={page === "menu" ? undefined : LAYERS_SHEET_HEIGHT_FRACTION}
       >
         {page === "list" && (
           <>
