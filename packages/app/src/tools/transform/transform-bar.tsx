@@ -5,6 +5,7 @@ import FlipVertical from "lucide-react-native/icons/triangles-centerline-dashed-
 import RotateCwSquare from "lucide-react-native/icons/rotate-cw-square";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { ActionButton } from "../controls/action-button";
 import { OptionsBar, OptionsRow } from "../controls/options-bar";
@@ -18,6 +19,7 @@ interface TransformBarProps {
 
 export function TransformBar({ session, onExit }: TransformBarProps) {
   const { t } = useTranslation();
+  const isLoading = useStore(session.placementStore, (placement) => placement === null);
 
   function cancelTransform(): void {
     session.resetPlacement();
@@ -32,6 +34,7 @@ export function TransformBar({ session, onExit }: TransformBarProps) {
           icon={FlipHorizontal}
           caption={t("tools.transform.flipHorizontal")}
           label={t("tools.transform.flipHorizontalLabel")}
+          isDisabled={isLoading}
           onPress={() =>
             session.updatePlacement((placement) => flipPlacement(placement, "horizontal"))
           }
@@ -40,6 +43,7 @@ export function TransformBar({ session, onExit }: TransformBarProps) {
           icon={FlipVertical}
           caption={t("tools.transform.flipVertical")}
           label={t("tools.transform.flipVerticalLabel")}
+          isDisabled={isLoading}
           onPress={() =>
             session.updatePlacement((placement) => flipPlacement(placement, "vertical"))
           }
@@ -48,6 +52,7 @@ export function TransformBar({ session, onExit }: TransformBarProps) {
           icon={RotateCwSquare}
           caption={t("tools.transform.rotate")}
           label={t("tools.transform.rotateLabel")}
+          isDisabled={isLoading}
           onPress={() => session.updatePlacement(rotateQuarterTurn)}
         />
         <ActionButton icon={Check} caption={t("common.apply")} isPrimary onPress={onExit} />
