@@ -47,6 +47,13 @@ export function getCorners(placement: Placement): Point[] {
   return CORNER_ANCHORS.map((anchor) => getAnchorPoint(placement, anchor));
 }
 
+/** Whether the box is on the canvas, to the nearest pixel. */
+export function isInsideCanvas(placement: Placement, { width, height }: Size): boolean {
+  return getCorners(placement).every(
+    ({ x, y }) => x >= -0.5 && y >= -0.5 && x < width + 0.5 && y < height + 0.5,
+  );
+}
+
 /** Whether the placement only moves, flips and rotates by right angles, which needs no resampling. */
 export function isPixelExact({ scaleX, scaleY, rotation }: Placement): boolean {
   const quarterTurnCount = rotation / QUARTER_TURN_RADIANS;

@@ -54,6 +54,7 @@ export const toolsMessages = {
     flipVerticalLabel: "Flip vertically",
     rotate: "Rotate",
     rotateLabel: "Rotate 90°",
+    cropped: "Anything past the canvas edge was cropped. Undo brings it back.",
   },
   adjust: {
     title: "Adjust",

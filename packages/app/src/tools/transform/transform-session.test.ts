@@ -35,6 +35,15 @@ test("pixels that leave the canvas and return before the commit are kept", async
   expect(readLayerPixel(editor, 70, 70)).toEqual(RED);
 });
 
+test("a commit past the canvas edge says that it cropped", async () => {
+  const { session } = await startSession();
+
+  moveCenter(session, 5, 20);
+  await session.commitPlacement();
+
+  expect(useToastStore.getState().toast.message).toMatch("cropped");
+});
+
 test("several gestures make one undo step", async () => {
   const { session, editor, startRevision } = await startSession();
   moveCenter(session, 50, 50);

@@ -9,12 +9,15 @@ import {
 import {
   createPlacement,
   isIdentityPlacement,
+  isInsideCanvas,
   type Placement,
 } from "@filbert/engine/transform/placement";
+import { t } from "i18next";
 import { createStore } from "zustand";
 
 import type { ToolContext } from "../../canvas/canvas-tool";
 import { createFrameTask } from "../../canvas/frame-task";
+import { showToast } from "../../components/ui/toast";
 import { ContentLoader } from "../content-loader";
 import { TaskRunner } from "../task-runner";
 
@@ -68,7 +71,10 @@ export class TransformSession {
         placement,
         getSubtaskOptions(options, pixelShare, 1),
       );
-      if (content === this.loader.content) editor.commit(revision, { selection });
+      if (content !== this.loader.content) return;
+      editor.commit(revision, { selection });
+      if (!isInsideCanvas(placement, revision))
+        showToast({ message: t("tools.transform.cropped") });
     });
   }
 
