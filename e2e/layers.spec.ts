@@ -122,16 +122,16 @@ test("dragging a row reorders the layers", async ({ page }) => {
   await createCanvas(page);
   await openLayers(page);
   await addLayers(page, 2);
-  const handle = await getRestingBox(page.getByTestId("drag-handle-Layer 1"));
+  const { x, y, width, height } = await getRestingBox(page.getByTestId("drag-handle-Layer 1"));
   const topHandle = page.getByTestId("drag-handle-Layer 3");
-  const topY = (await getRestingBox(topHandle)).y;
-  const points = [0, 0.1, 0.3, 0.5, 0.7, 0.9, 1].map((fraction) => ({
-    x: handle.x + handle.width / 2,
-    y: handle.y + handle.height / 2 + (topY - handle.y) * fraction,
+  const topY = y - 2 * height;
+  const points = Array.from({ length: 25 }, (_, index) => ({
+    x: x + width / 2,
+    y: y + height / 2 - (index * height) / 10,
   }));
 
   await dragPointer(page, points, FINGER);
-  await expect.poll(async () => (await topHandle.boundingBox())!.y).toBeGreaterThan(topY);
+  await expect.poll(async () => (await topHandle.boundingBox())!.y).toBeGreaterThan(topY + 1);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
   await closeLayers(page);
   await openLayers(page);

@@ -6,9 +6,10 @@ export function getLayersSheet(page: Page) {
   return page.getByRole("dialog", { name: "Layers", exact: true });
 }
 
+/** Opens the sheet, and waits until its lowest control has slid onto the screen. */
 export async function openLayers(page: Page) {
   await pressButton(page, "Layers");
-  await expect(getLayersSheet(page)).toBeVisible();
+  await expect(page.getByRole("switch", { name: "Clip" })).toBeInViewport({ ratio: 1 });
 }
 
 /** Closes the sheet from any of its pages, and waits until it has slid away. */

@@ -20,6 +20,7 @@ import { useColorStore } from "../color/color-store";
 import { Row } from "../components/ui/row";
 import { SwitchRow } from "../components/ui/switch-row";
 import type { layersMessages } from "../i18n/en/layers";
+import { useTierLimits } from "../subscription/entitlement-store";
 import type { TaskRunner } from "../tools/task-runner";
 import {
   addLayerCopy,
@@ -27,6 +28,7 @@ import {
   commitLayerDeletion,
   promptForLayerName,
 } from "./layer-actions";
+import { requiresUpgrade } from "./layer-limit";
 
 interface LayerMenuProps {
   readonly editor: ArtworkEditor;
@@ -41,6 +43,7 @@ interface MenuItem {
   readonly icon: LucideIcon;
   /** Disables the item, and names the message that says why. */
   readonly restriction?: keyof typeof layersMessages.restrictions | null;
+  readonly isLocked?: boolean;
   readonly onSelect: () => void;
 }
 
@@ -52,6 +55,7 @@ export function LayerMenu({ editor, taskRunner, onDone, onReportLayer }: LayerMe
   const revision = useStore(editor.store, (state) => state.revision);
   const selection = useStore(editor.store, (state) => state.selection?.mask ?? null);
   const color = useColorStore((state) => state.color);
+  const limits = useTierLimits();
   const target = { layerId: layer.id, selection };
   const hiddenRestriction = isLayerHidden(revision, layer.id) ? "hidden" : null;
 
@@ -65,7 +69,12 @@ export function LayerMenu({ editor, taskRunner, onDone, onReportLayer }: LayerMe
       icon: Pencil,
       onSelect: () => void promptForLayerName(editor, layer),
     },
-    { label: t("common.duplicate"), icon: Copy, onSelect: () => addLayerCopy(editor, layer) },
+    {
+      label: t("common.duplicate"),
+      icon: Copy,
+      isLocked: requiresUpgrade(limits, revision.layers.length),
+      onSelect: () => addLayerCopy(editor, layer),
+    },
     {
       label: t("layers.mergeDown"),
       icon: ArrowDownToLine,
@@ -104,11 +113,10 @@ export function LayerMenu({ editor, taskRunner, onDone, onReportLayer }: LayerMe
 
   return (
     <>
-      {items.map(({ label, icon, restriction, onSelect }) => (
+      {items.map(({ restriction, onSelect, ...rowProps }) => (
         <Row
-          key={label}
-          label={label}
-          icon={icon}
+          key={rowProps.label}
+          {...rowProps}
           description={restriction ? t(`layers.restrictions.${restriction}`) : undefined}
           isDisabled={Boolean(restriction)}
           onPress={() => {
