@@ -2,11 +2,11 @@ import type { BrushCategory } from "@filbert/engine/brush/brush-preset";
 
 import { launchTheme } from "../styles/launch-theme";
 
-/** Translucent and luminous media need a hue to be recognized. Each reads on light and on dark. */
+/** Translucent and luminous media need a hue to be recognized. */
 const CATEGORY_COLORS: Partial<Record<BrushCategory, string>> = {
-  painting: "#3f7fd9",
-  markers: "#ee7d31",
-  effects: "#b45cf0",
+  painting: launchTheme.colors.paintSample,
+  markers: launchTheme.colors.markerSample,
+  effects: launchTheme.colors.effectSample,
 };
 
 export function getPreviewColor(category: BrushCategory): string {

@@ -28,6 +28,10 @@ const lightColors = {
   /** The two colors of the transparency checkerboard, which are the same in both themes. */
   paper: "#ffffff",
   checker: "#e2e2e2",
+  /** Sample strokes in the Brush Library. */
+  paintSample: "#2f66c4",
+  markerSample: "#ee7d31",
+  effectSample: "#a64ae8",
 };
 
 const darkColors: typeof lightColors = {
@@ -54,6 +58,9 @@ const darkColors: typeof lightColors = {
   canvasSurround: "#2b2b2b",
   paper: lightColors.paper,
   checker: lightColors.checker,
+  paintSample: "#86b8ff",
+  markerSample: "#ffa45c",
+  effectSample: "#c785ff",
 };
 
 const metrics = {

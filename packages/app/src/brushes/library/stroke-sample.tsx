@@ -2,26 +2,27 @@ import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { getBrushTuning } from "@filbert/engine/brush/brush-tuning";
 import { renderStrokeImage } from "@filbert/engine/brush/stroke-image";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
-import { yieldToEventLoop } from "@filbert/engine/tasks/task";
+import { throwIfCanceled, yieldToEventLoop } from "@filbert/engine/tasks/task";
 import { TaskQueue } from "@filbert/engine/tasks/task-queue";
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import { PixelRatio } from "react-native";
+import { useState } from "react";
+import { PixelRatio, View } from "react-native";
 
 import { useServices } from "../../services/services-context";
 import { getPreviewColor } from "../preview-color";
 
-const SAMPLE_SIZE_PT = { width: 280, height: 48 };
+const SAMPLE_HEIGHT_PT = 48;
 
 // One stroke is rendered per turn of the event loop, so that a new tab does not block touches.
 const renderQueue = new TaskQueue();
 
-async function renderSampleUri(graphics: Graphics, brush: BrushPreset): Promise<string> {
-  await yieldToEventLoop();
+function renderSampleUri(graphics: Graphics, brush: BrushPreset, width: number): string {
   const image = renderStrokeImage(graphics, {
-    ...SAMPLE_SIZE_PT,
     brush,
     color: getPreviewColor(brush.category),
+    width,
+    height: SAMPLE_HEIGHT_PT,
     pixelRatio: PixelRatio.get(),
   });
   try {
@@ -34,19 +35,22 @@ async function renderSampleUri(graphics: Graphics, brush: BrushPreset): Promise<
 /** A stroke of `brush`, drawn by the same renderer as on the canvas. */
 export function StrokeSample({ brush }: { readonly brush: BrushPreset }) {
   const { graphics } = useServices();
+  const [width, setWidth] = useState(0);
   const { data: uri } = useQuery({
-    queryKey: ["stroke-sample", brush.id, getBrushTuning(brush)],
-    queryFn: () => renderQueue.runTask(() => renderSampleUri(graphics, brush)),
+    queryKey: ["stroke-sample", brush.id, getBrushTuning(brush), width],
+    queryFn: ({ signal }) =>
+      renderQueue.runTask(async () => {
+        await yieldToEventLoop();
+        throwIfCanceled({ signal });
+        return renderSampleUri(graphics, brush, width);
+      }),
+    enabled: width > 0,
     staleTime: "static",
     gcTime: Infinity,
   });
   return (
-    <Image
-      source={uri}
-      cachePolicy="none"
-      contentFit="contain"
-      contentPosition="left"
-      style={{ height: SAMPLE_SIZE_PT.height }}
-    />
+    <View onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}>
+      <Image source={uri} cachePolicy="none" style={{ width, height: SAMPLE_HEIGHT_PT }} />
+    </View>
   );
 }

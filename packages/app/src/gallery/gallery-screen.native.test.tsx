@@ -1,0 +1,79 @@
+import { listArtworks } from "@filbert/engine/gallery/gallery";
+import { getArtworkPath, MANIFESTS_DIRECTORY } from "@filbert/engine/storage/artwork-paths";
+import { createTestArtwork } from "@filbert/engine/testing/test-editor";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { pressButton } from "../components/ui/testing/press-button";
+import { createTestServices, renderApp } from "../testing/render-app";
+
+async function renderWithArtwork() {
+  const services = createTestServices();
+  await createTestArtwork(services, { title: "Harbor" });
+  return renderApp({ services });
+}
+
+test("a damaged artwork is listed beside an intact one", async () => {
+  const services = createTestServices();
+  await createTestArtwork(services, { title: "Harbor" });
+  const { id } = await createTestArtwork(services);
+  await services.fileStore.deletePath(getArtworkPath(id, MANIFESTS_DIRECTORY));
+
+  await renderApp({ services });
+
+  expect(await screen.findByText("Damaged artwork")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Open Harbor" })).toBeOnTheScreen();
+});
+
+test("canceling the confirmation keeps the artwork", async () => {
+  const services = await renderWithArtwork();
+
+  await pressButton("Actions for Harbor");
+  await pressButton("Delete");
+  await pressButton("Cancel");
+
+  expect(await listArtworks(services)).toHaveLength(1);
+});
+
+test("a blank title is refused beside the field", async () => {
+  await renderWithArtwork();
+  await pressButton("Actions for Harbor");
+  await pressButton("Rename");
+
+  await fireEvent.changeText(screen.getByLabelText("Title"), "   ");
+  await pressButton("Save");
+
+  expect(screen.getByText("Enter at least one character.")).toBeOnTheScreen();
+});
+
+test("duplicating on a full disk names the cause and adds nothing", async () => {
+  const services = await renderWithArtwork();
+  await pressButton("Actions for Harbor");
+  services.fileStore.isFull = true;
+
+  await pressButton("Duplicate");
+
+  expect(await screen.findByText(/^Storage is full/)).toBeOnTheScreen();
+  expect(await listArtworks(services)).toHaveLength(1);
+});
+
+test("an invalid size shows the allowed range and creates nothing", async () => {
+  const services = await renderApp({ url: "/new-canvas" });
+
+  await fireEvent.changeText(await screen.findByLabelText("Height (px)"), "63");
+  await pressButton("Create");
+
+  expect(screen.getByText("Enter a whole number from 64 to 2048.")).toBeOnTheScreen();
+  expect(await listArtworks(services)).toEqual([]);
+});
+
+test("a new canvas has the swapped sides and the chosen background", async () => {
+  const services = await renderApp({ url: "/new-canvas" });
+
+  await pressButton("Swap width and height");
+  await fireEvent.press(screen.getByRole("radio", { name: "Transparent" }));
+  await pressButton("Create");
+  await screen.findByRole("button", { name: "Undo" });
+
+  const [{ artwork }] = await listArtworks(services);
+  expect(artwork).toMatchObject({ width: 1920, height: 1080, background: "transparent" });
+});
