@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../components/ui/screen";
+import { PrivacySection } from "../privacy/privacy-section";
 import { SubscriptionSection } from "../subscription/subscription-section";
 import { AboutSection } from "./about-section";
 import { CanvasSection } from "./canvas-section";
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <CanvasSection />
       <StylusSection />
       <SubscriptionSection />
+      <PrivacySection />
       <AboutSection />
     </Screen>
   );
