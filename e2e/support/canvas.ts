@@ -10,6 +10,12 @@ export interface TestCanvas {
   page: Page;
   /** Converts canvas pixels to page coordinates. */
   mapToPage(point: Point): Point;
+  /** Measures the fit again, which changes while a sheet such as Layers is open. */
+  updateLayout(): Promise<void>;
+}
+
+async function readViewport(page: Page) {
+  return (await page.getByTestId("canvas-viewport").boundingBox())!;
 }
 
 /** Waits for the fitted Canvas screen, for example after opening an artwork or restarting the app. */
@@ -18,14 +24,19 @@ export async function locateCanvas(
   { width = 512, height = 512 } = {},
 ): Promise<TestCanvas> {
   await page.getByRole("img", { name: "Canvas", exact: true }).locator("canvas").waitFor();
-  const viewport = (await page.getByTestId("canvas-viewport").boundingBox())!;
-  const scale = Math.min(viewport.width / width, viewport.height / height);
+  let viewport = await readViewport(page);
   return {
     page,
-    mapToPage: ({ x, y }) => ({
-      x: viewport.x + viewport.width / 2 + (x - width / 2) * scale,
-      y: viewport.y + viewport.height / 2 + (y - height / 2) * scale,
-    }),
+    mapToPage({ x, y }) {
+      const scale = Math.min(viewport.width / width, viewport.height / height);
+      return {
+        x: viewport.x + viewport.width / 2 + (x - width / 2) * scale,
+        y: viewport.y + viewport.height / 2 + (y - height / 2) * scale,
+      };
+    },
+    async updateLayout() {
+      viewport = await readViewport(page);
+    },
   };
 }
 
@@ -59,6 +70,7 @@ export async function selectMenuItem(page: Page, name: string) {
 
 /** Draws through `points`, given in canvas pixels, by default with a stylus at full pressure. */
 export async function drawStroke(canvas: TestCanvas, points: Point[], options?: PointerOptions) {
+  await canvas.updateLayout();
   const pagePoints = points.map(canvas.mapToPage);
   await dragPointer(canvas.page, pagePoints, options);
   await sendPointer(canvas.page, "up", pagePoints.at(-1)!, options);
@@ -73,16 +85,21 @@ export async function readPagePixel(page: Page, { x, y }: Point) {
   return [...bytes.subarray(0, 3)];
 }
 
-/** Waits until each channel at a point of the page is within 5 of `expectedColor`. */
+/** Waits until each channel that `readColor` returns is within 5 of `expectedColor`. */
+async function expectColor(readColor: () => Promise<number[]>, expectedColor: number[]) {
+  await expect.poll(readColor).toEqual(expectedColor.map((channel) => expect.closeTo(channel, -1)));
+}
+
 export async function expectPagePixel(page: Page, point: Point, expectedColor: number[]) {
-  await expect
-    .poll(() => readPagePixel(page, point))
-    .toEqual(expectedColor.map((channel) => expect.closeTo(channel, -1)));
+  await expectColor(() => readPagePixel(page, point), expectedColor);
 }
 
 /** Like `expectPagePixel`, for a point in canvas pixels. */
 export async function expectPixel(canvas: TestCanvas, point: Point, expectedColor: number[]) {
-  await expectPagePixel(canvas.page, canvas.mapToPage(point), expectedColor);
+  await expectColor(async () => {
+    await canvas.updateLayout();
+    return readPagePixel(canvas.page, canvas.mapToPage(point));
+  }, expectedColor);
 }
 
 /** Presses a slider at `fraction` of its track, from the left or from the bottom. */
@@ -106,7 +123,7 @@ export async function selectHexColor(page: Page, hexColor: string) {
 
 /** Mirrors the view, zooms it by 1.25 and turns it 90° clockwise. Returns the canvas as shown. */
 export async function transformView({ page, mapToPage }: TestCanvas): Promise<TestCanvas> {
-  const viewport = (await page.getByTestId("canvas-viewport").boundingBox())!;
+  const viewport = await readViewport(page);
   const x = viewport.x + viewport.width / 2;
   const y = viewport.y + viewport.height / 2;
   await selectMenuItem(page, "Mirror view");
@@ -123,6 +140,8 @@ export async function transformView({ page, mapToPage }: TestCanvas): Promise<Te
   );
   return {
     page,
+    // A view that is not fitted does not follow the layout.
+    async updateLayout() {},
     mapToPage(point) {
       const fitted = mapToPage(point);
       return { x: x - 1.25 * (fitted.y - y), y: y - 1.25 * (fitted.x - x) };

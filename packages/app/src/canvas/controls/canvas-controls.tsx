@@ -1,22 +1,20 @@
 import Minimize from "lucide-react-native/icons/minimize-2";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
 import { Capsule } from "../../components/ui/capsule";
 import { IconButton } from "../../components/ui/icon-button";
-import { useSettingsStore } from "../../settings/settings-store";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
 import type { CanvasView } from "../surface/use-canvas-view";
-import { isBrushTool, type ToolController } from "../tool-controller";
-import { CAPSULE_EXTENT_PT, getCanvasLayout, WIDE_OPTIONS_WIDTH_PT } from "./canvas-layout";
+import type { ToolController } from "../tool-controller";
 import { SaveErrorBanner } from "./save-error-banner";
 import { SideControls } from "./side-controls";
 import { StatusChips } from "./status-chips";
 import { Toolbar } from "./toolbar";
 import { TopBar } from "./top-bar";
+import { CAPSULE_EXTENT_PT, useCanvasLayout, WIDE_OPTIONS_WIDTH_PT } from "./use-canvas-layout";
 
 interface CanvasControlsProps {
   readonly controller: ToolController;
@@ -26,17 +24,9 @@ interface CanvasControlsProps {
 /** Lays out everything that floats over the drawing surface. */
 export function CanvasControls({ controller, canvasView }: CanvasControlsProps) {
   const { t } = useTranslation();
-  const sliderEdge = useSettingsStore((state) => state.sliderEdge);
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const { toolId, mainToolId, tool } = useStore(controller.store);
-  const hasToolOptions = !isBrushTool(mainToolId);
-  const { isWide, controlInsets, viewportInsets } = getCanvasLayout({
-    windowWidth: useWindowDimensions().width,
-    safeAreaInsets: useSafeAreaInsets(),
-    sliderEdge,
-    isFullScreen,
-    hasToolOptions,
-  });
+  const { isWide, sideControlsEdge, controlInsets, viewportInsets } = useCanvasLayout(mainToolId);
   const toolbar = <Toolbar controller={controller} />;
 
   return (
@@ -62,7 +52,7 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
               <SideControls
                 controller={controller}
                 view={canvasView.view}
-                edge={isWide && hasToolOptions ? "left" : sliderEdge}
+                edge={sideControlsEdge}
               />
             </View>
             <TopBar controller={controller} onFitToScreen={canvasView.fitToScreen}>

@@ -1,0 +1,60 @@
+import { useWindowDimensions } from "react-native";
+import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSheetLayout } from "../../components/ui/use-sheet-layout";
+import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
+import { useSettingsStore } from "../../settings/settings-store";
+import { launchTheme } from "../../styles/launch-theme";
+import { useCanvasStore } from "../canvas-store";
+import type { ToolId } from "../canvas-tool";
+import { isBrushTool } from "../tool-controller";
+
+const MARGIN_PT = launchTheme.space.sm;
+/** The space that a capsule takes from the edge of the control area. */
+export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
+/** The width from which the toolbar fits between the top bar's capsules. */
+const WIDE_MIN_WIDTH_PT = 600;
+export const WIDE_OPTIONS_WIDTH_PT = 344;
+
+interface CanvasLayout {
+  /** A wide window is short, so its toolbar is at the top and a tool's options are on the right. */
+  readonly isWide: boolean;
+  readonly sideControlsEdge: "left" | "right";
+  readonly controlInsets: EdgeInsets;
+  /** The area that the fitted canvas fills. */
+  readonly viewportInsets: EdgeInsets;
+}
+
+export function useCanvasLayout(toolId: ToolId): CanvasLayout {
+  const { width, height } = useWindowDimensions();
+  const safeAreaInsets = useSafeAreaInsets();
+  const sheetFrame = useSheetLayout(LAYERS_SHEET_HEIGHT_FRACTION).frameStyle;
+  const sliderEdge = useSettingsStore((state) => state.sliderEdge);
+  const isFullScreen = useCanvasStore((state) => state.isFullScreen);
+  const isLayersOpen = useCanvasStore((state) => state.openSheet === "layers");
+
+  const controlInsets = {
+    top: safeAreaInsets.top + MARGIN_PT,
+    right: safeAreaInsets.right + MARGIN_PT,
+    bottom: safeAreaInsets.bottom + MARGIN_PT,
+    left: safeAreaInsets.left + MARGIN_PT,
+  };
+  const isWide =
+    width > height && width - controlInsets.left - controlInsets.right >= WIDE_MIN_WIDTH_PT;
+  const hasRightOptions = isWide && !isBrushTool(toolId);
+  const sideControlsEdge = hasRightOptions ? "left" : sliderEdge;
+
+  const viewportInsets = { ...controlInsets };
+  if (!isFullScreen) {
+    viewportInsets.top += CAPSULE_EXTENT_PT;
+    viewportInsets[sideControlsEdge] += CAPSULE_EXTENT_PT;
+    if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
+  }
+  if (hasRightOptions) viewportInsets.right += WIDE_OPTIONS_WIDTH_PT + MARGIN_PT;
+  // These two sheets change the artwork, so it has to stay visible beside them.
+  if (isLayersOpen || toolId === "adjust") {
+    if (width > height) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
+    else viewportInsets.bottom = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION) + MARGIN_PT;
+  }
+  return { isWide, sideControlsEdge, controlInsets, viewportInsets };
+}
