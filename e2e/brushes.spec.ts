@@ -26,7 +26,8 @@ async function getPagePoint(element: Locator, xFraction: number, yFraction: numb
 }
 
 async function dragStylus(page: Page, points: { x: number; y: number }[]) {
-  await dragPointer(page, points);
+  // In a browser, Gesture Handler reports no position for the move that leaves a control.
+  await dragPointer(page, [...points, { ...points.at(-1)!, y: points.at(-1)!.y - 1 }]);
   await sendPointer(page, "up", points.at(-1)!);
 }
 
