@@ -121,7 +121,6 @@ test("two fingers rotate the selection, and Cancel puts it back", async ({ page 
 
 test("Adjust keeps an applied change, and drops a preview when Pro expires", async ({ page }) => {
   const sheet = page.getByRole("dialog", { name: "Adjust" });
-  const visiblePoint = { x: 300, y: 256 };
   await activatePro(page);
   await selectHexColor(page, "f00");
   await fillRectangle();
@@ -130,12 +129,12 @@ test("Adjust keeps an applied change, and drops a preview when Pro expires", asy
   await setSlider(page, "Hue", 0.98);
   await pressButton(page, "Apply");
   await expect(sheet).toBeHidden();
-  await expectPixel(canvas, visiblePoint, CYAN);
+  await expectPixel(canvas, CENTER, CYAN);
 
   await selectMenuItem(page, "Adjust");
   await pressButton(page, "Invert");
-  await expectPixel(canvas, visiblePoint, RED);
+  await expectPixel(canvas, CENTER, RED);
   await expirePro(page);
   await expect(sheet).toBeHidden();
-  await expectPixel(canvas, visiblePoint, CYAN);
+  await expectPixel(canvas, CENTER, CYAN);
 });

@@ -35,7 +35,7 @@ async function findNearestCore(
   let nearestCore: Region | null = null;
   let largestArea = 0;
   for (const core of cores) {
-    const area = getRegionArea(intersectRegions(neighborhood, core));
+    const area = getRegionArea(intersectRegions(core, neighborhood));
     if (area <= largestArea) continue;
     nearestCore = core;
     largestArea = area;

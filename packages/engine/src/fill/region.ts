@@ -19,7 +19,7 @@ const NO_OFFSET: Point = { x: 0, y: 0 };
 /** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */
 const END_OF_ROW = 1 << 24;
 
-export function getRegionRow(region: Region, y: number): RegionRow {
+function getRegionRow(region: Region, y: number): RegionRow {
   return y < region.top ? EMPTY_ROW : (region.rows[y - region.top] ?? EMPTY_ROW);
 }
 
@@ -91,14 +91,16 @@ function combineRows(
   secondOffsetX: number,
 ): RegionRow {
   const row: number[] = [];
+  // Only a union has pixels outside `first`, so the other operations skip the rest of `second`.
+  const isUnion = operation === SetOperation.union;
   let firstIndex = 0;
-  let secondIndex = 0;
   let firstX = first[0] ?? END_OF_ROW;
-  let secondX = (second[0] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
+  let secondIndex = isUnion ? 0 : countBoundaries(second, firstX - secondOffsetX - 1);
+  let secondX = (second[secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
   let inclusionBit = 0;
   for (;;) {
     const x = firstX < secondX ? firstX : secondX;
-    if (x === END_OF_ROW) return row;
+    if ((isUnion ? x : firstX) === END_OF_ROW) return row;
     if (x === firstX) firstX = first[++firstIndex] ?? END_OF_ROW;
     if (x === secondX) {
       secondX = (second[++secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
@@ -138,17 +140,28 @@ export function subtractRegion(first: Region, second: Region): Region {
   return combineRegions(first, SetOperation.difference, second);
 }
 
-/** Visits each region's own rows only, so many small regions unite quickly. */
+/** Unites halves recursively, because adding rows one at a time takes quadratic time. */
+function unionRows(rows: readonly RegionRow[]): RegionRow {
+  if (rows.length < 2) return rows[0] ?? EMPTY_ROW;
+  const middle = rows.length >> 1;
+  return combineRows(
+    unionRows(rows.slice(0, middle)),
+    SetOperation.union,
+    unionRows(rows.slice(middle)),
+    0,
+  );
+}
+
 export function unionRegions(regions: readonly Region[]): Region {
   const top = regions.reduce((minimum, region) => Math.min(minimum, region.top), END_OF_ROW);
-  const rows: RegionRow[] = [];
+  const rowGroups: (RegionRow[] | undefined)[] = [];
   for (const region of regions) {
-    region.rows.forEach((row, rowIndex) => {
-      const index = region.top - top + rowIndex;
-      while (rows.length < index) rows.push(EMPTY_ROW);
-      const existingRow = rows[index];
-      rows[index] = existingRow ? combineRows(existingRow, SetOperation.union, row, 0) : row;
-    });
+    region.rows.forEach((row, rowIndex) =>
+      (rowGroups[region.top - top + rowIndex] ??= []).push(row),
+    );
   }
-  return createRegion(top, rows);
+  return createRegion(
+    top,
+    Array.from(rowGroups, (rowGroup) => unionRows(rowGroup ?? [])),
+  );
 }

@@ -15,6 +15,7 @@ import { useArtworkEditor } from "../../canvas/artwork-editor-context";
 import { Button, ButtonRow } from "../../components/ui/button";
 import { ProgressBar } from "../../components/ui/progress-bar";
 import { Sheet } from "../../components/ui/sheet";
+import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
 import { ActionButton } from "../controls/action-button";
 import { InlineSlider } from "../controls/inline-slider";
 import type { TaskRunner } from "../task-runner";
@@ -52,7 +53,7 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
       detail={targetName}
       backdrop="none"
       layout="rows"
-      maxHeightFraction={0.6}
+      maxHeightFraction={LAYERS_SHEET_HEIGHT_FRACTION}
       onClose={() => session.cancelAndExit()}
       headerActions={
         <View style={styles.headerActions}>
