@@ -16,11 +16,11 @@ import type { SkFont, SkImage } from "@shopify/react-native-skia/lib/module/skia
 import { createStylusSamples, openMemoryEditor, paintStroke } from "@filbert/dev/samples/strokes";
 
 const FONT_MODULE = "@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf";
-const CELL_SIZE = { width: 960, height: 300 };
+const CELL_SIZE = { width: 1040, height: 300 };
 
 /** The colors of the first stroke and of the strokes over it. */
 const CATEGORY_COLORS: Record<BrushCategory, readonly [string, string]> = {
-  sketching: ["#26262b", "#26262b"],
+  sketching: ["#222227", "#b3382c"],
   inking: ["#14141c", "#1c2f8f"],
   painting: ["#1f6fb5", "#e8862a"],
   airbrush: ["#6a3fb5", "#e0457b"],
@@ -39,15 +39,25 @@ const SAMPLE_LOOPS = createStylusSamples(120, (fraction) => ({
   pressure: 0.85 - 0.65 * fraction,
 }));
 
-const SAMPLE_TAP = createStylusSamples(1, () => ({ x: 895, y: 80, pressure: 0.8 }));
+const SAMPLE_TAP = createStylusSamples(1, () => ({ x: 190, y: 235, pressure: 0.8 }));
+
+/** A short stroke with the stylus on its side. */
+const SAMPLE_SHADING = createStylusSamples(20, (fraction) => ({
+  x: 950 - 40 * fraction,
+  y: 75 + 160 * fraction,
+  pressure: 0.7,
+  altitudeAngle: Math.PI / 9,
+}));
 
 async function renderCell(graphics: Graphics, brush: BrushPreset): Promise<SkImage> {
   const editor = await openMemoryEditor(graphics, CELL_SIZE);
   const [firstColor, secondColor] = CATEGORY_COLORS[brush.category];
+  const smallSize = Math.min(brush.defaultSize, 24 + brush.defaultSize / 3);
   const strokes: [PointerSample[], string, number][] = [
     [SAMPLE_CURVE, firstColor, brush.defaultSize],
-    [SAMPLE_LOOPS, secondColor, Math.min(brush.defaultSize, 24 + brush.defaultSize / 3)],
-    [SAMPLE_TAP, firstColor, brush.defaultSize],
+    [SAMPLE_LOOPS, secondColor, smallSize],
+    [SAMPLE_TAP, secondColor, smallSize],
+    [SAMPLE_SHADING, firstColor, smallSize],
   ];
   strokes.forEach(([samples, color, size], seed) =>
     paintStroke(editor, samples, { brush, color, size, seed }),

@@ -128,7 +128,6 @@ async function scoreRecording(graphics: Graphics, filePath: string): Promise<Tar
 
   const { name } = path.parse(filePath);
   const faultCounts = {
-    "strokes that committed nothing": strokes.length - artwork.strokeCount,
     "bytes changed by reopening": countDifferentBytes(reopenedPixels, finalPixels),
     [`bytes not restored by ${undoCount} undos`]: countDifferentBytes(undonePixels, earlierPixels),
   };

@@ -72,14 +72,16 @@ export class PathPainter {
   paintDot(point: PathPoint): void {
     const { brush } = this.options;
     this.placer.taper = NO_TAPER;
-    this.placer.advanceTo(point);
     const dabCount =
       this.method === "sweep" ? 1 : Math.max(1, Math.round(DOT_TRAVEL / brush.spacing));
-    const dabs = this.placer
-      .placeVertexDab()
-      .flatMap((dab) =>
-        Array.from({ length: dabCount }, (_, index) => ({ ...dab, index, x: point.x, y: point.y })),
-      );
+    const dab = this.placer.createCenteredDab(point);
+    // A dot has no direction to follow, so a tip that rotates turns in place and leaves a round mark.
+    const angleStep = brush.rotation === "fixed" ? 0 : Math.PI / dabCount;
+    const dabs = Array.from({ length: dabCount }, (_, index) => ({
+      ...dab,
+      index,
+      angle: dab.angle + index * angleStep,
+    }));
     this.pipeline.drawDabs(dabs, null);
   }
 

@@ -5,7 +5,6 @@ import { interpolateValue } from "../../geometry/scalar";
 import { readImagePixels } from "../../graphics/images";
 import { TILE_SIZE } from "../../tiles/tile";
 import { getTileIndexes } from "../../tiles/tile-grid";
-import type { StrokeBuffer } from "../buffer/stroke-buffer";
 import type { TileSurfaces } from "../buffer/tile-surfaces";
 import type { StrokeTarget } from "../stroke-target";
 import { type Dab, getDabBounds } from "./dab";
@@ -44,7 +43,6 @@ export class LayerSampler {
 /** What the symmetry copies of one stroke share. */
 export interface PickupContext {
   readonly sampler: LayerSampler;
-  readonly buffer: StrokeBuffer;
   /** The color of the paint at each pixel, which the material reads. */
   readonly colorSurfaces: TileSurfaces;
   readonly paint: SkPaint;
@@ -75,7 +73,7 @@ export class ColorPickup {
   }
 
   private advanceLanes(start: Dab, end: Dab, travel: number): void {
-    const { buffer, colorSurfaces, paint } = this.context;
+    const { sampler, colorSurfaces, paint } = this.context;
     const diameter = Math.max(end.diameter, 1);
     const directionX = (end.x - start.x) / travel;
     const directionY = (end.y - start.y) / travel;
@@ -83,9 +81,8 @@ export class ColorPickup {
     // Each lane also colors the front of the tip, which the next update overwrites.
     const front = diameter / 2;
     const back = Math.min(travel * 1.5, front);
-    const bounds = getDabBounds([{ ...end, diameter: diameter * 1.5 }]);
-    buffer.editTiles(bounds);
-    const tiles = getTileIndexes(buffer.size, bounds).map((index) => colorSurfaces.getTile(index));
+    const tileIndexes = getTileIndexes(sampler.target.size, getDabBounds([start, end]));
+    const tiles = tileIndexes.map((index) => colorSurfaces.getTile(index));
 
     paint.setStrokeWidth(laneWidth * 1.5);
     this.lanes.forEach((lane, laneIndex) => {

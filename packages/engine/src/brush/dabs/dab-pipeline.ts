@@ -38,9 +38,7 @@ function createSweepStages(
   const color = graphics.skia.Color(options.color);
   // Opaque paint loses no precision as it accumulates, so it is drawn in color with no second pass.
   const isOpaque = material.kind === "flat" && material.opacity === 1;
-  const materialRenderer = isOpaque
-    ? null
-    : new MaterialRenderer(graphics, size, material, color, null);
+  const materialRenderer = isOpaque ? null : new MaterialRenderer(graphics, size, options, null);
   const buffer = new StrokeBuffer(size, new TileSurfaces(graphics, size), materialRenderer);
   const dabColor = isOpaque ? color : graphics.skia.Color("black");
   const renderer = new SweepRenderer(graphics, buffer, tip, dabColor);
@@ -58,7 +56,7 @@ function createStampStages(
   const strength = material.kind === "pigment" && options.tool === "paint" ? material.pickup : 0;
   const colorSurfaces =
     strength > 0 ? new TileSurfaces(graphics, size, ({ canvas }) => canvas.clear(color)) : null;
-  const materialRenderer = new MaterialRenderer(graphics, size, material, color, colorSurfaces);
+  const materialRenderer = new MaterialRenderer(graphics, size, options, colorSurfaces);
   const buffer = new StrokeBuffer(size, new TileSurfaces(graphics, size), materialRenderer);
   const stages = {
     buffer,
@@ -68,7 +66,7 @@ function createStampStages(
 
   const paint = graphics.skia.Paint();
   const sampler = new LayerSampler(target);
-  const context = { sampler, buffer, colorSurfaces, paint, color, strength };
+  const context = { sampler, colorSurfaces, paint, color, strength };
   const pickups = Array.from({ length: copyCount }, () => new ColorPickup(context));
   return { ...stages, pickups, resources: [colorSurfaces, paint] };
 }

@@ -95,6 +95,14 @@ export class DabPlacer {
     return [dab];
   }
 
+  /** Returns a dab at `point` with no random variation. */
+  createCenteredDab(point: PathPoint): Dab {
+    const diameter = this.getDiameter(point, 0);
+    const alpha = this.getAlpha(point, 0, diameter);
+    const angle = (this.options.brush.angleDegrees * Math.PI) / 180;
+    return { index: 0, x: point.x, y: point.y, diameter, alpha, angle, isMirrored: false };
+  }
+
   /** A tip is as good backward as forward, so it turns by at most 90° when the path reverses. */
   private turnHeading(heading: number, direction: number, travel: number): number {
     const { brush, size } = this.options;

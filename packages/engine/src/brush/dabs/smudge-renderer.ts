@@ -15,7 +15,6 @@ import { drawTileSurface } from "../buffer/tile-surfaces";
 import type { StrokeOptions } from "../stroke-options";
 import type { Stamp } from "../tips/tip-cache";
 import type { Dab, DabRenderer } from "./dab";
-import { getTipVariant } from "./stamp-renderer";
 
 /**
  * Drags pixels along the stroke. The buffer starts as a copy of the layer, and each dab mixes in the
@@ -53,8 +52,11 @@ export class SmudgeRenderer implements DabRenderer {
     const { graphics, buffer, options } = this;
     const offsetX = Math.round(end.x) - Math.round(start.x);
     const offsetY = Math.round(end.y) - Math.round(start.y);
-    const variant = getTipVariant(options, end);
-    const stamp = getBrushResources(graphics).tipCache.getStamp(options.brush.tip, variant, end);
+    const stamp = getBrushResources(graphics).tipCache.getStamp(
+      options.brush.tip,
+      end,
+      options.seed,
+    );
     const sourceStamp = { ...stamp, x: stamp.x - offsetX, y: stamp.y - offsetY };
     // Nothing lies beyond the canvas, so no transparency is dragged in from there.
     const sourceRect = intersectRects(

@@ -1,12 +1,12 @@
 import { BlendMode, type SkPaint } from "@shopify/react-native-skia/lib/module/skia/types";
 
+import { interpolateValue } from "../../geometry/scalar";
 import { createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { getBrushResources } from "../brush-resources";
 import type { StrokeBuffer } from "../buffer/stroke-buffer";
-import { getRandomValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
-import { TIP_VARIANT_COUNT, type TipCache } from "../tips/tip-cache";
+import type { TipCache } from "../tips/tip-cache";
 import { type Dab, type DabRenderer, getDabBounds } from "./dab";
 
 /** Below this flow, source-over in 8 bits stalls far from full coverage, so dabs are added. */
@@ -14,13 +14,16 @@ const ADDITIVE_FLOW_LIMIT = 0.2;
 /** Amplitude of the variation that keeps the rounding errors of faint dabs from forming rings. */
 const DITHER_AMPLITUDE = 3 / 255;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-const VARIANT_RANDOM_CHANNEL = 15;
+/** Covers the difference between a dab's angle and that of its cached image. */
+const THICKNESS_MARGIN = 0.04;
 
-/** Returns which of the tip's random layouts a dab uses. */
-export function getTipVariant({ brush: { tip }, seed }: StrokeOptions, dab: Dab): number {
-  if (tip.shape === "round" || tip.shape === "nib") return 0;
-  const index = tip.shape === "particles" && !tip.variesPerDab ? 0 : dab.index;
-  return Math.floor(getRandomValue(seed, index, VARIANT_RANDOM_CHANNEL) * TIP_VARIANT_COUNT);
+function getTipThickness(tip: BrushTip): number {
+  if (tip.shape === "nib") return tip.thickness + THICKNESS_MARGIN;
+  if (tip.shape !== "particles") return 1;
+  const [, maxParticleSize] = tip.particleSize;
+  return (
+    interpolateValue(tip.thickness, 1, maxParticleSize) + tip.particleLength + THICKNESS_MARGIN
+  );
 }
 
 /** Accumulates coverage by copying a cached image of the tip for each dab. */
@@ -45,14 +48,13 @@ export class StampRenderer implements DabRenderer {
 
   drawDabs(dabs: readonly Dab[]): void {
     const { options, paint } = this;
-    const tiles = this.buffer.editTiles(getDabBounds(dabs));
+    const tiles = this.buffer.editTiles(getDabBounds(dabs, getTipThickness(options.brush.tip)));
     if (tiles.length === 0) return;
     for (const dab of dabs) {
       const alpha = this.getAlpha(dab);
       if (alpha !== this.paintAlpha) paint.setAlphaf(alpha);
       this.paintAlpha = alpha;
-      const variant = getTipVariant(options, dab);
-      const { image, x, y, side } = this.tipCache.getStamp(options.brush.tip, variant, dab);
+      const { image, x, y, side } = this.tipCache.getStamp(options.brush.tip, dab, options.seed);
       for (const { canvas, rect } of tiles) {
         const overlapsColumns = x < rect.x + rect.width && x + side > rect.x;
         const overlapsRows = y < rect.y + rect.height && y + side > rect.y;

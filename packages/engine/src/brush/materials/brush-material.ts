@@ -19,6 +19,10 @@ export interface PigmentMaterial {
   /** Coverage above the threshold at which the deposit is complete. */
   readonly softness: number;
   readonly opacity: number;
+  /** The fraction of the deposit that is fine enough to ignore the grain. */
+  readonly dust: number;
+  /** How strongly the grain lightens and darkens the paint that covers it. */
+  readonly relief: number;
   /** How strongly the brush takes up the color under it. */
   readonly pickup: number;
 }

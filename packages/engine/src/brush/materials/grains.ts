@@ -3,59 +3,38 @@ import type { GrainName } from "./brush-material";
 /** A grain repeats after this many pixels. */
 export const GRAIN_SIZE = 256;
 
-/** A height field: fractal noise plus a regular pattern. */
+/** A height field: noise at three scales plus a regular pattern. */
 interface Grain {
-  /** In cycles per pixel. */
-  readonly noiseFrequency: readonly [x: number, y: number];
-  readonly octaveCount: number;
-  readonly noiseGain: number;
+  /** Of the tooth, which is the middle scale, in cycles per pixel. */
+  readonly frequency: readonly [x: number, y: number];
+  readonly gains: readonly [fiber: number, tooth: number, broad: number, pattern: number];
   /** Whole cycles per `GRAIN_SIZE`, so that the texture tiles. */
-  readonly patternCycles: readonly [x: number, y: number];
-  readonly patternGain: number;
+  readonly patternCycles?: readonly [x: number, y: number];
 }
 
-const NO_PATTERN = { patternCycles: [0, 0], patternGain: 0 } as const;
-
 export const GRAINS: Record<GrainName, Grain> = {
-  smooth: { noiseFrequency: [0.55, 0.55], octaveCount: 2, noiseGain: 2.2, ...NO_PATTERN },
-  drawing: { noiseFrequency: [0.32, 0.36], octaveCount: 2, noiseGain: 2.2, ...NO_PATTERN },
-  laid: {
-    noiseFrequency: [0.26, 0.15],
-    octaveCount: 3,
-    noiseGain: 2,
-    patternCycles: [43, 0],
-    patternGain: 0.08,
-  },
-  rough: { noiseFrequency: [0.14, 0.16], octaveCount: 3, noiseGain: 2.1, ...NO_PATTERN },
-  coldPress: { noiseFrequency: [0.13, 0.13], octaveCount: 3, noiseGain: 1.5, ...NO_PATTERN },
-  canvas: {
-    noiseFrequency: [0.12, 0.12],
-    octaveCount: 3,
-    noiseGain: 1.1,
-    patternCycles: [40, 40],
-    patternGain: 0.3,
-  },
-  dots: {
-    noiseFrequency: [0.1, 0.1],
-    octaveCount: 1,
-    noiseGain: 0,
-    patternCycles: [16, 16],
-    patternGain: 0.5,
-  },
+  smooth: { frequency: [0.3, 0.38], gains: [1.8, 1.2, 0.25, 0] },
+  drawing: { frequency: [0.24, 0.3], gains: [1.3, 1.7, 0.45, 0] },
+  laid: { frequency: [0.22, 0.2], gains: [1.4, 1.5, 0.6, 0.08], patternCycles: [43, 0] },
+  rough: { frequency: [0.15, 0.17], gains: [0.7, 1.9, 0.6, 0] },
+  coldPress: { frequency: [0.17, 0.17], gains: [0.8, 1.4, 0.4, 0] },
+  canvas: { frequency: [0.2, 0.2], gains: [0.3, 1, 0.7, 0.22], patternCycles: [44, 44] },
+  dots: { frequency: [0.1, 0.1], gains: [0, 0, 0, 0.5], patternCycles: [16, 16] },
 };
 
-/** Red is the depth of the surface, from 0 at a peak to 1 in a valley. Green is smooth, broad noise. */
+/** Red is the depth of the surface, from 0 at a peak to 1 in a valley. Green is the broad noise. */
 export const GRAIN_SKSL = `
-uniform shader fineNoise;
+uniform shader fiberNoise;
+uniform shader toothNoise;
 uniform shader broadNoise;
-uniform float noiseGain;
+uniform float4 gains;
 uniform float2 patternCycles;
-uniform float patternGain;
 
 half4 main(float2 position) {
   float2 wave = cos(position * patternCycles * ${(2 * Math.PI) / GRAIN_SIZE});
-  float noise = unpremul(fineNoise.eval(position)).r - 0.5;
-  float depth = 0.5 + noiseGain * noise + patternGain * wave.x * wave.y;
-  float broad = 0.5 + 1.5 * (unpremul(broadNoise.eval(position)).g - 0.5);
-  return half4(saturate(depth), saturate(broad), 0, 1);
+  float fiber = fiberNoise.eval(position).a - 0.5;
+  float tooth = toothNoise.eval(position).a - 0.5;
+  float broad = broadNoise.eval(position).a - 0.5;
+  float depth = 0.5 + dot(gains, float4(fiber, tooth, broad, wave.x * wave.y));
+  return half4(saturate(depth), saturate(0.5 + 1.6 * broad), 0, 1);
 }`;

@@ -1,11 +1,12 @@
+import { getRandomValue } from "../random";
 import type { BrushMaterial } from "./brush-material";
+import { GRAIN_SIZE } from "./grains";
 
-// Every program receives a position inside one tile. `dabs` is that tile of accumulated coverage,
-// encoded as `encodeCoverage` describes, and `origin` is the tile's position in the artwork.
+// Positions are artwork coordinates. `dabs` is the accumulated coverage, encoded as
+// `encodeCoverage` describes. The branches skip work: the CPU runs these programs for each pixel.
 const COMMON_SKSL = `
 uniform shader dabs;
 uniform shader color;
-uniform float2 origin;
 `;
 
 const PIGMENT_SKSL = `${COMMON_SKSL}
@@ -14,49 +15,53 @@ uniform float threshold;
 uniform float grainDepth;
 uniform float softness;
 uniform float opacity;
+uniform float dust;
+uniform float relief;
 
 half4 main(float2 position) {
   half4 dab = dabs.eval(position);
   half4 result = half4(0);
-  if (dab.a > threshold) {
-    float depth = grain.eval(position + origin).r;
-    float alpha = saturate((dab.a - threshold - depth * grainDepth) / softness) * opacity;
-    half3 variation = dab.rgb / dab.a;
-    half3 rgb = color.eval(position).rgb;
-    rgb = mix(rgb, rgb.brg, 0.35 * variation.b);
-    rgb = mix(rgb * (1 - variation.g), half3(1), variation.r);
-    result = half4(rgb, 1) * alpha;
+  if (dab.a > 0) {
+    float depth = grain.eval(position).r;
+    result = color.eval(position);
+    if (dab.r + dab.g + dab.b + relief > 0) {
+      float tone = (dab.r - dab.g) / dab.a + relief * (1 - 2 * depth);
+      if (dab.b > 0) result = saturate(result + 0.3 * dab.b / dab.a * (result.gbra - result.brga));
+      result.rgb = result.rgb * (1 - abs(tone)) + max(tone, 0);
+    }
+    float deposit = saturate((dab.a - threshold - depth * grainDepth) / softness);
+    result *= mix(deposit, dab.a, dust) * opacity;
   }
   return result;
 }`;
 
 const WASH_SKSL = `${COMMON_SKSL}
 uniform shader grain;
-uniform shader smoothGrain;
 uniform float opacity;
 uniform float edgeDarkening;
 uniform float bleed;
 uniform float softness;
 uniform float granulation;
 uniform float mottling;
-
-// Enlarges and rotates the broad noise, so that its repetition does not line up with the grain's.
-const float2x2 MOTTLING_TRANSFORM = float2x2(0.21, 0.09, -0.09, 0.21);
+uniform float2 mottlingOffset;
 
 half4 main(float2 position) {
   float coverage = dabs.eval(position).a;
-  half4 result = half4(0);
+  float alpha = 0;
   if (coverage > 0) {
-    float depth = grain.eval(position + origin).r;
-    float broad = smoothGrain.eval(MOTTLING_TRANSFORM * (position + origin)).g;
-    float shore = bleed * mix(1 - broad, depth, 0.3);
-    float wetness = saturate((coverage - shore) / (1 - shore));
-    float rim = (1 - wetness) * (1 - wetness);
-    float density = opacity * (1 + mottling * (2 * broad - 1)) + edgeDarkening * rim;
-    density *= 1 + granulation * (2 * depth - 1) * (0.4 + broad);
-    result = color.eval(position) * (saturate(density) * smoothstep(0, softness, wetness));
+    half2 paper = grain.eval(position).rg;
+    float edgeCoverage = bleed * mix(paper.g, paper.r, 0.3);
+    float dryness = saturate((1 - coverage) / (1 - edgeCoverage));
+    float variation = granulation * (paper.r - 0.5);
+    if (mottling > 0) {
+      // The broad noise, enlarged. Displacing it by the grain hides the edges of its texels.
+      float pooling = grain.eval(0.23 * position + mottlingOffset + 3 * paper.r).g;
+      variation += mottling * (pooling - 0.5);
+    }
+    float density = (opacity + edgeDarkening * dryness * dryness) * (1 + 2 * variation);
+    alpha = saturate(density) * min((1 - dryness) / softness, 1);
   }
-  return result;
+  return color.eval(position) * alpha;
 }`;
 
 const GLOW_SKSL = `${COMMON_SKSL}
@@ -66,25 +71,29 @@ half4 main(float2 position) {
   return half4(mix(color.eval(position).rgb, half3(1), 0.92 * core), 1) * saturate(coverage * 1.3);
 }`;
 
-interface MaterialProgram {
+export interface MaterialProgram {
   readonly source: string;
-  /** The uniforms that follow `origin`. */
-  readonly uniforms: readonly number[];
+  readonly uniforms: number[];
 }
 
 /** Returns null for a flat material, which a color filter draws faster than a program. */
-export function getMaterialProgram(material: BrushMaterial): MaterialProgram | null {
+export function getMaterialProgram(material: BrushMaterial, seed: number): MaterialProgram | null {
   switch (material.kind) {
     case "flat":
       return null;
     case "pigment": {
-      const { threshold, grainDepth, softness, opacity } = material;
-      return { source: PIGMENT_SKSL, uniforms: [threshold, grainDepth, softness, opacity] };
+      const { threshold, grainDepth, softness, opacity, dust, relief } = material;
+      return {
+        source: PIGMENT_SKSL,
+        uniforms: [threshold, grainDepth, softness, opacity, dust, relief],
+      };
     }
     case "wash": {
       const { opacity, edgeDarkening, bleed, softness, granulation, mottling } = material;
       const uniforms = [opacity, edgeDarkening, bleed, softness, granulation, mottling];
-      return { source: WASH_SKSL, uniforms };
+      // Each stroke pools differently, or glazes would repeat the pattern of the wash below them.
+      const offset = [0, 1].map((axis) => GRAIN_SIZE * getRandomValue(seed, 0, axis));
+      return { source: WASH_SKSL, uniforms: [...uniforms, ...offset] };
     }
     case "glow":
       return { source: GLOW_SKSL, uniforms: [] };

@@ -1,32 +1,26 @@
 import {
   BlendMode,
-  FilterMode,
-  MipmapMode,
   type SkColor,
   type SkPaint,
   type SkShader,
-  TileMode,
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../../geometry/rect";
-import { clipCanvas, createPaint } from "../../graphics/drawing";
+import { createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { getBrushResources } from "../brush-resources";
 import { type TileSurface, TileSurfaces } from "../buffer/tile-surfaces";
-import type { BrushMaterial } from "./brush-material";
-import { getMaterialProgram } from "./material-programs";
+import type { StrokeOptions } from "../stroke-options";
+import { getMaterialProgram, type MaterialProgram } from "./material-programs";
+import { createRepeatingShader } from "./shader-cache";
 
 /** Source-over in 8 bits stalls a few levels below full coverage, which this gain makes up. */
 const COVERAGE_GAIN = 255 / 249;
 
+/** Tiles lie on a grid, so a tile that repeats from the origin also appears at its own position. */
 function createTileShader({ surface }: TileSurface): SkShader {
   const image = surface.makeImageSnapshot();
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Nearest,
-    MipmapMode.None,
-  );
+  const shader = createRepeatingShader(image);
   image.dispose();
   return shader;
 }
@@ -34,68 +28,62 @@ function createTileShader({ surface }: TileSurface): SkShader {
 /** Turns a stroke's coverage into colored pixels, which it keeps until the coverage changes. */
 export class MaterialRenderer {
   readonly shadedSurfaces: TileSurfaces;
+  private readonly program: MaterialProgram | null;
   private readonly paint: SkPaint;
-  private readonly grainShaders: SkShader[] = [];
+  private readonly colorShader: SkShader;
+  private readonly grainShader: SkShader | null;
 
   constructor(
     private readonly graphics: Graphics,
     size: Size,
-    private readonly material: BrushMaterial,
-    private readonly color: SkColor,
-    /** Replaces `color` with a color per pixel. */
+    options: StrokeOptions,
+    /** Replaces the stroke color with a color per pixel. */
     private readonly colorSurfaces: TileSurfaces | null,
   ) {
-    this.shadedSurfaces = new TileSurfaces(graphics, size);
-    this.paint = createPaint(graphics, { blendMode: BlendMode.Src });
+    const { material } = options.brush;
+    const color = graphics.skia.Color(options.color);
     const { shaderCache } = getBrushResources(graphics);
-    if (material.kind === "flat") this.setTintFilter(material.opacity);
-    if (material.kind === "pigment" || material.kind === "wash") {
-      this.grainShaders.push(shaderCache.createGrainShader(material.grain, FilterMode.Nearest));
-    }
-    if (material.kind === "wash") {
-      this.grainShaders.push(shaderCache.createGrainShader(material.grain, FilterMode.Linear));
-    }
+    this.shadedSurfaces = new TileSurfaces(graphics, size);
+    this.program = getMaterialProgram(material, options.seed);
+    this.paint = createPaint(graphics, { blendMode: BlendMode.Src });
+    this.colorShader = graphics.skia.Shader.MakeColor(color);
+    this.grainShader = "grain" in material ? shaderCache.createGrainShader(material.grain) : null;
+    if (material.kind === "flat") this.setTintFilter(color, material.opacity);
   }
 
   shadeRect(tileIndex: number, dabTile: TileSurface, rect: Rect): void {
-    const { canvas } = this.shadedSurfaces.getTile(tileIndex);
     const shader = this.createShader(tileIndex, dabTile);
     this.paint.setShader(shader);
-    canvas.save();
-    clipCanvas(canvas, rect);
-    canvas.translate(dabTile.rect.x, dabTile.rect.y);
-    canvas.drawPaint(this.paint);
-    canvas.restore();
+    this.shadedSurfaces.getTile(tileIndex).canvas.drawRect(rect, this.paint);
     // A surface copies its pixels at the next dab if a snapshot of it is still referenced.
     this.paint.setShader(null);
     shader.dispose();
   }
 
   dispose(): void {
-    for (const resource of [this.shadedSurfaces, this.paint, ...this.grainShaders])
-      resource.dispose();
+    this.shadedSurfaces.dispose();
+    this.paint.dispose();
+    this.colorShader.dispose();
+    this.grainShader?.dispose();
   }
 
   private createShader(tileIndex: number, dabTile: TileSurface): SkShader {
     const dabShader = createTileShader(dabTile);
-    const program = getMaterialProgram(this.material);
-    if (program === null) return dabShader;
+    if (this.program === null) return dabShader;
 
-    const colorShader = this.colorSurfaces
-      ? createTileShader(this.colorSurfaces.getTile(tileIndex))
-      : this.graphics.skia.Shader.MakeColor(this.color);
-    const effect = getBrushResources(this.graphics).shaderCache.getEffect(program.source);
-    const shader = effect.makeShaderWithChildren(
-      [dabTile.rect.x, dabTile.rect.y, ...program.uniforms],
-      [dabShader, colorShader, ...this.grainShaders],
-    );
+    const tileColorShader =
+      this.colorSurfaces && createTileShader(this.colorSurfaces.getTile(tileIndex));
+    const children = [dabShader, tileColorShader ?? this.colorShader];
+    if (this.grainShader !== null) children.push(this.grainShader);
+    const effect = getBrushResources(this.graphics).shaderCache.getEffect(this.program.source);
+    const shader = effect.makeShaderWithChildren(this.program.uniforms, children);
     dabShader.dispose();
-    colorShader.dispose();
+    tileColorShader?.dispose();
     return shader;
   }
 
-  private setTintFilter(opacity: number): void {
-    const colorRows = [...this.color.subarray(0, 3)].flatMap((channel) => [0, 0, 0, 0, channel]);
+  private setTintFilter(color: SkColor, opacity: number): void {
+    const colorRows = [...color.subarray(0, 3)].flatMap((channel) => [0, 0, 0, 0, channel]);
     const alphaRow = [0, 0, 0, opacity * COVERAGE_GAIN, 0];
     const colorFilter = this.graphics.skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow]);
     this.paint.setColorFilter(colorFilter);

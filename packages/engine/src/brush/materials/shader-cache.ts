@@ -13,9 +13,20 @@ import { renderImage } from "../../graphics/images";
 import type { GrainName } from "./brush-material";
 import { GRAIN_SIZE, GRAIN_SKSL, GRAINS } from "./grains";
 
-const BROAD_NOISE_FREQUENCY = 8 / GRAIN_SIZE;
-const BROAD_NOISE_OCTAVE_COUNT = 4;
+// In cycles per pixel.
+const FIBER_FREQUENCY = 0.62;
+const BROAD_FREQUENCY = 8 / GRAIN_SIZE;
+const OCTAVE_COUNTS = { fiber: 1, tooth: 2, broad: 4 };
 const NOISE_SEED = 7;
+
+export function createRepeatingShader(image: SkImage): SkShader {
+  return image.makeShaderOptions(
+    TileMode.Repeat,
+    TileMode.Repeat,
+    FilterMode.Nearest,
+    MipmapMode.None,
+  );
+}
 
 /** Compiled SkSL programs and grain textures. */
 export class ShaderCache {
@@ -32,19 +43,20 @@ export class ShaderCache {
   }
 
   /** Repeats a grain from the artwork's origin. The caller disposes the shader. */
-  createGrainShader(name: GrainName, filterMode: FilterMode): SkShader {
+  createGrainShader(name: GrainName): SkShader {
     const image = this.grainImages.get(name) ?? this.renderGrain(name);
     this.grainImages.set(name, image);
-    return image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, filterMode, MipmapMode.None);
+    return createRepeatingShader(image);
   }
 
   private renderGrain(name: GrainName): SkImage {
-    const { noiseFrequency, octaveCount, noiseGain, patternCycles, patternGain } = GRAINS[name];
+    const { frequency, gains, patternCycles = [0, 0] } = GRAINS[name];
     const noises = [
-      this.createNoise(...noiseFrequency, octaveCount),
-      this.createNoise(BROAD_NOISE_FREQUENCY, BROAD_NOISE_FREQUENCY, BROAD_NOISE_OCTAVE_COUNT),
+      this.createNoise(FIBER_FREQUENCY, FIBER_FREQUENCY, OCTAVE_COUNTS.fiber),
+      this.createNoise(...frequency, OCTAVE_COUNTS.tooth),
+      this.createNoise(BROAD_FREQUENCY, BROAD_FREQUENCY, OCTAVE_COUNTS.broad),
     ];
-    const uniforms = [noiseGain, ...patternCycles, patternGain];
+    const uniforms = [...gains, ...patternCycles];
     const shader = this.getEffect(GRAIN_SKSL).makeShaderWithChildren(uniforms, noises);
     const paint = createPaint(this.graphics);
     paint.setShader(shader);

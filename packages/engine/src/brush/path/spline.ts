@@ -40,7 +40,7 @@ function flattenSegment(
   const first = getChordDeviation(start, end, startTangent);
   const second = getChordDeviation(start, end, endTangent);
   const deviation = Math.hypot(first.x, first.y) + Math.hypot(second.x, second.y);
-  const stepCount = Math.max(1, Math.ceil(Math.sqrt(deviation / (4 * FLATNESS_TOLERANCE))));
+  const stepCount = Math.max(1, Math.ceil(Math.sqrt(deviation / (8 * FLATNESS_TOLERANCE))));
 
   const points: PathPoint[] = [];
   for (let step = 1; step < stepCount; step++) {

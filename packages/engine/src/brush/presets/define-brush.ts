@@ -25,7 +25,7 @@ const DEFAULT_BRISTLES = {
   shape: "particles",
   particleAlpha: [0.2, 1],
   particleLength: 0.16,
-  layout: "disc",
+  layout: "oval",
   thickness: 0.55,
   toneVariation: 0,
   variesPerDab: false,
@@ -34,6 +34,7 @@ const DEFAULT_BRISTLES = {
 const DEFAULT_SPECKS = {
   ...DEFAULT_BRISTLES,
   particleLength: 0,
+  layout: "disc",
   thickness: 1,
   variesPerDab: true,
 } satisfies Partial<ParticleTip>;
@@ -45,6 +46,8 @@ const DEFAULT_PIGMENT = {
   grainDepth: 0,
   softness: 1,
   opacity: 1,
+  dust: 0,
+  relief: 0,
   pickup: 0,
 } satisfies PigmentMaterial;
 

@@ -1,6 +1,9 @@
 // Lengths are fractions of the dab's diameter. A tip that follows the direction of travel moves
 // along its x axis.
 
+/** How many versions of a tip with random details exist. */
+export const TIP_VARIANT_COUNT = 16;
+
 interface RoundTip {
   readonly shape: "round";
   /** The fraction of the radius that is opaque. */
@@ -21,13 +24,13 @@ export interface ParticleTip {
   readonly particleAlpha: readonly [minimum: number, maximum: number];
   /** Added to each particle's extent along the x axis, so that successive dabs join into streaks. */
   readonly particleLength: number;
-  /** `disc` and `bar` are filled evenly, and `cloud` is densest in the middle. */
-  readonly layout: "disc" | "bar" | "cloud";
+  /** `oval` and `bar` spread evenly across the stroke, and `cloud` is a `disc` with a dense middle. */
+  readonly layout: "oval" | "bar" | "disc" | "cloud";
   /** Extent of the layout along the x axis. */
   readonly thickness: number;
   /** How far a particle can be lighter or darker than the stroke color, from 0 to 1. */
   readonly toneVariation: number;
-  /** Whether each dab has its own layout, rather than each stroke. */
+  /** Whether each dab has its own layout. Otherwise only each particle's load of paint drifts. */
   readonly variesPerDab: boolean;
 }
 

@@ -3,13 +3,15 @@ import type { SkImage, SkPicture } from "@shopify/react-native-skia/lib/module/s
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
 import type { Dab } from "../dabs/dab";
-import type { BrushTip } from "./brush-tip";
+import { getRandomValue } from "../random";
+import { type BrushTip, TIP_VARIANT_COUNT } from "./brush-tip";
+import { SpriteCache } from "./sprite-cache";
 import { recordTipPicture } from "./tip-picture";
 
-export const TIP_VARIANT_COUNT = 8;
-const BUDGET_BYTES = 32 * 1024 * 1024;
-/** Charged per image for its native and JavaScript objects, which outweigh a small tip's pixels. */
-const IMAGE_OVERHEAD_BYTES = 1024;
+// Large images have their own budget, so that adding one never disposes hundreds of small ones.
+const SMALL_BUDGET_BYTES = 8 * 1024 * 1024;
+const LARGE_BUDGET_BYTES = 24 * 1024 * 1024;
+const MAX_SMALL_SIDE = 128;
 
 /** Diameters are 2% apart, which a slow pressure ramp does not show. */
 const DIAMETER_STEP = Math.log(1.02);
@@ -18,12 +20,8 @@ const DIAMETER_OFFSET = 6;
 const DIAMETER_INDEX_COUNT = 512;
 const ANGLE_INDEX_COUNT = 128;
 const MAX_SUBPIXEL_COUNT = 4;
-
-interface Sprite {
-  readonly image: SkImage;
-  readonly side: number;
-  lastUse: number;
-}
+const DABS_PER_BRISTLE_VARIANT = 12;
+const VARIANT_RANDOM_CHANNEL = 15;
 
 /** An image of a dab and the whole-pixel position of its top left corner. */
 export interface Stamp {
@@ -33,16 +31,21 @@ export interface Stamp {
   readonly side: number;
 }
 
-function getByteCount(side: number): number {
-  return side * side * 4 + IMAGE_OVERHEAD_BYTES;
-}
-
 /** Positions per pixel. Rounding to whole pixels shows unless the tip's edge is wide. */
 function getSubpixelCount(tip: BrushTip, diameter: number): number {
   const edgeWidth =
     tip.shape === "round" ? diameter * Math.max(1 - tip.hardness, 0.1) : diameter / 4;
   if (edgeWidth < 8) return MAX_SUBPIXEL_COUNT;
   return edgeWidth < 32 ? 2 : 1;
+}
+
+function getTipVariant(tip: BrushTip, dabIndex: number, seed: number): number {
+  if (tip.shape === "round" || tip.shape === "nib" || tip.shape === "beam") return 0;
+  const isBristleTip = tip.shape === "particles" && !tip.variesPerDab;
+  const start =
+    getRandomValue(seed, isBristleTip ? 0 : dabIndex, VARIANT_RANDOM_CHANNEL) * TIP_VARIANT_COUNT;
+  const drift = isBristleTip ? dabIndex / DABS_PER_BRISTLE_VARIANT : 0;
+  return Math.floor(start + drift) % TIP_VARIANT_COUNT;
 }
 
 function getAngleIndex(angle: number, diameter: number): number {
@@ -60,16 +63,20 @@ function getAngleIndex(angle: number, diameter: number): number {
  * untransformed image many times faster than it samples a transformed one.
  */
 export class TipCache {
-  byteCount = 0;
   private readonly tipIndexes = new Map<BrushTip, number>();
   private readonly pictures = new Map<number, SkPicture>();
-  private readonly sprites = new Map<number, Sprite>();
-  private useCount = 0;
+  private readonly smallSprites = new SpriteCache(SMALL_BUDGET_BYTES);
+  private readonly largeSprites = new SpriteCache(LARGE_BUDGET_BYTES);
 
   constructor(private readonly graphics: Graphics) {}
 
+  get byteCount(): number {
+    return this.smallSprites.byteCount + this.largeSprites.byteCount;
+  }
+
   /** The image is borrowed, and valid until the next call. */
-  getStamp(tip: BrushTip, variant: number, dab: Dab): Stamp {
+  getStamp(tip: BrushTip, dab: Dab, seed: number): Stamp {
+    const variant = getTipVariant(tip, dab.index, seed);
     const diameterIndex = Math.round(
       Math.log(Math.max(dab.diameter, 1) + DIAMETER_OFFSET) / DIAMETER_STEP,
     );
@@ -92,47 +99,42 @@ export class TipCache {
     key = (key + fractionY) * MAX_SUBPIXEL_COUNT;
 
     const radius = Math.ceil(diameter / 2);
-    let sprite = this.sprites.get(key);
-    if (sprite === undefined) {
-      const picture = this.getPicture(pictureKey, tip, variant);
+    const side = 2 * radius + (subpixelCount > 1 ? 1 : 0);
+    const sprites = side > MAX_SMALL_SIDE ? this.largeSprites : this.smallSprites;
+    let image = sprites.getImage(key);
+    if (image === undefined) {
       const angle = (2 * Math.PI * angleIndex) / ANGLE_INDEX_COUNT;
-      const cosine = diameter * Math.cos(angle);
-      const sine = diameter * Math.sin(angle);
-      const sign = isMirrored ? -1 : 1;
-      const side = 2 * radius + (subpixelCount > 1 ? 1 : 0);
-      const image = renderImage(this.graphics, { width: side, height: side }, (canvas) => {
-        const firstRow = [cosine, -sine * sign, radius + fractionX];
-        const secondRow = [sine, cosine * sign, radius + fractionY];
-        canvas.concat([...firstRow, ...secondRow, 0, 0, 1]);
-        canvas.drawPicture(picture);
-      });
-      sprite = { image, side, lastUse: 0 };
-      this.addSprite(key, sprite);
+      const placement = {
+        x: radius + fractionX,
+        y: radius + fractionY,
+        diameter,
+        angle,
+        isMirrored,
+      };
+      image = this.renderSprite(this.getPicture(pictureKey, tip, variant), side, placement);
+      sprites.addImage(key, image, side);
     }
-    sprite.lastUse = ++this.useCount;
-    const { image, side } = sprite;
     return { image, side, x: Math.floor(centerX) - radius, y: Math.floor(centerY) - radius };
   }
 
-  /** Evicts the least recently used images until at most `maxByteCount` bytes remain. */
-  evictSprites(maxByteCount: number): void {
-    const entries = [...this.sprites].sort(
-      ([, first], [, second]) => first.lastUse - second.lastUse,
-    );
-    for (const [key, { image, side }] of entries) {
-      if (this.byteCount <= maxByteCount) return;
-      this.sprites.delete(key);
-      this.byteCount -= getByteCount(side);
-      image.dispose();
-    }
+  evictImages(): void {
+    this.smallSprites.evictImages(0);
+    this.largeSprites.evictImages(0);
   }
 
-  private addSprite(key: number, sprite: Sprite): void {
-    const byteCount = getByteCount(sprite.side);
-    // Evicting a quarter at once spreads the cost of sorting over many insertions.
-    if (this.byteCount + byteCount > BUDGET_BYTES) this.evictSprites(BUDGET_BYTES * 0.75);
-    this.sprites.set(key, sprite);
-    this.byteCount += byteCount;
+  private renderSprite(
+    picture: SkPicture,
+    side: number,
+    placement: Omit<Dab, "index" | "alpha">,
+  ): SkImage {
+    const { x, y, diameter, angle, isMirrored } = placement;
+    const cosine = diameter * Math.cos(angle);
+    const sine = diameter * Math.sin(angle);
+    const sign = isMirrored ? -1 : 1;
+    return renderImage(this.graphics, { width: side, height: side }, (canvas) => {
+      canvas.concat([cosine, -sine * sign, x, sine, cosine * sign, y, 0, 0, 1]);
+      canvas.drawPicture(picture);
+    });
   }
 
   private getTipIndex(tip: BrushTip): number {

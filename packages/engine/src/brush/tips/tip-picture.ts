@@ -7,13 +7,13 @@ import {
   TileMode,
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import type { Point } from "../../geometry/point";
 import { interpolateValue } from "../../geometry/scalar";
 import { recordPicture } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { getRandomValue } from "../random";
 import type { BrushTip, ParticleTip } from "./brush-tip";
 import { getNibOutline } from "./nib-outline";
+import { createParticle } from "./particles";
 
 const TIP_BOUNDS = { x: -1, y: -1, width: 2, height: 2 };
 const FALLOFF_STOP_COUNT = 12;
@@ -76,34 +76,11 @@ function drawRoundTip(context: TipContext, hardness: number): void {
   drawGradientDisc(context, 0.5, colors, positions);
 }
 
-/** Returns a position inside the circle of radius 1, from two uniform random values. */
-function getParticlePosition(
-  { layout, thickness }: ParticleTip,
-  first: number,
-  second: number,
-): Point {
-  if (layout === "bar") {
-    return { x: (2 * second - 1) * thickness, y: (2 * first - 1) * Math.sqrt(1 - thickness ** 2) };
-  }
-  const radius = layout === "disc" ? Math.sqrt(first) : Math.sqrt(1 - (1 - first) ** 0.25);
-  const angle = 2 * Math.PI * second;
-  return { x: radius * Math.cos(angle) * thickness, y: radius * Math.sin(angle) };
-}
-
 function drawParticleTip({ canvas, paint, variant }: TipContext, tip: ParticleTip): void {
   for (let index = 0; index < tip.particleCount; index++) {
-    // Stratified, so that every layout reaches the tip's full width.
-    const stratum = (index + getRandomValue(variant, index, 0)) / tip.particleCount;
-    const position = getParticlePosition(tip, stratum, getRandomValue(variant, index, 1));
-    // Cubed, so that small particles outnumber large ones.
-    const height = interpolateValue(...tip.particleSize, getRandomValue(variant, index, 2) ** 3);
-    const width = height + tip.particleLength;
-    const alpha = interpolateValue(...tip.particleAlpha, getRandomValue(variant, index, 3));
-    const tone = tip.toneVariation * (2 * getRandomValue(variant, index, 4) - 1);
-    const x = (position.x * (1 - height) - width) / 2;
-    const y = (position.y * (1 - height) - height) / 2;
+    const { bounds, alpha, tone } = createParticle(tip, variant, index);
     paint.setColor(encodeCoverage(alpha, tone));
-    canvas.drawOval({ x, y, width, height }, paint);
+    canvas.drawOval(bounds, paint);
   }
 }
 
@@ -113,7 +90,7 @@ function drawBeamTip(context: TipContext): void {
 }
 
 function drawStarRays(context: TipContext, radius: number, color: SkColor): void {
-  const waist = radius * 0.04;
+  const waist = radius * 0.01;
   context.paint.setColor(color);
   drawShape(context, (builder) =>
     builder
@@ -138,11 +115,11 @@ function drawStarTip(context: TipContext): void {
     context.canvas.rotate(-45, 0, 0);
   }
   drawStarRays(context, 0.5, encodeCoverage(1, 0.1));
-  drawStarRays(context, 0.24, encodeCoverage(1, 0.9));
+  drawStarRays(context, 0.15, encodeCoverage(1, 0.85));
 }
 
 function drawLensTip(context: TipContext): void {
-  const tone = 0.45 * getRandomValue(context.variant, 0, 0);
+  const tone = 0.35 * getRandomValue(context.variant, 0, 0);
   const hueShift = getRandomValue(context.variant, 0, 1);
   const blur = interpolateValue(0.03, 0.3, getRandomValue(context.variant, 0, 2) ** 2);
   const colors = [0.6, 0.7, 1 - blur, 0].map((alpha) => encodeCoverage(alpha, tone, hueShift));
