@@ -6,6 +6,7 @@ import type { Graphics } from "../../graphics/graphics";
 import { getBrushResources } from "../brush-resources";
 import type { StrokeBuffer } from "../buffer/stroke-buffer";
 import type { StrokeOptions } from "../stroke-options";
+import type { BrushTip } from "../tips/brush-tip";
 import type { TipCache } from "../tips/tip-cache";
 import { type Dab, type DabRenderer, getDabBounds } from "./dab";
 
