@@ -1,0 +1,140 @@
+import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { updateLayer } from "@filbert/engine/layers/layer-commands";
+import { readCompositePixel } from "@filbert/engine/testing/pixels";
+import { createTestArtwork, openFileCopy } from "@filbert/engine/testing/test-editor";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { createTestServices, renderApp } from "../testing/render-app";
+import { useCanvasPreferences } from "./canvas-preferences";
+
+// expo-router's test library installs Reanimated's mock, whose shared values do not persist.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+const BLACK = [0, 0, 0, 255];
+const TRANSPARENT = [0, 0, 0, 0];
+
+/** Opens a 512 px artwork in a viewport of the same size, so that a point is a canvas pixel. */
+async function renderCanvas() {
+  const services = createTestServices();
+  const { id } = await createTestArtwork(services);
+  await renderApp({ url: `/artwork/${id}`, services });
+  await fireEvent(await screen.findByTestId("canvas-viewport"), "layout", {
+    nativeEvent: { layout: { x: 0, y: 0, width: 512, height: 512 } },
+  });
+  return { services, editor: await openArtworkEditor(services, id) };
+}
+
+function getGestureConfig() {
+  return getByGestureTestId("canvas-gesture").config;
+}
+
+function createTouchEvent(x) {
+  return { changedTouches: [{ id: 0, x, y: 100 }] };
+}
+
+/** Drags a stylus along y = 100 without lifting it. */
+async function dragStylus() {
+  const config = getGestureConfig();
+  const panEvent = { stylusData: { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 } };
+  await act(() => {
+    config.onTouchesDown(createTouchEvent(50));
+    config.onBegin(panEvent);
+    for (const x of [150, 250, 350]) {
+      config.onTouchesMove(createTouchEvent(x));
+      config.onUpdate(panEvent);
+    }
+  });
+}
+
+async function liftStylus() {
+  await act(() => {
+    getGestureConfig().onTouchesUp(createTouchEvent(350));
+    getGestureConfig().onFinalize();
+  });
+}
+
+async function renderAppLeftOnCanvas(services, openArtworkId) {
+  await useCanvasPreferences.loadState(services.keyValueStore);
+  useCanvasPreferences.setState({ openArtworkId });
+  await renderApp({ services });
+}
+
+/** Returns the names of the functions that `worklet` captures, at any depth, and are not worklets. */
+function findRemoteFunctionNames(worklet) {
+  return Object.values(worklet.__closure ?? {})
+    .filter((value) => typeof value === "function")
+    .flatMap((value) => (value.__workletHash ? findRemoteFunctionNames(value) : [value.name]));
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+test("the gesture's worklets reach the JavaScript thread only to dispatch a command", async () => {
+  await renderCanvas();
+
+  const names = findRemoteFunctionNames(getGestureConfig().onBegin);
+
+  expect(new Set(names)).toEqual(new Set(["scheduleOnRN", "dispatchCommand"]));
+});
+
+test("leaving the foreground saves a stroke that is under way", async () => {
+  const { editor } = await renderCanvas();
+  await dragStylus();
+
+  const changeCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
+  await act(() => changeCalls.forEach(([, listener]) => listener("background")));
+
+  await waitFor(async () =>
+    expect(readCompositePixel(await openFileCopy(editor), 200, 100)).toEqual(BLACK),
+  );
+});
+
+test("a hold at the end of a stroke snaps it with a haptic tick", async () => {
+  const { services } = await renderCanvas();
+  const playTick = jest.spyOn(services.haptics, "playTick");
+
+  await dragStylus();
+
+  expect(await screen.findByText("Line · drag to resize")).toBeOnTheScreen();
+  expect(playTick).toHaveBeenCalledTimes(1);
+});
+
+test("painting on a hidden layer paints nothing and offers to show it", async () => {
+  const { editor } = await renderCanvas();
+  const { revision, activeLayerId } = editor.store.getState();
+  await act(() => editor.commit(updateLayer(revision, activeLayerId, { visible: false })));
+
+  await dragStylus();
+  await liftStylus();
+  await fireEvent.press(await screen.findByRole("button", { name: "Show layer" }));
+
+  expect(editor.store.getState().revision.layers[0].visible).toBe(true);
+  expect(readCompositePixel(editor, 200, 100)).toEqual(TRANSPARENT);
+});
+
+test("a launch returns to the canvas on which the app was left", async () => {
+  const services = createTestServices();
+  const { id } = await createTestArtwork(services);
+
+  await renderAppLeftOnCanvas(services, id);
+
+  expect(await screen.findByRole("button", { name: "Brush" })).toBeOnTheScreen();
+});
+
+test("after leaving the canvas, the next launch has no artwork to return to", async () => {
+  await renderCanvas();
+
+  await fireEvent.press(screen.getByRole("button", { name: "Gallery" }));
+
+  await waitFor(() => expect(useCanvasPreferences.getState().openArtworkId).toBeNull());
+});
+
+test("an artwork that fails to open shows an error and is not opened at the next launch", async () => {
+  const services = createTestServices();
+
+  await renderAppLeftOnCanvas(services, services.createId());
+
+  expect(await screen.findByText("This artwork can't be opened")).toBeOnTheScreen();
+  expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
+});
