@@ -45,6 +45,7 @@ export function ArtworkGrid({ entries, listedAtMs, onOpenMenu }: ArtworkGridProp
       numColumns={columnCount}
       estimatedItemSize={ESTIMATED_CARD_HEIGHT_PT}
       recycleItems={false}
+      showImmediately
       contentContainerStyle={CONTENT_STYLE}
       style={{ flex: 1 }}
     />
