@@ -23,7 +23,7 @@ import { activatePro, expirePro, getPaywallHeading } from "./support/subscriptio
 
 const FINGER = { kind: "finger" } as const;
 const BLACK = [0, 0, 0];
-const TOP_POINT = { x: 256, y: 40 };
+const CENTER = { x: 256, y: 256 };
 
 async function addLayers(page: Page, layerCount: number) {
   for (let index = 0; index < layerCount; index++) await pressButton(page, "Add layer");
@@ -71,7 +71,7 @@ test("a clipped Multiply layer shows only over the lower layer's pixels", async 
     [110, 256, 480].map((x) => ({ x, y: 256 })),
   );
 
-  await expectPixel(canvas, { x: 256, y: 256 }, [0, 255, 0]);
+  await expectPixel(canvas, CENTER, [0, 255, 0]);
   await expectPixel(canvas, { x: 350, y: 256 }, WHITE);
 });
 
@@ -92,7 +92,7 @@ test("a five-layer artwork opens and paints after Pro expires", async ({ page })
     [110, 256, 400].map((x) => ({ x, y: 256 })),
   );
 
-  await expectPixel(canvas, { x: 256, y: 256 }, BLACK);
+  await expectPixel(canvas, CENTER, BLACK);
   await openLayers(page);
   await expect(getLayersSheet(page)).toContainText("5/3");
 });
@@ -109,12 +109,12 @@ test("an opacity drag shows at once and is one undo step", async ({ page }) => {
   }));
 
   await dragPointer(page, points, FINGER);
-  await expectPixel(await locateCanvas(page), TOP_POINT, [128, 128, 128]);
+  await expectPixel(canvas, CENTER, [128, 128, 128]);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
   await closeLayers(page);
   await pressButton(page, "Undo");
 
-  await expectPixel(canvas, TOP_POINT, BLACK);
+  await expectPixel(canvas, CENTER, BLACK);
 });
 
 test("dragging a row reorders the layers", async ({ page }) => {
