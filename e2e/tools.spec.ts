@@ -37,7 +37,7 @@ async function fillRectangle() {
 }
 
 async function openTransform() {
-  await selectMenuItem(canvas.page, "Transform");
+  await pressButton(canvas.page, "Transform");
   await expect(getButton(canvas.page, "Rotate 90°")).toBeEnabled();
 }
 
@@ -92,6 +92,7 @@ test("Transform drops a pinch on Cancel, and keeps a stretch on a change of tool
 }) => {
   const belowCenter = { x: 256, y: 298 };
   await fillRectangle();
+  await pressButton(page, "Lasso");
 
   await openTransform();
   await pinchFingers(
