@@ -74,13 +74,14 @@ function PlanOption({ product, isSelected, isDisabled, onPress }: PlanOptionProp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  group: { flexDirection: "row", gap: theme.space.sm },
+  // The options stack when long prices or large text do not fit side by side.
+  group: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
   option: {
     backgroundColor: theme.colors.card,
     borderColor: theme.colors.border,
     borderRadius: theme.radius.card,
     borderWidth: 1.5,
-    flex: 1,
+    flexGrow: 1,
     gap: theme.space.xs,
     padding: theme.space.md,
   },
