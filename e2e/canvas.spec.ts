@@ -9,6 +9,7 @@ import {
   getButton,
   locateCanvas,
   pressButton,
+  selectMenuItem,
   setSlider,
   type TestCanvas,
   WHITE,
@@ -102,6 +103,22 @@ test("a four-finger tap enters full screen, which has a visible way out", async 
   await pressButton(page, "Exit full screen");
 
   await expect(getButton(page, "Undo")).toBeDisabled();
+});
+
+test("navigating away commits a pending transform", async ({ page }) => {
+  await drawStroke(canvas, createRow(150));
+  await drawStroke(canvas, createRow(256));
+  await selectMenuItem(page, "Transform");
+  await drawStroke(
+    canvas,
+    [200, 280, 350].map((y) => ({ x: 256, y })),
+  );
+  await expectPixel(canvas, { x: 256, y: 406 }, BLACK);
+
+  await page.goBack();
+  await pressButton(page, "Open Untitled");
+
+  await expectPixel(await locateCanvas(page), { x: 256, y: 406 }, BLACK);
 });
 
 test("work painted on a full disk is kept, saved later and on screen after a restart", async ({

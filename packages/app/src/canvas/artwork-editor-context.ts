@@ -1,12 +1,26 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { createContext, use } from "react";
 
-export const ArtworkEditorContext = createContext<ArtworkEditor | null>(null);
+import type { ToolController } from "./tool-controller";
+
+export interface OpenArtwork {
+  readonly editor: ArtworkEditor;
+  readonly controller: ToolController;
+}
+
+export const OpenArtworkContext = createContext<OpenArtwork | null>(null);
+
+function useOpenArtworkContext(): OpenArtwork {
+  const artwork = use(OpenArtworkContext);
+  if (artwork === null) throw new Error("the component requires an OpenArtworkContext ancestor");
+  return artwork;
+}
 
 /** Returns the open artwork's editor on any route below `/artwork/[id]`. */
 export function useArtworkEditor(): ArtworkEditor {
-  const editor = use(ArtworkEditorContext);
-  if (editor === null)
-    throw new Error("useArtworkEditor requires an ArtworkEditorContext ancestor");
-  return editor;
+  return useOpenArtworkContext().editor;
+}
+
+export function useToolController(): ToolController {
+  return useOpenArtworkContext().controller;
 }

@@ -1,4 +1,3 @@
-import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { ArtworkVersionError } from "@filbert/engine/storage/storage-errors";
 import { startTimelapseRecording } from "@filbert/engine/timelapse/recorder";
 import { Stack, useLocalSearchParams } from "expo-router";
@@ -10,7 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "../components/ui/screen";
 import { ErrorState, LoadingState } from "../components/ui/status-view";
 import { launchTheme } from "../styles/launch-theme";
-import { ArtworkEditorContext } from "./artwork-editor-context";
+import { type OpenArtwork, OpenArtworkContext } from "./artwork-editor-context";
 import { useOpenArtwork } from "./use-open-artwork";
 
 const SCREEN_OPTIONS = {
@@ -59,10 +58,11 @@ function ArtworkLoader({ artworkId, onRetry }: ArtworkLoaderProps) {
       </Screen>
     );
   }
-  return <ArtworkStack editor={result.editor} />;
+  return <ArtworkStack artwork={result.artwork} />;
 }
 
-function ArtworkStack({ editor }: { readonly editor: ArtworkEditor }) {
+function ArtworkStack({ artwork }: { readonly artwork: OpenArtwork }) {
+  const { editor } = artwork;
   useEffect(() => startTimelapseRecording(editor), [editor]);
 
   useEffect(() => {
@@ -75,9 +75,9 @@ function ArtworkStack({ editor }: { readonly editor: ArtworkEditor }) {
   }, [editor]);
 
   return (
-    <ArtworkEditorContext value={editor}>
+    <OpenArtworkContext value={artwork}>
       <Stack screenOptions={SCREEN_OPTIONS} />
-    </ArtworkEditorContext>
+    </OpenArtworkContext>
   );
 }
 

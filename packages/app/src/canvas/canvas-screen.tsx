@@ -10,7 +10,7 @@ import { useShallow } from "zustand/react/shallow";
 import { interceptBackButton } from "../components/ui/back-button";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
-import { useArtworkEditor } from "./artwork-editor-context";
+import { useArtworkEditor, useToolController } from "./artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
 import { CanvasSheets } from "./controls/canvas-sheets";
@@ -18,7 +18,7 @@ import { DrawingSurface } from "./surface/drawing-surface";
 import { PalmBlocker } from "./surface/palm-blocker";
 import { useCanvasView } from "./surface/use-canvas-view";
 import { isBrushTool, type ToolController } from "./tool-controller";
-import { useToolController } from "./use-tool-controller";
+import { useToolInterruptions } from "./use-tool-interruptions";
 
 /** Android's Back leaves one level at a time: full screen, then a tool, then the canvas. */
 function handleBackButton(controller: ToolController): void {
@@ -39,6 +39,7 @@ export function CanvasScreen() {
   const isFocused = useIsFocused();
   const controller = useToolController();
   const canvasView = useCanvasView(canvasSize);
+  useToolInterruptions(controller);
 
   useEffect(
     () => (isFocused ? interceptBackButton(() => handleBackButton(controller)) : undefined),

@@ -146,8 +146,10 @@ export class ToolController {
     this.enqueueTask(() => this.releasePinch());
   }
 
-  dispose(): void {
-    this.runAfterCommit(() => this.tool.dispose?.());
+  /** Resolves once pending work is committed, after which the editor can be closed. */
+  async dispose(): Promise<void> {
+    await new Promise<void>((resolve) => this.runAfterCommit(resolve));
+    this.tool.dispose?.();
   }
 
   private get tool(): CanvasTool {

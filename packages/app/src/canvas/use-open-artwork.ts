@@ -1,18 +1,45 @@
-import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { closeArtworkEditor, openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { useQueryClient } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useEffect, useState } from "react";
 
-import { showToast } from "../components/ui/toast";
+import { dismissToast, showToast } from "../components/ui/toast";
+import { GALLERY_QUERY_KEY } from "../gallery/gallery-query";
+import type { Services } from "../services/services";
 import { useServices } from "../services/services-context";
+import type { OpenArtwork } from "./artwork-editor-context";
 import { useCanvasPreferences } from "./canvas-preferences";
+import { resetCanvasStore } from "./canvas-store";
+import { ToolController } from "./tool-controller";
+import { createTool } from "./tools/create-tool";
 
 type OpenResult =
   | { readonly status: "pending" }
-  | { readonly status: "open"; readonly editor: ArtworkEditor }
+  | { readonly status: "open"; readonly artwork: OpenArtwork }
   | { readonly status: "failed"; readonly error: unknown };
 
-async function closeArtwork(editor: ArtworkEditor): Promise<void> {
+function reportToolError(error: unknown): void {
+  console.error("canvas tool failed", error);
+  showToast({ message: t("canvas.notices.editFailed"), isError: true });
+}
+
+async function openArtwork(services: Services, artworkId: string): Promise<OpenResult> {
+  try {
+    const editor = await openArtworkEditor(services, artworkId);
+    const controller = new ToolController({
+      editor,
+      services,
+      createTool,
+      onError: reportToolError,
+    });
+    return { status: "open", artwork: { editor, controller } };
+  } catch (error) {
+    return { status: "failed", error };
+  }
+}
+
+async function closeArtwork({ editor, controller }: OpenArtwork): Promise<void> {
+  await controller.dispose();
   await closeArtworkEditor(editor);
   const { artwork, saveStatus } = editor.store.getState();
   if (saveStatus === "storageFull" || saveStatus === "failed") {
@@ -26,27 +53,30 @@ async function closeArtwork(editor: ArtworkEditor): Promise<void> {
 /** Keeps an artwork open while the component is mounted. It is a resource, so it is not a query. */
 export function useOpenArtwork(artworkId: string): OpenResult {
   const services = useServices();
+  const queryClient = useQueryClient();
   const [result, setResult] = useState<OpenResult>({ status: "pending" });
 
   useEffect(() => {
     let isMounted = true;
-    const opening = openArtworkEditor(services, artworkId).then(
-      (editor): OpenResult => ({ status: "open", editor }),
-      (error: unknown): OpenResult => ({ status: "failed", error }),
-    );
+    const opening = openArtwork(services, artworkId);
     void opening.then((opened) => {
       if (!isMounted) return;
+      resetCanvasStore();
       setResult(opened);
       useCanvasPreferences.setState({ openArtworkId: opened.status === "open" ? artworkId : null });
     });
     return () => {
       isMounted = false;
       useCanvasPreferences.setState({ openArtworkId: null });
+      // The action of a notice would otherwise outlive the editor.
+      dismissToast();
       void opening.then(async (opened) => {
-        if (opened.status === "open") await closeArtwork(opened.editor);
+        if (opened.status !== "open") return;
+        await closeArtwork(opened.artwork);
+        await queryClient.invalidateQueries({ queryKey: GALLERY_QUERY_KEY });
       });
     };
-  }, [services, artworkId]);
+  }, [services, queryClient, artworkId]);
 
   return result;
 }
