@@ -15,7 +15,9 @@ export interface TestCanvas {
 }
 
 async function readViewport(page: Page) {
-  return (await page.getByTestId("canvas-viewport").boundingBox())!;
+  const viewport = page.getByTestId("canvas-viewport");
+  await viewport.waitFor();
+  return (await viewport.boundingBox())!;
 }
 
 /** Waits for the fitted Canvas screen, for example after opening an artwork or restarting the app. */

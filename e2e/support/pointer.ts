@@ -24,7 +24,7 @@ function getSession(page: Page) {
 }
 
 /** Sends one event for all of `points`, whose indexes are the touch ids. */
-export async function sendTouches(page: Page, phase: "down" | "move" | "up", points: Point[]) {
+async function sendTouches(page: Page, phase: "down" | "move" | "up", points: Point[]) {
   const session = await getSession(page);
   await session.send("Input.dispatchTouchEvent", {
     type: TOUCH_EVENT_TYPES[phase],

@@ -8,10 +8,9 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
+import { createBrushTool } from "./tools/brush-tool";
 
-// expo-router's test library installs Reanimated's mock, whose shared values do not persist.
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
-
+const STYLUS_POSE = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
 const BLACK = [0, 0, 0, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
@@ -37,7 +36,7 @@ function createTouchEvent(x) {
 /** Drags a stylus along y = 100 without lifting it. */
 async function dragStylus() {
   const config = getGestureConfig();
-  const panEvent = { stylusData: { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 } };
+  const panEvent = { stylusData: STYLUS_POSE };
   await act(() => {
     config.onTouchesDown(createTouchEvent(50));
     config.onBegin(panEvent);
@@ -98,6 +97,21 @@ test("a hold at the end of a stroke snaps it with a haptic tick", async () => {
 
   expect(await screen.findByText("Line · drag to resize")).toBeOnTheScreen();
   expect(playTick).toHaveBeenCalledTimes(1);
+});
+
+test("with Shape Snap turned off, a hold leaves the stroke freehand", async () => {
+  const { editor, services } = await renderCanvas();
+  const playTick = jest.spyOn(services.haptics, "playTick");
+  const tool = createBrushTool({ editor, services });
+  const start = { ...STYLUS_POSE, kind: "stylus", x: 50, y: 100, timeMs: 0, viewScale: 1 };
+  const end = { ...start, x: 350, timeMs: 300 };
+
+  await fireEvent.press(screen.getByRole("button", { name: "Shape Snap", selected: true }));
+  tool.beginPointer(start);
+  tool.movePointer(end);
+  tool.holdPointer(end, true);
+
+  expect(playTick).not.toHaveBeenCalled();
 });
 
 test("painting on a hidden layer paints nothing and offers to show it", async () => {

@@ -2,7 +2,7 @@ import type { Point } from "../geometry/point";
 import type { PointPair } from "../view/pinch";
 
 /** A mouse counts as a finger. */
-export type PointerKind = "finger" | "stylus";
+type PointerKind = "finger" | "stylus";
 
 export interface StylusPose {
   /** From 0 to 1. */

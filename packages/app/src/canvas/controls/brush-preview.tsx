@@ -20,7 +20,7 @@ export function BrushPreview({ diameter, opacity }: BrushPreviewProps) {
   const side = Math.min(diameter, MAX_DIAMETER_PT);
   return (
     <View pointerEvents="none" style={styles.area}>
-      <View testID="brush-preview" style={[styles.outline, { width: side, height: side }]}>
+      <View style={[styles.outline, { width: side, height: side }]}>
         <View style={[styles.dab, { backgroundColor: isPainting ? color : "gray", opacity }]} />
       </View>
     </View>
