@@ -5,12 +5,19 @@ import "../i18n/i18next";
 import "../styles/unistyles";
 import { configure } from "@testing-library/react-native";
 
+import { useDialogQueue } from "../components/ui/dialog-requests";
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 // expo-router's test library installs Reanimated's mock, whose shared values lack `get` and `set`.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+// Metro bundles these packages' source. In their CommonJS builds, worklets capture whole modules.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+jest.mock("reanimated-color-picker", () => jest.requireActual("reanimated-color-picker/lib/src"));
+
+beforeEach(() => useDialogQueue.setState({ entries: [] }));
 
 // SystemBars updates in an immediate after it unmounts, which must not outlive the environment.
 afterAll(() => new Promise((resolve) => setImmediate(resolve)));
