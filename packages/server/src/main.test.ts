@@ -26,13 +26,18 @@ it("completes exactly 80 of 200 concurrent requests across two processes", async
     Array.from({ length: 20 }, (_, index) => createProUser(servers[index % 2].url, "shared")),
   );
 
-  const outcomes = await Promise.all(
+  const submissions = await Promise.all(
     Array.from({ length: 200 }, async (_, index) => {
       const device = devices[index % devices.length];
       const { id, error } = await (await device.sendJob()).json();
-      return error?.code ?? (await device.waitForJob(id)).status;
+      return { device, id, error };
     }),
   );
+  // Polling 80 jobs at once would take more processor time than running them.
+  const outcomes = [];
+  for (const { device, id, error } of submissions) {
+    outcomes.push(error?.code ?? (await device.waitForJob(id)).status);
+  }
 
   expect(outcomes.filter((outcome) => outcome === "done")).toHaveLength(80);
   expect(outcomes.filter((outcome) => outcome === "quota_exceeded")).toHaveLength(120);
