@@ -6,7 +6,7 @@ import { SubscriptionRequiredError } from "@filbert/server/api-errors";
 import type { AccountService } from "@filbert/server/services";
 
 import { parseFakePurchaseToken } from "../fake-receipt";
-import type { MemoryState } from "./memory-state";
+import { cancelMemoryJob, type MemoryState } from "./memory-state";
 
 export class MemoryAccountService implements AccountService {
   constructor(private readonly state: MemoryState) {}
@@ -39,6 +39,7 @@ export class MemoryAccountService implements AccountService {
   async deleteUser(userId: string): Promise<void> {
     const { state } = this;
     state.purchasesByUserId.delete(userId);
+    state.jobs.filter((job) => job.userId === userId).forEach(cancelMemoryJob);
     state.jobs = state.jobs.filter((job) => job.userId !== userId);
     state.reports = state.reports.filter((report) => report.userId !== userId);
     state.canceledRequests = state.canceledRequests.filter((request) => request.userId !== userId);

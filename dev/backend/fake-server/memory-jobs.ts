@@ -14,7 +14,7 @@ import { getImageLayout } from "@filbert/server/models/image-layout";
 import type { JobService, JobSubmission } from "@filbert/server/services";
 
 import { renderFakeImage } from "../fake-image";
-import type { MemoryJob, MemoryState, RequestKey } from "./memory-state";
+import { cancelMemoryJob, type MemoryJob, type MemoryState, type RequestKey } from "./memory-state";
 
 const RESULT_LONG_SIDE_PX = 1024;
 
@@ -72,9 +72,7 @@ export class MemoryJobService implements JobService {
   async cancelRequest(userId: string, idempotencyKey: string): Promise<void> {
     this.state.canceledRequests.push({ userId, idempotencyKey });
     const job = findByKey(this.state.jobs, userId, idempotencyKey);
-    if (!job || job.isDownloaded || job.status === "blocked") return;
-    if (job.status === "done" && job.subscription.usedCount > 0) job.subscription.usedCount -= 1;
-    job.status = "failed";
+    if (job) cancelMemoryJob(job);
   }
 
   /** Gives each pending job its subscription's selected outcome, unless the job has timed out. */

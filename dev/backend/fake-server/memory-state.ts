@@ -29,6 +29,13 @@ interface MemoryReport extends ReportRecord {
   readonly image: Buffer;
 }
 
+/** Fails a pending job, or refunds a done job whose result was never downloaded. */
+export function cancelMemoryJob(job: MemoryJob): void {
+  if (job.isDownloaded || job.status === "blocked") return;
+  if (job.status === "done" && job.subscription.usedCount > 0) job.subscription.usedCount -= 1;
+  job.status = "failed";
+}
+
 /** The fake server's records. They last as long as the process, so nothing in them expires. */
 export class MemoryState {
   readonly purchasesByUserId = new Map<string, FakeSubscription>();

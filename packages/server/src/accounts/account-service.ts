@@ -3,9 +3,11 @@ import { ApiError } from "@filbert/protocol/errors";
 
 import { SubscriptionRequiredError } from "../api-errors";
 import type { Database } from "../database/tables";
+import { cancelUndeliveredJobs } from "../jobs/job-transitions";
 import type { RateLimits } from "../rate-limits";
 import type { AccountService } from "../services";
 import type { ReceiptVerifier, SubscriptionStatus } from "../stores/store-subscription";
+import { lockUser } from "./lock-user";
 import { getQuota } from "./quota";
 import { getPeriodStart } from "./quota-period";
 import { findOrCreateSubscription } from "./subscription-keys";
@@ -83,7 +85,11 @@ export class PostgresAccountService implements AccountService {
 
   /** Foreign keys cascade to the user's jobs, images and reports. The quota is not the user's. */
   async deleteUser(userId: string): Promise<void> {
-    await this.database.deleteFrom("users").where("id", "=", userId).execute();
+    await this.database.transaction().execute(async (transaction) => {
+      await lockUser(transaction, userId);
+      await cancelUndeliveredJobs(transaction, userId);
+      await transaction.deleteFrom("users").where("id", "=", userId).execute();
+    });
   }
 
   private async findVerifiedUser(userId: string): Promise<User | undefined> {

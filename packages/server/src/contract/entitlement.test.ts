@@ -2,7 +2,7 @@ import { createProUser, TestUser } from "@filbert/dev/backend/test-user";
 import { expect, it } from "vitest";
 
 import { describeContract, setControls } from "../testing/contract";
-import { readError } from "../testing/responses";
+import { readBytes, readError } from "../testing/responses";
 
 const PAST_DATE = "2020-01-01T00:00:00.000Z";
 
@@ -100,11 +100,23 @@ describeContract((server) => {
 
   it("keeps the subscription and its quota after the user is deleted", async () => {
     const user = await createProUser(server.url);
-    await user.runJob();
+    const job = await user.runJob();
+    await readBytes(await user.sendRequest("GET", job.resultUrl));
     await user.sendRequest("DELETE", "/me");
 
     const newUser = await createProUser(server.url, user.subscriptionId);
 
     expect(await newUser.getEntitlement()).toMatchObject({ tier: "pro", assistUsed: 1 });
+  });
+
+  it("refunds a result that was never downloaded when the user is deleted", async () => {
+    const user = await createProUser(server.url);
+    await setControls(user, { assistUsed: 5 });
+    await user.runJob();
+
+    await user.sendRequest("DELETE", "/me");
+
+    const newUser = await createProUser(server.url, user.subscriptionId);
+    expect(await newUser.getUsedCount()).toBe(5);
   });
 });

@@ -1,6 +1,7 @@
 import type { AssistJob } from "@filbert/protocol/assist";
 import { ASSIST_QUOTA } from "@filbert/protocol/limits";
 
+import { lockUser } from "../accounts/lock-user";
 import { lockQuota } from "../accounts/quota";
 import {
   IdempotencyKeyReusedError,
@@ -18,16 +19,6 @@ import { cancelJob, rejectJob, selectActiveJobs } from "./job-transitions";
 import { computeRequestHash } from "./request-hash";
 
 const JOB_COLUMNS = ["id", "mode", "status", "createdAt"] as const;
-
-/** Serializes one user's job creation, cancellation and deletion. */
-function lockUser(transaction: DatabaseTransaction, userId: string) {
-  return transaction
-    .selectFrom("users")
-    .select("subscriptionId")
-    .where("id", "=", userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
 
 function findJobByKey(database: Database, userId: string, idempotencyKey: string) {
   return database

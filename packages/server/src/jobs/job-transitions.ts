@@ -80,6 +80,23 @@ export async function cancelJob(
   }
 }
 
+/** Cancels each of the user's jobs that is pending or whose result was never downloaded. */
+export async function cancelUndeliveredJobs(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  const jobs = await transaction
+    .selectFrom("assistJobs")
+    .select(["id", "subscriptionId"])
+    .where("userId", "=", userId)
+    .where("status", "in", ["pending", "done"])
+    .where("isDownloaded", "=", false)
+    // Sorting gives all transactions one lock order.
+    .orderBy("subscriptionId")
+    .execute();
+  for (const job of jobs) await cancelJob(transaction, job);
+}
+
 /** Covers jobs whose worker died and that nobody polls. */
 export async function failTimedOutJobs(database: Database): Promise<void> {
   const jobs = await database
