@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import { useNavigation } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -23,6 +24,7 @@ import { ReportSheet } from "./report-sheet";
 export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
   const { t } = useTranslation();
   const { backend, fileStore } = useServices();
+  const navigation = useNavigation();
   const editor = useArtworkEditor();
   const revision = useStore(editor.store, (state) => state.revision);
   const remainingCount = useRemainingImageCount();
@@ -31,7 +33,10 @@ export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
 
   const addition = useMutation({
     mutationFn: () => addResultLayer(editor, job, t(`assist.modes.${job.request.mode}.layerName`)),
-    onSuccess: leaveScreen,
+    onSuccess() {
+      // After Back during the edit, leaving again would close the canvas.
+      if (navigation.isFocused()) leaveScreen();
+    },
     onError: () => showToast({ message: t("assist.result.addFailed"), isError: true }),
   });
 
