@@ -5,11 +5,11 @@ export const privacyMessages = {
   deleteMyData: "Delete my data",
   dialogTitle: "Delete your data?",
   dialogMessage:
-    "This erases your Studio Assist requests and reports from the server and gives you a new anonymous ID. A subscription keeps working.",
+    "This erases your Studio Assist requests and reports from the server and gives you a new anonymous ID. A subscription keeps working, and its count of this month's images is kept.",
   keepArtworks: "Keep my artworks",
   artworksKept: "They stay on this phone.",
   artworksDeleted: "Every artwork on this phone is deleted for good.",
   deleted: "Your data was deleted.",
-  needsConnection: "Needs a connection. Nothing was deleted.",
+  needsConnection: "Needs a connection. Nothing on this phone was deleted.",
   failed: "Your data couldn't be deleted. Try again.",
 } as const;
