@@ -5,7 +5,6 @@ import {
   IMAGE_FIELD_NAME,
   type JobRequest,
 } from "@filbert/protocol/assist";
-import { ApiError } from "@filbert/protocol/errors";
 import type { ReportRequest } from "@filbert/protocol/reports";
 import { HttpStatusCode, isAxiosError } from "axios";
 
@@ -13,6 +12,10 @@ import type { BackendConnection } from "../backend/backend-connection";
 import { BackendUnreachableError, sendRequest } from "../backend/send-request";
 
 const IMAGE_TRANSFER_TIMEOUT_MS = 90_000;
+const MISSING_RESULT_STATUSES = new Set<number | undefined>([
+  HttpStatusCode.NotFound,
+  HttpStatusCode.Gone,
+]);
 
 interface JobSubmission {
   readonly request: JobRequest;
@@ -47,7 +50,11 @@ export async function fetchJob(backend: BackendConnection, jobId: string): Promi
   return assistJobSchema.parse(await sendRequest(backend, { url: `/assist/jobs/${jobId}` }));
 }
 
-export async function downloadResult(backend: BackendConnection, url: string): Promise<Uint8Array> {
+/** Returns null if the backend no longer has the result. */
+export async function downloadResult(
+  backend: BackendConnection,
+  url: string,
+): Promise<Uint8Array | null> {
   try {
     const body = await sendRequest<ArrayBuffer>(backend, {
       url,
@@ -58,9 +65,7 @@ export async function downloadResult(backend: BackendConnection, url: string): P
   } catch (error) {
     // The body of a refusal arrives as bytes here, so its status identifies it.
     const cause = error instanceof BackendUnreachableError && error.cause;
-    if (isAxiosError(cause) && cause.status === HttpStatusCode.Gone) {
-      throw new ApiError("result_expired", `${url} has expired`);
-    }
+    if (isAxiosError(cause) && MISSING_RESULT_STATUSES.has(cause.status)) return null;
     throw error;
   }
 }

@@ -19,6 +19,7 @@ const localJobSchema = z.discriminatedUnion("status", [
     jobId: z.string(),
     acceptedAtMs: z.number(),
   }),
+  jobBaseSchema.extend({ status: z.literal("done"), jobId: z.string(), resultUrl: z.string() }),
   jobBaseSchema.extend({ status: z.literal("downloaded"), jobId: z.string() }),
   jobBaseSchema.extend({ status: z.literal("failed"), reason: z.enum(FAILURE_REASONS) }),
 ]);
@@ -26,6 +27,7 @@ const localJobSchema = z.discriminatedUnion("status", [
 /** A job as the device tracks it, from the upload until its result is added or discarded. */
 export type LocalJob = z.infer<typeof localJobSchema>;
 export type PendingJob = Extract<LocalJob, { status: "pending" }>;
+export type DoneJob = Extract<LocalJob, { status: "done" }>;
 export type DownloadedJob = Extract<LocalJob, { status: "downloaded" }>;
 export type FailedJob = Extract<LocalJob, { status: "failed" }>;
 

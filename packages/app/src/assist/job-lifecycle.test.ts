@@ -3,11 +3,12 @@ import { readLayerPixel } from "@filbert/engine/testing/pixels";
 import { expect, test, vi } from "vitest";
 
 import { fetchEntitlement } from "../backend/entitlement-sync";
+import { BackendUnreachableError } from "../backend/send-request";
 import { fetchJob } from "./assist-api";
 import { storeJob, useAssistStore } from "./assist-store";
 import { cancelJob, loadAssistState, sendCancellations } from "./cancel-job";
 import { addResultLayer, discardResult, getResultPath } from "./job-result";
-import { POLL_TIMEOUT_MS, pollJob } from "./poll-job";
+import { POLL_TIMEOUT_MS, pollJob, receiveResult } from "./poll-job";
 import { submitJob } from "./submit-job";
 import { createAssistFixture, getStoredJob } from "./testing/assist-fixture";
 
@@ -23,9 +24,15 @@ async function startJob({ outcome = "done", request = colorizeRequest } = {}) {
   return { services, editor };
 }
 
-async function downloadJob(request = colorizeRequest) {
+async function finishJob(request = colorizeRequest) {
   const { services, editor } = await startJob({ request });
   await pollJob(services, getStoredJob());
+  return { services, editor };
+}
+
+async function downloadJob(request = colorizeRequest) {
+  const { services, editor } = await finishJob(request);
+  await receiveResult(services, getStoredJob());
   return { services, editor, job: getStoredJob() };
 }
 
@@ -109,13 +116,36 @@ test("a poll without a connection leaves the job pending", async () => {
   expect(getStoredJob().status).toBe("pending");
 });
 
-test("a full disk leaves the job pending", async () => {
-  const { services } = await startJob();
+test("a result can be downloaded again after a full disk", async () => {
+  const { services } = await finishJob();
   services.fileStore.isFull = true;
+  await expect(receiveResult(services, getStoredJob())).rejects.toThrow(StorageFullError);
 
-  await expect(pollJob(services, getStoredJob())).rejects.toThrow(StorageFullError);
+  services.fileStore.isFull = false;
+  await receiveResult(services, getStoredJob());
 
-  expect(getStoredJob().status).toBe("pending");
+  expect(getStoredJob().status).toBe("downloaded");
+});
+
+test("a result can be downloaded again after a lost connection and a restart", async () => {
+  const { services } = await finishJob();
+  services.backend.network.setOffline(true);
+  await expect(receiveResult(services, getStoredJob())).rejects.toThrow(BackendUnreachableError);
+
+  services.backend.network.setOffline(false);
+  await loadAssistState(services.keyValueStore);
+  await receiveResult(services, getStoredJob());
+
+  expect(getStoredJob().status).toBe("downloaded");
+});
+
+test("a result that the backend no longer has fails the job", async () => {
+  const { services } = await finishJob();
+  storeJob({ ...getStoredJob(), resultUrl: `/assist/jobs/${services.createId()}/result` });
+
+  await receiveResult(services, getStoredJob());
+
+  expect(getStoredJob().reason).toBe("resultExpired");
 });
 
 test("a job that is still pending after the poll timeout fails", async () => {
@@ -132,6 +162,7 @@ test("a job that finished while the screen was closed is delivered after the tim
   expirePollTimeout();
 
   await pollJob(services, getStoredJob());
+  await receiveResult(services, getStoredJob());
 
   expect(getStoredJob().status).toBe("downloaded");
 });

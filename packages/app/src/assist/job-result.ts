@@ -15,22 +15,22 @@ import { buildBitmapInSlices } from "@filbert/engine/tiles/build-bitmap";
 import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 
 import {
+  type DoneJob,
   type DownloadedJob,
   isJobCurrent,
-  type PendingJob,
   removeJob,
   storeJob,
 } from "./assist-store";
 
 /** The file is inside the artwork's directory, so that it is deleted with the artwork. */
-export function getResultPath({ artworkId, jobId }: PendingJob | DownloadedJob): string {
+export function getResultPath({ artworkId, jobId }: DoneJob | DownloadedJob): string {
   return getArtworkPath(artworkId, `assist/${jobId}.png`);
 }
 
 /** Keeps a downloaded result, which is already counted, until the artist adds or discards it. */
 export async function storeResult(
   fileStore: FileStore,
-  job: PendingJob,
+  job: DoneJob,
   png: Uint8Array,
 ): Promise<void> {
   const path = getResultPath(job);

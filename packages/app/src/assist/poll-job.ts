@@ -1,37 +1,41 @@
-import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { ApiError } from "@filbert/protocol/errors";
 
 import type { Services } from "../services/services";
 import { downloadResult, fetchJob } from "./assist-api";
-import { isJobCurrent, type PendingJob } from "./assist-store";
+import { type DoneJob, isJobCurrent, type PendingJob, storeJob } from "./assist-store";
 import { failJob } from "./cancel-job";
-import { getFailureReason } from "./failure-reason";
 import { storeResult } from "./job-result";
 
 export const POLL_INTERVAL_MS = 2000;
 export const POLL_TIMEOUT_MS = 90_000;
 
-async function updateJob({ backend, fileStore }: Services, job: PendingJob): Promise<void> {
+async function updateJob({ backend }: Services, job: PendingJob): Promise<void> {
   const remoteJob = await fetchJob(backend, job.jobId);
   if (remoteJob.status === "pending" || !isJobCurrent(job)) return;
   if (remoteJob.status !== "done") return failJob(job, remoteJob.status);
-  await storeResult(fileStore, job, await downloadResult(backend, remoteJob.resultUrl));
+  storeJob({ ...job, status: "done", resultUrl: remoteJob.resultUrl });
 }
 
 /**
- * Asks for the job's status once, and moves the stored job on. The timeout is checked last, so a
- * job that finished while the artist was away is still delivered. Rejects only with
- * StorageFullError, which leaves the job pending.
+ * Asks for the job's status once, and updates the stored job. The timeout is checked last, so a
+ * job that finished while the artist was away is still delivered. It never rejects.
  */
 export async function pollJob(services: Services, job: PendingJob): Promise<void> {
   try {
     await updateJob(services, job);
   } catch (error) {
-    if (error instanceof StorageFullError) throw error;
-    // Any other error can pass before the next poll.
-    const isGone =
-      error instanceof ApiError && ["not_found", "result_expired"].includes(error.code);
-    if (isGone) failJob(job, getFailureReason(error));
+    // Any other error can be transient.
+    if (error instanceof ApiError && error.code === "not_found") failJob(job, "failed");
   }
   if (Date.now() - job.acceptedAtMs >= POLL_TIMEOUT_MS) failJob(job, "timeout");
+}
+
+/**
+ * Downloads and stores the result. The backend never refunds a result that was requested, so a
+ * lost connection or a full disk rejects and leaves the job for another attempt.
+ */
+export async function receiveResult({ backend, fileStore }: Services, job: DoneJob): Promise<void> {
+  const png = await downloadResult(backend, job.resultUrl);
+  if (png === null) failJob(job, "resultExpired");
+  else await storeResult(fileStore, job, png);
 }

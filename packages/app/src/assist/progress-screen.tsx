@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../components/ui/button";
 import { Screen } from "../components/ui/screen";
-import { ErrorState, LoadingState } from "../components/ui/status-view";
+import { LoadingState } from "../components/ui/status-view";
 import { Text } from "../components/ui/text";
 import { useServices } from "../services/services-context";
 import type { LocalJob } from "./assist-store";
@@ -15,10 +15,10 @@ export function ProgressScreen({ job }: { readonly job: LocalJob }) {
   const { t } = useTranslation();
   const services = useServices();
   const isAccepted = job.status === "pending";
-  const poll = useQuery({
+  useQuery({
     queryKey: ["assist-job", job.idempotencyKey],
     queryFn: isAccepted ? () => pollJob(services, job).then(() => null) : skipToken,
-    refetchInterval: (query) => query.state.status !== "error" && POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   });
 
@@ -33,17 +33,9 @@ export function ProgressScreen({ job }: { readonly job: LocalJob }) {
 
   return (
     <Screen title={t("assist.title")} isScrollable={false} footer={footer}>
-      {poll.isError ? (
-        <ErrorState
-          title={t("assist.progress.downloadFailed")}
-          message={t("assist.failures.storageFull")}
-          onRetry={() => void poll.refetch()}
-        />
-      ) : (
-        <LoadingState
-          message={t(isAccepted ? "assist.progress.generating" : "assist.progress.sending")}
-        />
-      )}
+      <LoadingState
+        message={t(isAccepted ? "assist.progress.generating" : "assist.progress.sending")}
+      />
     </Screen>
   );
 }

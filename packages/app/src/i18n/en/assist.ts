@@ -51,8 +51,12 @@ export const assistMessages = {
   progress: {
     sending: "Sending your request…",
     generating: "Generating your image…",
-    hint: "This can take a minute. You can keep painting and come back.",
-    downloadFailed: "Your image is ready, but it can't be saved",
+    hint: "This can take a minute. You can go back and paint.",
+  },
+  download: {
+    pending: "Downloading your image…",
+    failed: "Your image is ready, but it couldn't be downloaded",
+    tryAgain: "It's kept for a day. Try again in a minute.",
   },
   failures: {
     blocked: "This request can't be generated.",
@@ -76,7 +80,7 @@ export const assistMessages = {
   },
   report: {
     title: "Report image",
-    description: "A moderator will see this image and the request that made it.",
+    description: "A moderator will see the request, and the image if it's less than a day old.",
     reason: "Reason",
     reasons: { offensive: "Offensive", sexual: "Sexual", violent: "Violent", other: "Other" },
     note: "Note (optional)",
