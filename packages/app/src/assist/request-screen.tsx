@@ -15,7 +15,7 @@ import { type FailedJob, removeJob } from "./assist-store";
 import { QuotaCard } from "./quota-card";
 import { type RequestDraft, RequestForm } from "./request-form";
 import { startGeneration } from "./start-generation";
-import { getUploadRevision, isRevisionBlank } from "./upload-image";
+import { getUploadSource, isRevisionBlank } from "./upload-image";
 
 const INITIAL_DRAFT: RequestDraft = { mode: "reference", prompt: "", preset: "watercolor" };
 
@@ -31,8 +31,8 @@ export function RequestScreen({ failedJob }: { readonly failedJob?: FailedJob })
 
   const { width, height } = editorState.revision;
   const request = jobRequestSchema.safeParse({ ...draft, aspectRatio: width / height }).data;
-  const uploadRevision = getUploadRevision(editorState, draft.mode);
-  const isSourceBlank = uploadRevision !== null && isRevisionBlank(uploadRevision);
+  const source = getUploadSource(editorState, draft.mode);
+  const isSourceBlank = source !== null && isRevisionBlank(source.revision);
   const canGenerate = isBackendReachable && request !== undefined && !isSourceBlank;
 
   function changeDraft(changes: Partial<RequestDraft>): void {

@@ -8,7 +8,7 @@ import { createJob } from "./assist-api";
 import { isJobCurrent, type LocalJob, storeJob, useAssistStore } from "./assist-store";
 import { failJob } from "./cancel-job";
 import { getFailureReason } from "./failure-reason";
-import { encodeUpload, getUploadRevision } from "./upload-image";
+import { encodeUpload, getUploadSource } from "./upload-image";
 
 /** Sends again after linking the subscription, if the backend does not know it yet. */
 async function sendAsSubscriber(
@@ -46,8 +46,8 @@ export async function submitJob(
     if (!isJobCurrent(job)) upload.abort();
   });
   try {
-    const revision = getUploadRevision(state, request.mode);
-    const png = revision && (await encodeUpload(editor.tileCache, revision));
+    const source = getUploadSource(state, request.mode);
+    const png = source && (await encodeUpload(editor.tileCache, source));
     const { id } = await sendAsSubscriber(services, () =>
       createJob(services.backend, { request, idempotencyKey, png }, upload.signal),
     );

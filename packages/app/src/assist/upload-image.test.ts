@@ -1,24 +1,71 @@
 import { randomBytes } from "node:crypto";
 
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
-import { decodeImage, getImageSize } from "@filbert/engine/graphics/images";
+import { decodeImage, getImageSize, readImagePixels } from "@filbert/engine/graphics/images";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { createImageSource } from "@filbert/engine/paint/tile-sources";
+import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { createTestEditor } from "@filbert/engine/testing/test-editor";
 import { buildBitmap } from "@filbert/engine/tiles/build-bitmap";
 import { AlphaType, ColorType } from "@shopify/react-native-skia/lib/module/skia/types";
 import { expect, test } from "vitest";
 
-import { encodeUpload } from "./upload-image";
+import { encodeUpload, getUploadSource } from "./upload-image";
 
 const graphics = await loadGraphics();
+
+async function decodeUpload({ tileCache, store }, mode) {
+  const png = await encodeUpload(tileCache, getUploadSource(store.getState(), mode));
+  return decodeImage(graphics, png);
+}
+
+/** Returns the red channel of the first and the last pixel. */
+function readCornerValues(image) {
+  const pixels = readImagePixels(graphics, image);
+  return [pixels[0], pixels.at(-4)];
+}
+
+const thinLine = { x: 0, y: 0, width: 1, height: 300 };
+
+test.each([
+  { color: "black", expectedValues: [0, 255] },
+  { color: "rgba(0, 0, 0, 0.2)", expectedValues: [204, 255] },
+  { color: "white", expectedValues: [255, 0] },
+  { color: "#f0e6a0", expectedValues: [240, 0] },
+])("a $color line is uploaded on a contrasting backdrop", async ({ color, expectedValues }) => {
+  const editor = await createTestEditor(graphics, { background: "white" });
+  paintRect(editor, thinLine, color);
+
+  expect(readCornerValues(await decodeUpload(editor, "colorize"))).toEqual(expectedValues);
+});
+
+test("a dark line beside a white fill is uploaded on white", async () => {
+  const editor = await createTestEditor(graphics);
+  paintRect(editor, { ...thinLine, width: 300 }, "white");
+  paintRect(editor, thinLine, "black");
+
+  expect(readCornerValues(await decodeUpload(editor, "colorize"))).toEqual([0, 255]);
+});
+
+test.each([
+  { background: "white", expectedValues: [240, 255] },
+  { background: "transparent", expectedValues: [240, 0] },
+])(
+  "Style keeps a pale line visible on a $background canvas",
+  async ({ background, expectedValues }) => {
+    const editor = await createTestEditor(graphics, { background });
+    paintRect(editor, thinLine, "#f0e6a0");
+
+    expect(readCornerValues(await decodeUpload(editor, "style"))).toEqual(expectedValues);
+  },
+);
 
 test("a large canvas is uploaded at 2048 px", async () => {
   const editor = await createTestEditor(graphics, { width: 4096, height: 1024 });
 
-  const png = await encodeUpload(editor.tileCache, editor.store.getState().revision);
+  const image = await decodeUpload(editor, "style");
 
-  expect(getImageSize(decodeImage(graphics, png))).toEqual({ width: 2048, height: 512 });
+  expect(getImageSize(image)).toEqual({ width: 2048, height: 512 });
 });
 
 test("an incompressible canvas is uploaded within 8 MiB", async () => {
@@ -30,7 +77,10 @@ test("an incompressible canvas is uploaded within 8 MiB", async () => {
   const bitmap = buildBitmap(tileCache, rect, createImageSource(graphics, rect, noise, rect));
   const { revision, activeLayerId } = store.getState();
 
-  const png = await encodeUpload(tileCache, updateLayer(revision, activeLayerId, { bitmap }));
+  const png = await encodeUpload(tileCache, {
+    revision: updateLayer(revision, activeLayerId, { bitmap }),
+    background: "white",
+  });
 
   expect(png.length).toBeLessThanOrEqual(8 * 1024 * 1024);
 });

@@ -1,3 +1,4 @@
+import type { Background } from "@filbert/engine/artwork/artwork";
 import { isolateLayer, type Revision } from "@filbert/engine/artwork/revision";
 import { renderComposite } from "@filbert/engine/compositor/scaled-composite";
 import type { EditorState } from "@filbert/engine/editor/editor-state";
@@ -5,16 +6,24 @@ import type { TileCache } from "@filbert/engine/tiles/tile-cache";
 import type { AssistMode } from "@filbert/protocol/assist";
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_SIDE_PX } from "@filbert/protocol/limits";
 
+import { flattenImage } from "./flatten-image";
+
 /** At this size, even incompressible RGBA pixels fit in MAX_UPLOAD_BYTES. */
 const FALLBACK_SIDE_PX = 1400;
 
+interface UploadSource {
+  readonly revision: Revision;
+  readonly background: Background;
+}
+
 /** Returns what `mode` sends: the canvas, the active layer, or nothing. */
-export function getUploadRevision(
-  { revision, activeLayerId }: EditorState,
+export function getUploadSource(
+  { artwork, revision, activeLayerId }: EditorState,
   mode: AssistMode,
-): Revision | null {
+): UploadSource | null {
   if (mode === "reference") return null;
-  return mode === "style" ? revision : isolateLayer(revision, activeLayerId);
+  if (mode === "style") return { revision, background: artwork.background };
+  return { revision: isolateLayer(revision, activeLayerId), background: "transparent" };
 }
 
 export function isRevisionBlank({ layers }: Revision): boolean {
@@ -23,16 +32,21 @@ export function isRevisionBlank({ layers }: Revision): boolean {
 
 async function encodeComposite(
   tileCache: TileCache,
-  revision: Revision,
+  { revision, background }: UploadSource,
   maxSide: number,
 ): Promise<Uint8Array> {
-  const image = await renderComposite(tileCache, revision, { background: "white", maxSide });
+  const composite = await renderComposite(tileCache, revision, { background, maxSide });
+  const image = flattenImage(tileCache.graphics, composite);
+  composite.dispose();
   return tileCache.graphics.encodePng(image).finally(() => image.dispose());
 }
 
-/** Returns `revision` on white, as a PNG within the backend's upload limits. */
-export async function encodeUpload(tileCache: TileCache, revision: Revision): Promise<Uint8Array> {
-  const png = await encodeComposite(tileCache, revision, MAX_UPLOAD_SIDE_PX);
+/** Returns `source` as an opaque PNG within the backend's upload limits. */
+export async function encodeUpload(
+  tileCache: TileCache,
+  source: UploadSource,
+): Promise<Uint8Array> {
+  const png = await encodeComposite(tileCache, source, MAX_UPLOAD_SIDE_PX);
   if (png.length <= MAX_UPLOAD_BYTES) return png;
-  return encodeComposite(tileCache, revision, FALLBACK_SIDE_PX);
+  return encodeComposite(tileCache, source, FALLBACK_SIDE_PX);
 }
