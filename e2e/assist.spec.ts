@@ -9,6 +9,7 @@ import {
   drawStroke,
   expectPixel,
   getButton,
+  locateCanvas,
   pressButton,
   readPagePixel,
   selectMenuItem,
@@ -88,13 +89,14 @@ test("acceptance 8: a report is stored with the job's id", async ({ page }) => {
 });
 
 test("acceptance 12: offline, Generate is disabled and drawing still works", async ({ page }) => {
-  const canvas = await openStudioAssist(page);
+  await openStudioAssist(page);
 
   await page.evaluate(() => window.devControls.network.setOffline(true));
 
   await expect(page.getByText("Needs a connection.")).toBeVisible();
   await expect(getButton(page, "Generate")).toBeDisabled();
   await pressButton(page, "Back");
+  const canvas = await locateCanvas(page);
   await drawStroke(
     canvas,
     line.map(({ x }) => ({ x, y: 100 })),
@@ -121,6 +123,17 @@ test("a job is delivered after leaving the screen and returning", async ({ page 
   await selectMenuItem(page, "Studio Assist");
 
   await expect(getButton(page, "Add as layer")).toBeVisible();
+});
+
+test("Cancel returns to the form with the prompt that was typed", async ({ page }) => {
+  await openStudioAssist(page, { outcome: "pending" });
+  await page.getByRole("textbox", { name: "Prompt" }).fill("A red scarf");
+  await generateFirstImage(page);
+  await expect(page.getByText("Generating your image…")).toBeVisible();
+
+  await pressButton(page, "Cancel");
+
+  await expect(page.getByRole("textbox", { name: "Prompt" })).toHaveValue("A red scarf");
 });
 
 test("after Pro expires, Generate leads to the Paywall", async ({ page }) => {

@@ -1,6 +1,5 @@
 import { jobRequestSchema } from "@filbert/protocol/assist";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -17,17 +16,19 @@ import { type RequestDraft, RequestForm } from "./request-form";
 import { startGeneration } from "./start-generation";
 import { getUploadSource, isRevisionBlank } from "./upload-image";
 
-const INITIAL_DRAFT: RequestDraft = { mode: "reference", prompt: "", preset: "watercolor" };
+interface RequestScreenProps {
+  readonly draft: RequestDraft;
+  readonly failedJob?: FailedJob;
+  readonly onDraftChange: (draft: RequestDraft) => void;
+}
 
-/** After a failure, the form shows the reason and holds the same request for a retry. */
-export function RequestScreen({ failedJob }: { readonly failedJob?: FailedJob }) {
+export function RequestScreen({ draft, failedJob, onDraftChange }: RequestScreenProps) {
   const { t } = useTranslation();
   const services = useServices();
   const editor = useArtworkEditor();
   const editorState = useStore(editor.store);
   const isLocked = useIsFeatureLocked("studioAssist");
   const { isBackendReachable } = useSubscriptionLink();
-  const [draft, setDraft] = useState<RequestDraft>({ ...INITIAL_DRAFT, ...failedJob?.request });
 
   const { width, height } = editorState.revision;
   const request = jobRequestSchema.safeParse({ ...draft, aspectRatio: width / height }).data;
@@ -36,7 +37,7 @@ export function RequestScreen({ failedJob }: { readonly failedJob?: FailedJob })
   const canGenerate = isBackendReachable && request !== undefined && !isSourceBlank;
 
   function changeDraft(changes: Partial<RequestDraft>): void {
-    setDraft({ ...draft, ...changes });
+    onDraftChange({ ...draft, ...changes });
     if (failedJob) removeJob(failedJob);
   }
 
