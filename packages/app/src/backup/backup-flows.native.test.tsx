@@ -62,7 +62,7 @@ test("a free artist restores a Pro artwork whole", async () => {
 
   const services = await startRestore(source);
 
-  await screen.findByRole("button", { name: "Open Test" });
+  await screen.findByText("1 artwork restored");
   const [{ artwork }] = await listArtworks(services);
   expect([artwork.width, artwork.layerOrder.length]).toEqual([4096, 5]);
 });

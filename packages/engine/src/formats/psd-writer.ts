@@ -14,7 +14,13 @@ import {
 } from "../tasks/task";
 import { type Tile, TILE_SIZE } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
-import { getAllTileIndexes, getCanvasRect, getTileIndexes, getTileRect } from "../tiles/tile-grid";
+import {
+  getAllTileIndexes,
+  getCanvasRect,
+  getClippedTileRect,
+  getTileIndexes,
+  getTileRect,
+} from "../tiles/tile-grid";
 import {
   type CompressedChannels,
   compressChannels,
@@ -59,13 +65,6 @@ interface LayerContent {
   /** Aligned to tiles, except where the canvas ends. */
   readonly bounds: Rect;
   getTileContent(tileIndex: number): TileContent;
-}
-
-function getClippedTileRect(canvasSize: Size, tileIndex: number): Rect {
-  const { x, y } = getTileRect(canvasSize, tileIndex);
-  const width = Math.min(TILE_SIZE, canvasSize.width - x);
-  const height = Math.min(TILE_SIZE, canvasSize.height - y);
-  return { x, y, width, height };
 }
 
 function readContentPixels(tileCache: TileCache, content: TileContent, size: Size): Uint8Array {

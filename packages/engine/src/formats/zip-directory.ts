@@ -1,26 +1,21 @@
-// Record layouts follow PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.3.
 import { strFromU8 } from "fflate";
 
 import { type ByteSource, createDataView } from "./bytes";
+import {
+  DIRECTORY_HEADER,
+  END_RECORD,
+  LOCAL_HEADER,
+  MAX_ZIP_ENTRY_COUNT,
+  readUint64,
+  type RecordType,
+  ZIP64_END_RECORD,
+  ZIP64_EXTRA_FIELD_ID,
+  ZIP64_LOCATOR,
+  ZIP64_SENTINEL,
+} from "./zip-records";
 
-export const MAX_ZIP_ENTRY_COUNT = 500_000;
 const MAX_DIRECTORY_BYTES = 128 * 1024 * 1024;
 const MAX_COMMENT_BYTES = 0xffff;
-
-const END_RECORD = { signature: 0x06054b50, byteCount: 22 };
-const ZIP64_LOCATOR = { signature: 0x07064b50, byteCount: 20 };
-const ZIP64_END_RECORD = { signature: 0x06064b50, byteCount: 56 };
-const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
-const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
-
-const ZIP64_EXTRA_FIELD_ID = 1;
-/** A 32-bit field has this value when the real one is in the Zip64 extra field. */
-const ZIP64_SENTINEL = 0xffffffff;
-
-interface RecordType {
-  readonly signature: number;
-  readonly byteCount: number;
-}
 
 interface DirectoryLocation {
   readonly offset: number;
@@ -39,10 +34,6 @@ export interface ZipEntry {
 
 export class ZipFormatError extends Error {
   override name = "ZipFormatError";
-}
-
-function readUint64(view: DataView, offset: number): number {
-  return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
 async function readRange(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {
