@@ -21,17 +21,24 @@ const envelopeSchema = z.object({
   state: z.record(z.string(), z.unknown()),
 });
 
-function parseState<State>(text: string | null, options: PersistedStoreOptions<State>): State {
-  const { key, schema, initialState } = options;
-  if (text === null) return initialState;
+function parseStoredFields(key: string, text: string | null): Record<string, unknown> {
+  if (text === null) return {};
   try {
-    // A field that the stored state lacks keeps its initial value.
-    return schema.parse({ ...initialState, ...envelopeSchema.parse(JSON.parse(text)).state });
+    return envelopeSchema.parse(JSON.parse(text)).state;
   } catch (error) {
     // An unreadable preference must not keep the artist from the gallery.
-    console.warn(`stored state "${key}" is invalid; using initialState`, error);
-    return initialState;
+    console.warn(`stored state "${key}" is unreadable; using initialState`, error);
+    return {};
   }
+}
+
+/** A field that is missing or invalid takes its initial value, and does not affect the others. */
+function parseState<State>(text: string | null, options: PersistedStoreOptions<State>): State {
+  let state = options.initialState;
+  for (const [name, value] of Object.entries(parseStoredFields(options.key, text))) {
+    state = options.schema.safeParse({ ...state, [name]: value }).data ?? state;
+  }
+  return state;
 }
 
 /** Creates a Zustand store whose whole state is JSON that is kept under `key`. */
