@@ -20,15 +20,20 @@ function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
   };
 }
 
+async function deleteAbandonedFiles({ fileStore, temporaryFiles }: Services): Promise<void> {
+  await deleteStagedArtworks(fileStore);
+  temporaryFiles.deleteStaleFiles();
+}
+
 /** Loads everything that the first screen depends on. */
 export async function initializeApp(services: Services): Promise<void> {
   const keyValueStore = reportWriteFailures(services.keyValueStore);
-  services.temporaryFiles.deleteStaleFiles();
   await Promise.all([
     loadFonts(),
     loadAssistState(keyValueStore),
     useToolPreferences.loadState(keyValueStore),
-    deleteStagedArtworks(services.fileStore),
+    // A file that cannot be deleted must not block the launch. The next launch tries again.
+    deleteAbandonedFiles(services).catch(() => {}),
     loadPreferences({ ...services, keyValueStore }),
     useEntitlementStore.loadState(keyValueStore),
     useCanvasPreferences.loadState(keyValueStore),

@@ -1,6 +1,7 @@
 export const launchMessages = {
   appName: "Filbert",
-  failedTitle: "Filbert couldn't start",
-  failedMessage: "Your artworks are safe. Check that your phone has free storage, then try again.",
+  failedTitle: "Something went wrong",
+  failedMessage:
+    "Your saved artworks are safe. If this keeps happening, check that your phone has free storage.",
   preferencesNotSaved: "Your settings couldn't be saved. Free up some storage.",
 } as const;
