@@ -1,4 +1,5 @@
 import type { StrokeOptions } from "../stroke-options";
+import { getTaperScale, type Taper } from "./taper";
 
 /** How dabs become pixels. */
 export type DabMethod = "stamp" | "sweep" | "smudge";
@@ -7,8 +8,7 @@ export type DabMethod = "stamp" | "sweep" | "smudge";
 const MAX_SWEEP_SPACING = 0.15;
 
 // Steps are in pixels, and spacings are fractions of the brush size.
-const SWEEP_STEP = 24;
-const TAPERED_SWEEP_STEP = 4;
+const SWEEP_STEPS = { inTaper: 4, betweenTapers: 24, untapered: 4096 };
 const MIN_STAMP_STEP = 1;
 const MIN_STAMP_SPACING = 0.015;
 const MIN_SMUDGE_STEP = 1;
@@ -30,11 +30,13 @@ export function getMinStep(
   method: DabMethod,
   size: number,
   diameter: number,
-  isTapered: boolean,
+  taper: Taper,
+  distance: number,
 ): number {
   switch (method) {
     case "sweep":
-      return isTapered ? TAPERED_SWEEP_STEP : SWEEP_STEP;
+      if (taper.startLength === 0) return SWEEP_STEPS.untapered;
+      return getTaperScale(taper, distance) < 1 ? SWEEP_STEPS.inTaper : SWEEP_STEPS.betweenTapers;
     case "smudge":
       return Math.max(MIN_SMUDGE_STEP, size * MIN_SMUDGE_SPACING);
     case "stamp": {

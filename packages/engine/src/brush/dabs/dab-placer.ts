@@ -17,6 +17,8 @@ const TILT_FLOW_LOSS = 0.5;
 const DEPLETION_LENGTH = 10;
 /** Travel, in diameters, over which a tip completes 63% of a turn. */
 const TURN_LENGTH = 0.15;
+/** Merged dabs match separate ones exactly where the tip has this alpha. */
+const TYPICAL_TIP_ALPHA = 0.7;
 
 const RANDOM_CHANNELS = { size: 0, flow: 1, scatterAngle: 2, scatterRadius: 3, angle: 4 };
 
@@ -124,8 +126,7 @@ export class DabPlacer {
   }
 
   private getStep(diameter: number, distance: number): number {
-    const isTapered = getTaperScale(this.taper, distance) < 1;
-    const minStep = getMinStep(this.method, this.options.size, diameter, isTapered);
+    const minStep = getMinStep(this.method, this.options.size, diameter, this.taper, distance);
     return Math.max(this.getNominalStep(diameter), minStep);
   }
 
@@ -139,7 +140,8 @@ export class DabPlacer {
     }
     // One dab stands for all those that the spacing would place within the minimum step.
     const mergedCount = this.getStep(diameter, distance) / this.getNominalStep(diameter);
-    return mergedCount === 1 ? flow : 1 - (1 - Math.min(flow, 1)) ** mergedCount;
+    if (mergedCount === 1) return flow;
+    return Math.min((1 - (1 - flow * TYPICAL_TIP_ALPHA) ** mergedCount) / TYPICAL_TIP_ALPHA, 1);
   }
 
   private createDab(point: PathPoint, distance: number, heading: number, lastDab: Dab | null): Dab {

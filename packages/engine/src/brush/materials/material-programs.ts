@@ -1,6 +1,9 @@
 import { getRandomValue } from "../random";
-import type { BrushMaterial } from "./brush-material";
+import type { StrokeOptions } from "../stroke-options";
 import { GRAIN_SIZE } from "./grains";
+
+/** Below this brush size, in pixels, the grain's effect fades out. */
+const MIN_GRAINED_SIZE = 4;
 
 // Positions are artwork coordinates. `dabs` is the accumulated coverage, encoded as
 // `encodeCoverage` describes. The branches skip work: the CPU runs these programs for each pixel.
@@ -77,12 +80,18 @@ export interface MaterialProgram {
 }
 
 /** Returns null for a flat material, which a color filter draws faster than a program. */
-export function getMaterialProgram(material: BrushMaterial, seed: number): MaterialProgram | null {
+export function getMaterialProgram({
+  brush: { material },
+  size,
+  seed,
+}: StrokeOptions): MaterialProgram | null {
   switch (material.kind) {
     case "flat":
       return null;
     case "pigment": {
-      const { threshold, grainDepth, softness, opacity, dust, relief } = material;
+      const { threshold, grainDepth, softness, opacity, relief } = material;
+      // A line that is thinner than the grain could fall between its peaks and leave no mark.
+      const dust = Math.max(material.dust, 1 - size / MIN_GRAINED_SIZE);
       return {
         source: PIGMENT_SKSL,
         uniforms: [threshold, grainDepth, softness, opacity, dust, relief],

@@ -44,7 +44,7 @@ export class MaterialRenderer {
     const color = graphics.skia.Color(options.color);
     const { shaderCache } = getBrushResources(graphics);
     this.shadedSurfaces = new TileSurfaces(graphics, size);
-    this.program = getMaterialProgram(material, options.seed);
+    this.program = getMaterialProgram(options);
     this.paint = createPaint(graphics, { blendMode: BlendMode.Src });
     this.colorShader = graphics.skia.Shader.MakeColor(color);
     this.grainShader = "grain" in material ? shaderCache.createGrainShader(material.grain) : null;

@@ -46,7 +46,7 @@ export const CALLIGRAPHY_BRUSHES = [
     }),
     rotation: "direction",
     pressureFlow: 0.35,
-    depletion: 0.88,
+    depletion: 0.78,
     material: definePigment({
       grain: "drawing",
       threshold: 0.42,

@@ -73,8 +73,8 @@ export const SKETCHING_BRUSHES = [
     name: "Graphite stick",
     proOnly: true,
     defaultSize: 64,
-    spacing: 0.05,
-    flow: 0.3,
+    spacing: 0.08,
+    flow: 0.42,
     pressureCurve: createPressureCurve(0.12),
     tip: defineBristles({
       particleCount: 36,

@@ -45,7 +45,7 @@ export const TEXTURE_BRUSHES = [
     pressureCurve: createPressureCurve(0.1),
     tip: { shape: "nib", thickness: 0.65 },
     rotation: "random",
-    pressureFlow: 0.8,
+    pressureFlow: 0.97,
     tiltWidth: 1.5,
     material: definePigment({
       grain: "drawing",

@@ -23,6 +23,10 @@ const MAX_SUBPIXEL_COUNT = 4;
 const DABS_PER_BRISTLE_VARIANT = 12;
 const VARIANT_RANDOM_CHANNEL = 15;
 
+/** The particles of a smaller tip are too small to rasterize, so a point replaces them. */
+const MIN_PARTICLE_TIP_DIAMETER = 4;
+const POINT_TIP: BrushTip = { shape: "round", hardness: 0.5 };
+
 /** An image of a dab and the whole-pixel position of its top left corner. */
 export interface Stamp {
   readonly image: SkImage;
@@ -75,7 +79,9 @@ export class TipCache {
   }
 
   /** The image is borrowed, and valid until the next call. */
-  getStamp(tip: BrushTip, dab: Dab, seed: number): Stamp {
+  getStamp(brushTip: BrushTip, dab: Dab, seed: number): Stamp {
+    const isPoint = brushTip.shape === "particles" && dab.diameter < MIN_PARTICLE_TIP_DIAMETER;
+    const tip = isPoint ? POINT_TIP : brushTip;
     const variant = getTipVariant(tip, dab.index, seed);
     const diameterIndex = Math.round(
       Math.log(Math.max(dab.diameter, 1) + DIAMETER_OFFSET) / DIAMETER_STEP,
