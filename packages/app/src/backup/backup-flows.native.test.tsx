@@ -7,15 +7,15 @@ import { addLayer } from "@filbert/engine/testing/test-layers";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { useDialogQueue } from "../components/ui/dialog-requests";
-import { pressControl } from "../export/testing/render-artwork-screen";
+import { pressButton } from "../components/ui/testing/press-button";
 import { readBackupPreferences } from "../settings/backup-preferences";
 import { useSettingsStore } from "../settings/settings-store";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 async function startBackup(services) {
   await renderApp({ services });
-  await pressControl("button", "Backup and restore");
-  await pressControl("button", "Backup");
+  await pressButton("Backup and restore");
+  await pressButton("Backup");
 }
 
 /** Backs up `source`, and starts restoring that into an empty gallery. */
@@ -24,7 +24,7 @@ async function startRestore(source, manifestFields = {}) {
   const { archive } = await createBackup(source, { preferences });
   const services = await renderApp();
   services.documentPicker.pickedFile = new MemoryPickedFile(archive);
-  await pressControl("button", "Restore");
+  await pressButton("Restore");
   return services;
 }
 
@@ -35,7 +35,7 @@ test("a backup does not contain the anonymous ID", async () => {
   await createTestArtwork(services);
   await startBackup(services);
 
-  await pressControl("button", "Save backup");
+  await pressButton("Save backup");
 
   await waitFor(() => expect(services.shareSheet.receivedFiles).toHaveLength(1));
   const archive = Buffer.from(services.shareSheet.receivedFiles[0].bytes);

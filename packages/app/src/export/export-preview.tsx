@@ -5,6 +5,7 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
 
 import { useArtworkEditor } from "../canvas/artwork-editor-context";
 import { CheckerboardFill } from "../components/ui/checkerboard-fill";
@@ -26,9 +27,11 @@ async function renderPreviewUri(
 export function ExportPreview({ isTransparent }: { readonly isTransparent: boolean }) {
   const { t } = useTranslation();
   const editor = useArtworkEditor();
+  const { id, updatedAt } = useStore(editor.store, (state) => state.artwork);
   const { data: uri, status } = useQuery({
-    queryKey: ["export-preview", isTransparent],
+    queryKey: ["export-preview", id, updatedAt, isTransparent],
     queryFn: ({ signal }) => renderPreviewUri(editor, { isTransparent, signal }),
+    staleTime: "static",
     gcTime: 0,
   });
   if (status === "pending") return <LoadingState />;

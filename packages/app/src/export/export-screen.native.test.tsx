@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { useDialogQueue } from "../components/ui/dialog-requests";
+import { pressButton } from "../components/ui/testing/press-button";
 import { pressControl, renderArtworkScreen } from "./testing/render-artwork-screen";
 
 beforeEach(() => useDialogQueue.setState({ entries: [] }));
@@ -40,11 +41,30 @@ test("JPEG has a quality slider in place of the transparency switch", async () =
   expect(screen.queryByRole("switch")).toBeNull();
 });
 
+test("PSD starts transparent even after transparency was turned off for PNG", async () => {
+  await renderArtworkScreen("export", { isPro: true });
+  await pressControl("switch", "Transparent background");
+
+  await pressControl("radio", "PSD");
+
+  expect(screen.getByRole("switch", { checked: true })).toBeOnTheScreen();
+});
+
+test("an expired subscription turns a selected PSD into a free PNG", async () => {
+  const { billing } = await renderArtworkScreen("export", { isPro: true });
+  await pressControl("radio", "PSD");
+
+  await act(async () => billing.expirePlan());
+
+  expect(await screen.findByText("1080 × 54 px")).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "PNG" })).toBeChecked();
+});
+
 test("denied photo permission prompts for the settings", async () => {
   const { photoLibrary } = await renderArtworkScreen("export");
   photoLibrary.isPermissionDenied = true;
 
-  await pressControl("button", "Save to photos");
+  await pressButton("Save to photos");
 
   expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
 });
@@ -53,7 +73,7 @@ test("Share works without photo permission", async () => {
   const { photoLibrary, shareSheet } = await renderArtworkScreen("export", { title: 'a/b: "c"' });
   photoLibrary.isPermissionDenied = true;
 
-  await pressControl("button", "Share");
+  await pressButton("Share");
 
   await waitFor(() => expect(shareSheet.receivedFiles).toMatchObject([{ name: "a b c.png" }]));
 });
@@ -63,7 +83,7 @@ test("a full disk is named as the cause of a failure", async () => {
   await screen.findByText("1080 × 54 px");
   fileStore.isFull = true;
 
-  await pressControl("button", "Share");
+  await pressButton("Share");
 
   expect(await screen.findByText(/^Storage is full. Free up/)).toBeOnTheScreen();
   fileStore.isFull = false;

@@ -40,6 +40,13 @@ export function ExportScreen() {
   const options = constrainExportOptions({ ...defaults, ...choices }, artwork, limits);
   const isPsd = options.format === "psd";
 
+  function updateChoices(change: Partial<ExportOptions>): void {
+    // Each format starts with its own default for transparency.
+    const { isTransparent: _isTransparent, ...sharedChoices } = choices;
+    const isNewFormat = change.format !== undefined && change.format !== options.format;
+    setChoices({ ...(isNewFormat ? sharedChoices : choices), ...change });
+  }
+
   function startExport(destination: Destination): void {
     startAction({
       failureTitle: t("export.failed"),
@@ -89,7 +96,7 @@ export function ExportScreen() {
           options={options}
           limits={limits}
           canvasLongSide={canvasLongSide}
-          onChange={(change) => setChoices({ ...choices, ...change })}
+          onChange={updateChoices}
         />
       </PreviewLayout>
       {progressDialog}

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../components/ui/testing/press-button";
 import { pressControl, renderArtworkScreen } from "../export/testing/render-artwork-screen";
 
 test("the replay stops at its end", async () => {
@@ -13,7 +14,7 @@ test("the replay stops at its end", async () => {
 test("Pause stops the replay", async () => {
   await renderArtworkScreen("timelapse");
 
-  await pressControl("button", "Pause");
+  await pressButton("Pause");
 
   expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
@@ -21,16 +22,31 @@ test("Pause stops the replay", async () => {
 test("Export video opens the Paywall for a free artist", async () => {
   await renderArtworkScreen("timelapse");
 
-  await pressControl("button", "Export video, Pro");
+  await pressButton("Export video, Pro");
 
   expect(await screen.findByRole("heading", { name: "Filbert Pro" })).toBeOnTheScreen();
+});
+
+test("Cancel ends a video export and saves nothing", async () => {
+  const services = await renderArtworkScreen("timelapse", { isPro: true });
+  let resumeEncoding;
+  const encoding = new Promise((resolve) => (resumeEncoding = resolve));
+  jest.spyOn(services.videoEncoder, "appendFrames").mockReturnValue(encoding);
+  await pressButton("Export video");
+  await pressButton("Save to photos");
+
+  await pressButton("Cancel");
+  await act(async () => resumeEncoding());
+
+  await waitFor(() => expect(services.temporaryFiles.fileCount).toBe(0));
+  expect(services.photoLibrary.receivedFiles).toEqual([]);
 });
 
 test("Pro saves the video to photos", async () => {
   const { photoLibrary } = await renderArtworkScreen("timelapse", { isPro: true });
 
-  await pressControl("button", "Export video");
-  await pressControl("button", "Save to photos");
+  await pressButton("Export video");
+  await pressButton("Save to photos");
 
   await screen.findByText("Saved to photos");
   expect(photoLibrary.receivedFiles).toMatchObject([{ name: "Harbor time-lapse.mp4" }]);

@@ -25,9 +25,11 @@ import { TimelapsePlayer } from "./timelapse-player";
 export function TimelapseScreen() {
   const { t } = useTranslation();
   const editor = useArtworkEditor();
+  const { id, updatedAt } = useStore(editor.store, (state) => state.artwork);
   const query = useQuery({
-    queryKey: ["timelapse"],
+    queryKey: ["timelapse", id, updatedAt],
     queryFn: ({ signal }) => openTimelapse(editor, { signal }),
+    staleTime: "static",
     gcTime: 0,
   });
   if (query.isSuccess) return <LoadedTimelapseScreen timelapse={query.data} />;

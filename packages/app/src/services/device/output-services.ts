@@ -28,6 +28,21 @@ async function encodeImage(request: ImageEncodingRequest): Promise<void> {
   }
 }
 
+function rethrowVideoError(error: unknown): never {
+  throw classifyWriteError(error, "the video file", 0);
+}
+
+function createVideoEncoder(): VideoEncoder {
+  const nativeModule = requireNativeModule<VideoEncoder>("VideoEncoder");
+  return {
+    startVideo: (settings) => nativeModule.startVideo(settings).catch(rethrowVideoError),
+    appendFrames: (pixels, timestampsUs) =>
+      nativeModule.appendFrames(pixels, timestampsUs).catch(rethrowVideoError),
+    finishVideo: () => nativeModule.finishVideo().catch(rethrowVideoError),
+    cancelVideo: () => nativeModule.cancelVideo(),
+  };
+}
+
 async function requestPhotoPermission(): Promise<boolean> {
   const isWriteOnly = true;
   return (await requestPermissionsAsync(isWriteOnly, [])).granted;
@@ -38,7 +53,7 @@ export function createDeviceOutputServices(): OutputServices {
   return {
     temporaryFiles: deviceTemporaryFiles,
     imageEncoder: { encodeImage },
-    videoEncoder: requireNativeModule<VideoEncoder>("VideoEncoder"),
+    videoEncoder: createVideoEncoder(),
     photoLibrary: {
       requestPermission: requestPhotoPermission,
       async saveFile(uri) {
