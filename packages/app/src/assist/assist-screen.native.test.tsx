@@ -1,9 +1,12 @@
 import { createArtwork } from "@filbert/engine/gallery/gallery";
-import { screen, userEvent } from "@testing-library/react-native";
+import { renderImage } from "@filbert/engine/graphics/images";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { router } from "expo-router";
 
 import { createDeviceBackendConnection } from "../services/device/backend-connection";
 import { createTestServices, renderApp } from "../testing/render-app";
+import { storeJob, useAssistStore } from "./assist-store";
 
 async function renderStudioAssist() {
   const services = createTestServices();
@@ -16,7 +19,17 @@ async function renderStudioAssist() {
     height: 64,
     background: "white",
   });
-  await renderApp({ services, url: `/artwork/${id}/assist` });
+  await renderApp({ services, url: `/artwork/${id}` });
+  await screen.findByRole("button", { name: "More" });
+  await act(() => router.push(`/artwork/${id}/assist`));
+  return { services, artworkId: id };
+}
+
+function showJob(artworkId, status) {
+  const request = { mode: "reference", prompt: "A heron", aspectRatio: 1 };
+  return act(() =>
+    storeJob({ artworkId, status, request, layerId: "layer", idempotencyKey: "key", jobId: "job" }),
+  );
 }
 
 test("Generate is disabled without a connection", async () => {
@@ -42,6 +55,35 @@ test("a prompt over the limit shows the limit", async () => {
   await userEvent.paste(await screen.findByLabelText("Prompt"), "a".repeat(1001));
 
   expect(screen.getByText("Use at most 1,000 characters.")).toBeOnTheScreen();
+});
+
+test("Cancel returns to the form with the prompt that was typed", async () => {
+  const { artworkId } = await renderStudioAssist();
+  await userEvent.paste(await screen.findByLabelText("Prompt"), "A heron");
+  await showJob(artworkId, "submitting");
+
+  await userEvent.press(screen.getByRole("button", { name: "Cancel" }));
+
+  expect(screen.getByLabelText("Prompt")).toHaveDisplayValue("A heron");
+});
+
+test("Back during Add as layer stays on the canvas", async () => {
+  const { services, artworkId } = await renderStudioAssist();
+  const { graphics, fileStore } = services;
+  const png = await graphics.encodePng(renderImage(graphics, { width: 8, height: 8 }, () => {}));
+  let finishRead;
+  jest.spyOn(fileStore, "getUri").mockReturnValue("file:///result.png");
+  jest
+    .spyOn(fileStore, "readFile")
+    .mockReturnValueOnce(new Promise((resolve) => (finishRead = resolve)));
+  await showJob(artworkId, "downloaded");
+  await userEvent.press(screen.getByRole("button", { name: "Add as layer" }));
+
+  await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  finishRead(png);
+  await waitFor(() => expect(useAssistStore.getState().jobs).toEqual([]));
+
+  expect(screen.getByRole("button", { name: "More" })).toBeOnTheScreen();
 });
 
 test("the device uploads a PNG from a file", async () => {
