@@ -1,0 +1,84 @@
+import { createLayer } from "@filbert/engine/artwork/revision";
+import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { insertLayer } from "@filbert/engine/layers/layer-commands";
+import { getEditTarget } from "@filbert/engine/selection/edit-target";
+import { selectRect } from "@filbert/engine/selection/testing/select-rect";
+import { paintRect } from "@filbert/engine/testing/paint-rect";
+import { readLayerPixel } from "@filbert/engine/testing/pixels";
+import { createTestArtwork } from "@filbert/engine/testing/test-editor";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { createTestServices, renderApp } from "../testing/render-app";
+
+const RED = [255, 0, 0, 255];
+const TRANSPARENT = [0, 0, 0, 0];
+
+/** Shows a 64×64 artwork whose active layer is red, with its left half selected. */
+async function renderSelection({ layerCount = 1, services = createTestServices() } = {}) {
+  const { id } = await createTestArtwork(services, { width: 64, height: 64 });
+  const editor = await openArtworkEditor(services, id);
+  for (let number = 2; number <= layerCount; number++) {
+    const { revision, layerId } = getEditTarget(editor);
+    const layer = createLayer({ id: services.createId(), name: `Layer ${number}` });
+    editor.commit(insertLayer(revision, layer, { side: "above", layerId }));
+  }
+  paintRect(editor, { x: 0, y: 0, width: 64, height: 64 }, "red");
+  await selectRect(editor, { x: 0, y: 0, width: 32, height: 64 });
+  await renderApp({ services, url: `/artwork/${id}` });
+  return editor;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function expectHalves(editor, expectedPixels) {
+  await waitFor(() =>
+    expect([10, 50].map((x) => readLayerPixel(editor, x, 10))).toEqual(expectedPixels),
+  );
+}
+
+test("Clear erases the selected pixels", async () => {
+  const editor = await renderSelection();
+
+  await pressButtons("Lasso", "Clear");
+
+  await expectHalves(editor, [TRANSPARENT, RED]);
+});
+
+test("Copy makes a new active layer of the selected pixels", async () => {
+  const editor = await renderSelection();
+
+  await pressButtons("Lasso", "Copy to new layer");
+
+  await expectHalves(editor, [RED, TRANSPARENT]);
+});
+
+test("Copy at the free layer limit opens the Paywall", async () => {
+  const editor = await renderSelection({ layerCount: 3 });
+
+  await pressButtons("Lasso", "Copy to new layer");
+
+  expect(await screen.findByRole("heading", { name: "Filbert Pro" })).toBeOnTheScreen();
+  expect(editor.store.getState().revision.layers).toHaveLength(3);
+});
+
+test("Undo brings back a dropped selection", async () => {
+  const editor = await renderSelection();
+  const { selection: expectedSelection } = editor.store.getState();
+
+  await pressButtons("Lasso", "Deselect", "Undo");
+
+  await waitFor(() => expect(editor.store.getState().canRedo).toBe(true));
+  expect(editor.store.getState().selection).toBe(expectedSelection);
+});
+
+test("Adjust inverts the selected pixels", async () => {
+  const services = createTestServices();
+  services.billing.activatePlan("monthly");
+  const editor = await renderSelection({ services });
+
+  await pressButtons("More", "Adjust", "Invert", "Apply");
+
+  await expectHalves(editor, [[0, 255, 255, 255], RED]);
+});
