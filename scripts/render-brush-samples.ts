@@ -1,8 +1,9 @@
-import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { createStylusSamples, openMemoryEditor, paintStroke } from "@filbert/dev/samples/strokes";
 import { BRUSH_PRESETS } from "@filbert/engine/brush/brush-catalog";
 import type { BrushCategory, BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { createSampleStroke } from "@filbert/engine/brush/stroke-image";
@@ -12,8 +13,7 @@ import { renderImage } from "@filbert/engine/graphics/images";
 import type { PointerSample } from "@filbert/engine/input/input-event";
 import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 import type { SkFont, SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
-
-import { createStylusSamples, openMemoryEditor, paintStroke } from "@filbert/dev/samples/strokes";
+import sharp from "sharp";
 
 const FONT_MODULE = "@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf";
 const CELL_SIZE = { width: 1040, height: 300 };
@@ -111,7 +111,9 @@ async function main(): Promise<void> {
     });
   });
   await mkdir(path.dirname(values.output), { recursive: true });
-  await writeFile(values.output, await graphics.encodePng(sheet));
+  // Skia's encoder favors speed, and this file is committed.
+  const encoder = sharp(await graphics.encodePng(sheet)).removeAlpha();
+  await encoder.png({ compressionLevel: 9 }).toFile(values.output);
   console.log(`Wrote ${cells.length} brushes to ${values.output}`);
 }
 

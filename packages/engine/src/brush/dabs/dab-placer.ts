@@ -33,7 +33,7 @@ export interface PlacementState {
   readonly stepFraction: number;
 }
 
-export const INITIAL_PLACEMENT: PlacementState = {
+const INITIAL_PLACEMENT: PlacementState = {
   point: null,
   distance: 0,
   heading: 0,

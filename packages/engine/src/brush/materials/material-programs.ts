@@ -1,5 +1,7 @@
 import { getRandomValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
+import type { BrushTip } from "../tips/brush-tip";
+import type { PigmentMaterial } from "./brush-material";
 import { GRAIN_SIZE } from "./grains";
 
 /** Below this brush size, in pixels, the grain's effect fades out. */
@@ -12,31 +14,34 @@ uniform shader dabs;
 uniform shader color;
 `;
 
-const PIGMENT_SKSL = `${COMMON_SKSL}
+const HUE_SKSL = "rgb = saturate(rgb + 0.3 * dab.b / dab.a * (rgb.gbr - rgb.brg));";
+
+const TONE_SKSL = `
+    half tone = (dab.r - dab.g) / dab.a + relief * (1 - 2 * depth);
+    rgb = rgb * (1 - abs(tone)) + max(tone, 0);`;
+
+function createPigmentSksl(colorStatements: string): string {
+  return `${COMMON_SKSL}
 uniform shader grain;
-uniform float threshold;
-uniform float grainDepth;
-uniform float softness;
-uniform float opacity;
-uniform float dust;
-uniform float relief;
+uniform half coverageScale;
+uniform half depthScale;
+uniform half depositOffset;
+uniform half depositWeight;
+uniform half dustWeight;
+uniform half relief;
 
 half4 main(float2 position) {
   half4 dab = dabs.eval(position);
-  half4 result = half4(0);
   if (dab.a > 0) {
-    float depth = grain.eval(position).r;
-    result = color.eval(position);
-    if (dab.r + dab.g + dab.b + relief > 0) {
-      float tone = (dab.r - dab.g) / dab.a + relief * (1 - 2 * depth);
-      if (dab.b > 0) result = saturate(result + 0.3 * dab.b / dab.a * (result.gbra - result.brga));
-      result.rgb = result.rgb * (1 - abs(tone)) + max(tone, 0);
-    }
-    float deposit = saturate((dab.a - threshold - depth * grainDepth) / softness);
-    result *= mix(deposit, dab.a, dust) * opacity;
+    half depth = grain.eval(position).r;
+    half3 rgb = color.eval(position).rgb;
+    ${colorStatements}
+    half deposit = saturate(dab.a * coverageScale + depth * depthScale + depositOffset);
+    dab = half4(rgb, 1) * (deposit * depositWeight + dab.a * dustWeight);
   }
-  return result;
+  return dab;
 }`;
+}
 
 const WASH_SKSL = `${COMMON_SKSL}
 uniform shader grain;
@@ -79,24 +84,40 @@ export interface MaterialProgram {
   readonly uniforms: number[];
 }
 
+/** Leaves out the color variations that the brush does not use, which would double the cost. */
+function getPigmentProgram(
+  material: PigmentMaterial,
+  tip: BrushTip,
+  size: number,
+): MaterialProgram {
+  const { threshold, grainDepth, softness, opacity, relief } = material;
+  const variesHue = tip.shape === "lens";
+  const variesTone =
+    variesHue ||
+    tip.shape === "star" ||
+    (tip.shape === "particles" && tip.toneVariation > 0) ||
+    relief > 0;
+  // A line that is thinner than the grain could fall between its peaks and leave no mark.
+  const dust = Math.max(material.dust, 1 - size / MIN_GRAINED_SIZE);
+  // deposit = (coverage − depth × grainDepth − threshold) / softness
+  const depositTerms = [1, -grainDepth, -threshold].map((term) => term / softness);
+  return {
+    source: createPigmentSksl((variesHue ? HUE_SKSL : "") + (variesTone ? TONE_SKSL : "")),
+    uniforms: [...depositTerms, (1 - dust) * opacity, dust * opacity, relief],
+  };
+}
+
 /** Returns null for a flat material, which a color filter draws faster than a program. */
 export function getMaterialProgram({
-  brush: { material },
+  brush: { material, tip },
   size,
   seed,
 }: StrokeOptions): MaterialProgram | null {
   switch (material.kind) {
     case "flat":
       return null;
-    case "pigment": {
-      const { threshold, grainDepth, softness, opacity, relief } = material;
-      // A line that is thinner than the grain could fall between its peaks and leave no mark.
-      const dust = Math.max(material.dust, 1 - size / MIN_GRAINED_SIZE);
-      return {
-        source: PIGMENT_SKSL,
-        uniforms: [threshold, grainDepth, softness, opacity, dust, relief],
-      };
-    }
+    case "pigment":
+      return getPigmentProgram(material, tip, size);
     case "wash": {
       const { opacity, edgeDarkening, bleed, softness, granulation, mottling } = material;
       const uniforms = [opacity, edgeDarkening, bleed, softness, granulation, mottling];
