@@ -67,7 +67,7 @@ test("Cancel returns to the form with the prompt that was typed", async () => {
   expect(screen.getByLabelText("Prompt")).toHaveDisplayValue("A heron");
 });
 
-test("Back during Add as layer stays on the canvas", async () => {
+test("Add as layer does not navigate again after Back", async () => {
   const { services, artworkId } = await renderStudioAssist();
   const { graphics, fileStore } = services;
   const png = await graphics.encodePng(renderImage(graphics, { width: 8, height: 8 }, () => {}));
@@ -80,10 +80,11 @@ test("Back during Add as layer stays on the canvas", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Add as layer" }));
 
   await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  const navigationSpies = [jest.spyOn(router, "back"), jest.spyOn(router, "replace")];
   finishRead(png);
   await waitFor(() => expect(useAssistStore.getState().jobs).toEqual([]));
 
-  expect(screen.getByRole("button", { name: "More" })).toBeOnTheScreen();
+  expect(navigationSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
 
 test("the device uploads a PNG from a file", async () => {
