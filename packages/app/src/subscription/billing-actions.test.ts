@@ -5,6 +5,7 @@ import { beforeEach, expect, test, vi } from "vitest";
 import { purchasePlan, refreshEntitlement, restorePurchases } from "./billing-actions";
 import { UNSUBSCRIBED_ENTITLEMENT } from "./entitlement";
 import { getTierLimits, recordBackendEntitlement, useEntitlementStore } from "./entitlement-store";
+import { createTestBilling } from "./testing/native-module";
 import { TIER_LIMITS } from "./tier-limits";
 
 let billing;
@@ -46,6 +47,13 @@ test("restoring an expired plan finds nothing", async () => {
   billing.expirePlan();
 
   expect(await restorePurchases(billing)).toBe("notFound");
+});
+
+test("canceling the App Store's sign-in cancels the restore", async () => {
+  const { billing: appStoreBilling, nativeModule } = createTestBilling("apple");
+  nativeModule.syncPurchases.mockResolvedValue("canceled");
+
+  expect(await restorePurchases(appStoreBilling)).toBe("canceled");
 });
 
 test("a refresh after expiry applies the free limits", async () => {

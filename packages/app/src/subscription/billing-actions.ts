@@ -39,8 +39,11 @@ export async function purchasePlan(
   return result.status;
 }
 
-export async function restorePurchases(billing: Billing): Promise<"restored" | "notFound"> {
+export async function restorePurchases(
+  billing: Billing,
+): Promise<"restored" | "notFound" | "canceled"> {
   const entitlement = await billing.restore();
+  if (entitlement === null) return "canceled";
   recordStoreEntitlement(entitlement, issueSequence());
   return entitlement.tier === "pro" ? "restored" : "notFound";
 }

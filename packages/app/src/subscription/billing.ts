@@ -18,7 +18,8 @@ export type PurchaseResult =
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchase(plan: Plan): Promise<PurchaseResult>;
-  restore(): Promise<StoreEntitlement>;
+  /** Returns null if the customer cancels the store's sign-in. */
+  restore(): Promise<StoreEntitlement | null>;
   getEntitlement(): Promise<StoreEntitlement>;
 }
 

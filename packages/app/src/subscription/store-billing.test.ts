@@ -123,6 +123,7 @@ describe("restore", () => {
     const { billing, nativeModule } = createTestBilling("apple");
     nativeModule.syncPurchases.mockImplementation(async () => {
       nativeModule.getSubscriptions.mockResolvedValue([APPLE_SUBSCRIPTION]);
+      return "synced";
     });
 
     expect(await billing.restore()).toMatchObject({ tier: "pro", plan: "yearly" });

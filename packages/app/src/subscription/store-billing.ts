@@ -62,9 +62,9 @@ export class StoreBilling implements Billing, StoreAccount {
     return purchase;
   }
 
-  async restore(): Promise<StoreEntitlement> {
-    await this.host.nativeModule.syncPurchases?.();
-    return this.getEntitlement();
+  async restore(): Promise<StoreEntitlement | null> {
+    const status = await this.host.nativeModule.syncPurchases?.();
+    return status === "canceled" ? null : this.getEntitlement();
   }
 
   async getEntitlement(): Promise<StoreEntitlement> {
