@@ -1,6 +1,7 @@
 import type { Plan } from "@filbert/protocol/entitlement";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../components/ui/card";
@@ -57,6 +58,7 @@ function PlanRow({ plan, periodEnd }: PlanRowProps) {
   const { t } = useTranslation();
   const { storeAccount } = useServices();
   const isExpired = useIsSubscriptionExpired();
+  const [mountTimeMs] = useState(Date.now);
   const { data: renewalStatus = "unknown" } = useQuery({
     queryKey: RENEWAL_STATUS_QUERY_KEY,
     queryFn: () => storeAccount.getRenewalStatus(),
@@ -65,7 +67,10 @@ function PlanRow({ plan, periodEnd }: PlanRowProps) {
   const periodStatus = isExpired ? "expired" : renewalStatus;
 
   function describePeriod(): string {
-    if (periodEnd === null) return t(`subscription.settings.periodWithoutDate.${periodStatus}`);
+    // Offline, Pro outlasts periodEnd, and the end of the next period is unknown.
+    if (periodEnd === null || (!isExpired && Date.parse(periodEnd) < mountTimeMs)) {
+      return t(`subscription.settings.periodWithoutDate.${periodStatus}`);
+    }
     const date = new Date(periodEnd).toLocaleDateString(undefined, DATE_FORMAT);
     return t(`subscription.settings.periodWithDate.${periodStatus}`, { date });
   }

@@ -104,13 +104,14 @@ describe("Paywall", () => {
 });
 
 describe("Settings", () => {
-  const periodEnd = "2030-06-15T12:00:00.000Z";
+  const periodEnd = "2130-06-15T12:00:00.000Z";
 
   test.each([
-    ["pro", "renewing", periodEnd, /^Renews on .*2030/],
-    ["pro", "canceled", periodEnd, /^Expires on .*2030/],
+    ["pro", "renewing", periodEnd, /^Renews on .*2130/],
+    ["pro", "canceled", periodEnd, /^Expires on .*2130/],
     ["pro", "renewing", null, /^Renews automatically/],
-    ["free", "canceled", periodEnd, /^Expired on .*2030/],
+    ["pro", "renewing", "2020-06-15T12:00:00.000Z", /^Renews automatically/],
+    ["free", "canceled", periodEnd, /^Expired on .*2130/],
   ])("tier %s, %s, with periodEnd %s shows %s", async (tier, renewalStatus, date, expectedText) => {
     mockEntitlement({ tier, plan: "monthly", periodEnd: date });
     services.billing.setRenewalStatus(renewalStatus);
