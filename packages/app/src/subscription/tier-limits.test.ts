@@ -1,3 +1,4 @@
+import { BRUSH_PRESETS } from "@filbert/engine/brush/brush-catalog";
 import { expect, test } from "vitest";
 
 import { isFeatureLocked, PRO_FEATURES, TIER_LIMITS } from "./tier-limits";
@@ -18,6 +19,13 @@ test("Pro has 33 brushes, 24 layers, 4096 px canvases and 80 Studio Assist image
     maxCanvasSidePx: 4096,
     assistImagesPerPeriod: 80,
   });
+});
+
+test.each([
+  { tier: "free", presets: BRUSH_PRESETS.filter(({ proOnly }) => !proOnly) },
+  { tier: "pro", presets: BRUSH_PRESETS },
+])("the catalog has the brushCount of tier $tier", ({ tier, presets }) => {
+  expect(presets).toHaveLength(TIER_LIMITS[tier].brushCount);
 });
 
 test.each([
