@@ -13,8 +13,8 @@ export const subscriptionMessages = {
       description: "Keep sketch, lines and color apart. Free has {{free.maxLayerCount}}.",
     },
     canvasSize: {
-      title: "Canvases up to {{pro.maxCanvasSidePx}} px",
-      description: "Room for detail and print. Free stops at {{free.maxCanvasSidePx}} px.",
+      title: "Canvases up to {{pro.maxCanvasSidePx}}\u00a0px",
+      description: "Room for detail and print. Free stops at {{free.maxCanvasSidePx}}\u00a0px.",
     },
     blendModes: {
       title: "16 blend modes",
@@ -30,7 +30,7 @@ export const subscriptionMessages = {
     },
     fullResolutionExport: {
       title: "Full-resolution export",
-      description: "Keep every pixel. Free stops at {{free.maxExportSidePx}} px.",
+      description: "Keep every pixel. Free stops at {{free.maxExportSidePx}}\u00a0px.",
     },
     transparentExport: {
       title: "Transparent PNG",
@@ -101,7 +101,7 @@ export const subscriptionMessages = {
       expired: "Pro has expired",
     },
     freeLimits:
-      "{{free.brushCount}} brushes, {{free.maxLayerCount}} layers and canvases up to {{free.maxCanvasSidePx}} px",
+      "{{free.brushCount}} brushes, {{free.maxLayerCount}} layers and canvases up to {{free.maxCanvasSidePx}}\u00a0px",
     periodWithDate: {
       renewing: "Renews on {{date}}",
       canceled: "Expires on {{date}}",

@@ -36,7 +36,7 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.border,
     borderTopWidth: 1,
     flexGrow: 0,
-    maxHeight: "50%",
+    maxHeight: "60%",
   },
   content: {
     gap: theme.space.xl,

@@ -59,12 +59,10 @@ function PlanOption({ product, isSelected, isDisabled, onPress }: PlanOptionProp
         isDisabled && styles.disabled,
       ]}
     >
-      <View style={styles.nameRow}>
-        <Text>{name}</Text>
-        <Icon icon={isSelected ? CircleCheck : Circle} tone={isSelected ? "accent" : "muted"} />
-      </View>
+      <Icon icon={isSelected ? CircleCheck : Circle} tone={isSelected ? "accent" : "muted"} />
+      <Text>{name}</Text>
       <View style={styles.priceRow}>
-        <Text variant="title">{price}</Text>
+        <Text variant="subtitle">{price}</Text>
         <Text variant="caption" tone="muted">
           {period}
         </Text>
@@ -74,23 +72,26 @@ function PlanOption({ product, isSelected, isDisabled, onPress }: PlanOptionProp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // The options stack when long prices or large text do not fit side by side.
-  group: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
+  group: { gap: theme.space.sm },
   option: {
+    alignItems: "center",
     backgroundColor: theme.colors.card,
     borderColor: theme.colors.border,
     borderRadius: theme.radius.card,
     borderWidth: 1.5,
-    flexGrow: 1,
-    gap: theme.space.xs,
-    padding: theme.space.md,
+    flexDirection: "row",
+    gap: theme.space.sm,
+    minHeight: theme.size.control,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.xs,
   },
-  nameRow: { alignItems: "center", flexDirection: "row", justifyContent: "space-between" },
   priceRow: {
     alignItems: "baseline",
     columnGap: theme.space.xs,
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "flex-end",
   },
   pressed: { backgroundColor: theme.colors.pressedFill },
   selected: { borderColor: theme.colors.accentIcon },
