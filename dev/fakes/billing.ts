@@ -11,7 +11,13 @@ import type { Plan, Receipt } from "@filbert/protocol/entitlement";
 
 import { createFakeReceipt } from "../backend/fake-receipt";
 
-export const PURCHASE_OUTCOMES = ["purchased", "canceled", "failed", "pending"] as const;
+export const PURCHASE_OUTCOMES = [
+  "purchased",
+  "canceled",
+  "failed",
+  "pending",
+  "suspended",
+] as const;
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
 const PRODUCTS: Product[] = [

@@ -10,9 +10,10 @@ export interface Product {
   readonly localizedPrice: string;
 }
 
+/** With "suspended", nothing was sold: the customer has a plan that is paused or on hold. */
 export type PurchaseResult =
   | { readonly status: "purchased"; readonly entitlement: StoreEntitlement }
-  | { readonly status: "pending" | "canceled" };
+  | { readonly status: "pending" | "canceled" | "suspended" };
 
 /** The app store's billing. Each method rejects when the store fails or cannot be reached. */
 export interface Billing {

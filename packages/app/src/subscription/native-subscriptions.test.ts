@@ -15,6 +15,7 @@ test.each([
   ["active", false, "pro"],
   ["gracePeriod", true, "pro"],
   ["billingRetry", true, "free"],
+  ["suspended", true, "free"],
   ["revoked", true, "free"],
   ["expired", false, "free"],
 ])("state %s with isAutoRenewing %s gives tier %s", (state, isAutoRenewing, expectedTier) => {

@@ -61,14 +61,17 @@ describe("purchase", () => {
     await expect(billing.purchase("monthly")).rejects.toThrow("is not active");
   });
 
-  test.each(["active", "pending"])("does not sell a second plan while one is %s", async (state) => {
-    const subscription = { ...GOOGLE_SUBSCRIPTION, state };
-    const { billing, nativeModule } = createTestBilling("google", [subscription]);
+  test.each(["active", "pending", "suspended"])(
+    "does not sell a second plan while one is %s",
+    async (state) => {
+      const subscription = { ...GOOGLE_SUBSCRIPTION, state };
+      const { billing, nativeModule } = createTestBilling("google", [subscription]);
 
-    await billing.purchase("yearly");
+      await billing.purchase("yearly");
 
-    expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
-  });
+      expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
+    },
+  );
 });
 
 describe("acknowledgment", () => {

@@ -101,6 +101,7 @@ export class StoreBilling implements Billing, StoreAccount {
     const entitlement = createStoreEntitlement(findCurrentSubscription(subscriptions));
     if (entitlement.tier === "pro") return { status: "purchased", entitlement };
     if (subscriptions.some(({ state }) => state === "pending")) return { status: "pending" };
+    if (subscriptions.some(({ state }) => state === "suspended")) return { status: "suspended" };
     return null;
   }
 

@@ -53,6 +53,7 @@ describe("Paywall", () => {
 
   test.each([
     ["Subscribe", { purchaseOutcome: "pending" }, "Waiting for approval"],
+    ["Subscribe", { purchaseOutcome: "suspended" }, "Your plan is paused or on hold"],
     ["Restore", { hasRestorablePlan: false }, "Nothing to restore"],
     ["Restore", { isUnreachable: true }, "Purchases can't be restored"],
   ])("%s with the store at %j shows %j", async (buttonName, storeFields, expectedTitle) => {

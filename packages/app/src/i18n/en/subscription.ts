@@ -82,6 +82,11 @@ export const subscriptionMessages = {
       title: "Waiting for approval",
       message: "Pro unlocks as soon as your purchase is approved. You can keep painting meanwhile.",
     },
+    planSuspended: {
+      title: "Your plan is paused or on hold",
+      message:
+        "To get Pro back, tap Manage subscription in Settings, then resume the plan or update your payment method.",
+    },
     restoreFailed: {
       title: "Purchases can't be restored",
       message: "Check your connection, sign in to your store account and try again.",

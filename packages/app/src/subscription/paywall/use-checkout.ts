@@ -6,7 +6,12 @@ import { showMessage } from "../../components/ui/dialog-requests";
 import { useServices } from "../../services/services-context";
 import { purchasePlan, restorePurchases } from "../billing-actions";
 
-type Notice = "purchaseFailed" | "purchasePending" | "restoreFailed" | "nothingToRestore";
+type Notice =
+  | "purchaseFailed"
+  | "purchasePending"
+  | "planSuspended"
+  | "restoreFailed"
+  | "nothingToRestore";
 
 /** The Paywall's two actions. A success shows no notice here: it changes the entitlement. */
 export function useCheckout() {
@@ -24,6 +29,7 @@ export function useCheckout() {
     mutationFn: (plan: Plan) => purchasePlan(billing, plan),
     onSuccess: (status) => {
       if (status === "pending") showNotice("purchasePending");
+      if (status === "suspended") showNotice("planSuspended");
     },
     onError: () => showNotice("purchaseFailed"),
   });
