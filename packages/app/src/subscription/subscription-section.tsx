@@ -20,13 +20,14 @@ const DATE_FORMAT: Intl.DateTimeFormatOptions = { year: "numeric", month: "long"
 /** The Subscription section of Settings. */
 export function SubscriptionSection() {
   const { t } = useTranslation();
-  const { tier, plan, periodEnd } = useEntitlementStore();
+  const { plan, periodEnd } = useEntitlementStore();
+  const isExpired = useIsSubscriptionExpired();
   const hasSubscribed = plan !== "none";
   return (
     <Section title={t("subscription.settings.title")}>
       <Card>
         {hasSubscribed ? <PlanRow plan={plan} periodEnd={periodEnd} /> : <FreeTierRow />}
-        {tier === "free" && (
+        {(!hasSubscribed || isExpired) && (
           <Row
             label={t(`subscription.settings.${hasSubscribed ? "renew" : "upgrade"}`)}
             hasChevron
