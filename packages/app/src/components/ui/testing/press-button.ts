@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
+// `fireEvent.press` awaits the handler's promise, which a dialog keeps pending until it is answered.
 export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
+  await userEvent.press(await screen.findByRole("button", { name }));
 }
