@@ -5,7 +5,7 @@ import type { History } from "../history/history";
 import type { Selection } from "../selection/selection";
 import type { ArtworkState } from "../storage/artwork-storage";
 
-export type SaveStatus = "saved" | "saving" | "storageFull" | "failed";
+type SaveStatus = "saved" | "saving" | "storageFull" | "failed";
 
 export interface EditorState extends ArtworkState {
   /** The current entry of `history`. A preview does not change it. */

@@ -1,4 +1,4 @@
-export const MAX_UNDO_DEPTH = 50;
+const MAX_UNDO_DEPTH = 50;
 
 /** In both stacks, the last entry is the one adjacent to `current`. */
 export interface History<Entry> {
