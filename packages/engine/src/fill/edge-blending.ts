@@ -1,4 +1,11 @@
-import { getColorDistance, getPixel, type PixelSource, TRANSPARENT_PIXEL } from "./pixel-source";
+import { clampValue } from "../geometry/scalar";
+import {
+  getColorDistance,
+  getMaximumDistance,
+  getPixel,
+  type PixelSource,
+  TRANSPARENT_PIXEL,
+} from "./pixel-source";
 
 /** An antialiased edge is at most 2 px wide, so the line's solid color is at one of these offsets. */
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2].flatMap((offset) => [
@@ -23,31 +30,59 @@ interface EdgeBlend {
   /** The color of `layer` that the fill replaces. */
   readonly replacedPixel: number;
   readonly fillPixel: number;
+  readonly threshold: number;
   /** Whether the fill also shows through what is transparent in an edge pixel. */
   readonly isBehind: boolean;
 }
 
+function getNeighborPixels(layer: PixelSource, x: number, y: number): Set<number> {
+  const pixels = new Set<number>();
+  for (const offset of NEIGHBOR_OFFSETS) {
+    const neighborX = clampValue(x + offset.x, 0, layer.width - 1);
+    const neighborY = clampValue(y + offset.y, 0, layer.height - 1);
+    pixels.add(getPixel(layer, neighborX, neighborY));
+  }
+  return pixels;
+}
+
+function findFarthestPixel(pixels: readonly number[], origin: number): number | null {
+  let farthestPixel: number | null = null;
+  let largestDistance = 0;
+  for (const pixel of pixels) {
+    const distance = getColorDistance(pixel, origin);
+    if (distance <= largestDistance) continue;
+    farthestPixel = pixel;
+    largestDistance = distance;
+  }
+  return farthestPixel;
+}
+
 /**
- * Treats `pixel` as a mix of the replaced color and a neighboring line color, and exchanges only the
- * replaced color's share. A pixel that is no such mix belongs to the line and stays as it is.
+ * Treats `pixel` as a mix of the filled area's color and a neighboring line color, and exchanges
+ * only the area's share. A pixel that is no such mix belongs wholly to the area or to the line.
  */
 function recolorPixel(blend: EdgeBlend, pixel: number, x: number, y: number): number {
   const { layer, replacedPixel, fillPixel } = blend;
-  const distance = getColorDistance(pixel, replacedPixel);
-  let lineDistance = distance;
-  let result = pixel;
-  for (const offset of NEIGHBOR_OFFSETS) {
-    const lineX = x + offset.x;
-    const lineY = y + offset.y;
-    if (lineX < 0 || lineX >= layer.width || lineY < 0 || lineY >= layer.height) continue;
-    const neighbor = getPixel(layer, lineX, lineY);
-    const neighborDistance = getColorDistance(neighbor, replacedPixel);
-    if (neighborDistance <= lineDistance) continue;
-    const lineWeight = distance / neighborDistance;
-    const expectedPixel = mixPixels(neighbor, lineWeight, replacedPixel, 1 - lineWeight);
+  const maximumDistance = getMaximumDistance(blend.threshold);
+  const areaPixels: number[] = [];
+  const linePixels: number[] = [];
+  for (const nearbyPixel of getNeighborPixels(layer, x, y).add(pixel)) {
+    const isLine = getColorDistance(nearbyPixel, replacedPixel) > maximumDistance;
+    (isLine ? linePixels : areaPixels).push(nearbyPixel);
+  }
+
+  let largestContrast = 0;
+  let result = areaPixels.includes(pixel) ? fillPixel : pixel;
+  for (const linePixel of linePixels) {
+    // The area's color at this edge can differ from the tapped color by up to the threshold.
+    const areaPixel = findFarthestPixel(areaPixels, linePixel) ?? replacedPixel;
+    const contrast = getColorDistance(linePixel, areaPixel);
+    const lineWeight = getColorDistance(pixel, areaPixel) / contrast;
+    if (contrast <= largestContrast || lineWeight >= 1) continue;
+    const expectedPixel = mixPixels(linePixel, lineWeight, areaPixel, 1 - lineWeight);
     if (getColorDistance(pixel, expectedPixel) > MIX_TOLERANCE) continue;
-    lineDistance = neighborDistance;
-    result = mixPixels(neighbor, lineWeight, fillPixel, 1 - lineWeight);
+    largestContrast = contrast;
+    result = mixPixels(linePixel, lineWeight, fillPixel, 1 - lineWeight);
   }
   return result;
 }

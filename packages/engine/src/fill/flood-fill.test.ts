@@ -80,6 +80,31 @@ test.each(["transparent", "white"])(
   },
 );
 
+test("a second paper color within the threshold leaves no halo", async () => {
+  const editor = await createTestEditor(graphics);
+  paintRect(editor, canvasRect, "white");
+  paintCircle(editor, disc, "#ffffd0");
+  paintCircle(editor, { ...disc, radius: 20 }, "white");
+  paintCircle(editor, ring, "#303060");
+
+  await fillAtCenter(editor);
+
+  const expectedPixels = await renderExpectedPixels("white");
+  expect(getMaxDifference(readLayerPixels(editor), expectedPixels)).toBeLessThanOrEqual(3);
+});
+
+test("a speck on uneven paper leaves no unfilled pixel at its corner", async () => {
+  const editor = await createTestEditor(graphics);
+  paintRect(editor, canvasRect, "white");
+  paintRect(editor, { x: 100, y: 100, width: 1, height: 1 }, "black");
+  paintRect(editor, { x: 101, y: 101, width: 1, height: 1 }, "#fcfcfc");
+  paintRect(editor, { x: 102, y: 101, width: 1, height: 1 }, "#fafafa");
+
+  await fillAtCenter(editor);
+
+  expect(readLayerPixel(editor, 101, 101)).toEqual(RED);
+});
+
 test("a second fill leaves no trace of the first color along the line", async () => {
   const editor = await createTestEditor(graphics);
   paintCircle(editor, ring, "#303060");
@@ -121,6 +146,17 @@ test.each(["visibleLayers", "referenceLayer"])(
     ).toBeLessThanOrEqual(1);
   },
 );
+
+test("a fill by the reference layer covers earlier paint up to the line", async () => {
+  const editor = await createLayeredEditor({ reference: true });
+  paintRect(editor, { x: 300, y: 250, width: 34, height: 12 }, "lime");
+
+  await fillAtCenter(editor, { sampleMode: "referenceLayer" });
+
+  expect(
+    getMaxDifference(readCompositePixels(editor), await renderExpectedPixels()),
+  ).toBeLessThanOrEqual(1);
+});
 
 test.each([
   { sampleMode: "activeLayer", visible: true },

@@ -9,7 +9,7 @@ import { getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
 import { blendEdgePixel } from "./edge-blending";
 import { getPixel, TRANSPARENT_PIXEL } from "./pixel-source";
-import { intersectRegions, unionRegions } from "./region";
+import { EMPTY_REGION, intersectRegions, type Region, unionRegions } from "./region";
 import { dilateRegion } from "./region-morphology";
 import { type RegionSearchSettings, searchRegion } from "./region-search";
 import { drawTilePixels, forEachTileRun, isWholeTile, splitRegionByTile } from "./region-tiles";
@@ -27,6 +27,12 @@ export interface FillRequest extends RegionSearchSettings {
 function packOpaqueColor({ skia }: Graphics, color: string): number {
   const [red = 0, green = 0, blue = 0] = skia.Color(color).map((value) => Math.round(value * 255));
   return red | (green << 8) | (blue << 16) | (0xff << 24);
+}
+
+/** The faintest pixels of a line are within the threshold, so the edge starts 1 px inside. */
+async function findEdge(interior: Region, rim: Region, options: TaskOptions): Promise<Region> {
+  const nearRim = await dilateRegion(rim, 1, options);
+  return unionRegions([rim, intersectRegions(nearRim, interior)]);
 }
 
 /** Returns `revision` after a flood fill, or `revision` itself for a point outside the canvas. */
@@ -51,26 +57,26 @@ export async function applyFloodFill(
   // Recoloring a shape of the layer itself must not grow it into the transparency around it.
   const isBehind =
     replacedPixel === TRANSPARENT_PIXEL || replacedPixel !== getPixel(sampled, seed.x, seed.y);
-  const edgeBlend = { layer, replacedPixel, fillPixel, isBehind };
+  const edgeBlend = { layer, replacedPixel, fillPixel, isBehind, threshold: request.threshold };
 
-  // The faintest pixels of a line are within the threshold, so the edge starts 1 px inside.
-  const nearRim = await dilateRegion(rim, 1, getSubtaskOptions(options, 0.6, 0.65));
-  const edge = unionRegions([rim, intersectRegions(nearRim, interior)]);
-  const interiorRuns = splitRegionByTile(revision, interior);
+  // The lines of a separate reference layer are not on this layer, so no edge needs blending.
+  const hasLines = request.sampleMode !== "referenceLayer" || getLayer(revision, layerId).reference;
+  const solidArea = hasLines ? interior : unionRegions([interior, rim]);
+  const edgeOptions = getSubtaskOptions(options, 0.6, 0.65);
+  const edge = hasLines ? await findEdge(interior, rim, edgeOptions) : EMPTY_REGION;
+  const solidRuns = splitRegionByTile(revision, solidArea);
   const edgeRuns = splitRegionByTile(revision, edge);
 
   const source: TileSource = {
-    tileIndexes: new Set([...interiorRuns.keys(), ...edgeRuns.keys()]),
+    tileIndexes: new Set([...solidRuns.keys(), ...edgeRuns.keys()]),
     getTileKey: (tileIndex) =>
-      isWholeTile(interiorRuns.get(tileIndex)) && !edgeRuns.has(tileIndex)
+      isWholeTile(solidRuns.get(tileIndex)) && !edgeRuns.has(tileIndex)
         ? "solid"
         : String(tileIndex),
     drawTile(canvas, tileIndex) {
       const rect = getTileRect(revision, tileIndex);
       const pixels = layer.getTilePixels(tileIndex)?.slice() ?? new Int32Array(TILE_SIZE ** 2);
-      forEachTileRun(interiorRuns.get(tileIndex), (start, end) =>
-        pixels.fill(fillPixel, start, end),
-      );
+      forEachTileRun(solidRuns.get(tileIndex), (start, end) => pixels.fill(fillPixel, start, end));
       forEachTileRun(edgeRuns.get(tileIndex), (start, end) => {
         for (let index = start; index < end; index++) {
           const y = rect.y + Math.floor(index / TILE_SIZE);

@@ -26,3 +26,8 @@ export function getColorDistance(first: number, second: number): number {
     Math.abs((first >>> 24) - (second >>> 24)),
   );
 }
+
+/** Converts `threshold`, a percentage, to the largest color distance that matches. */
+export function getMaximumDistance(threshold: number): number {
+  return (threshold * 255) / 100;
+}

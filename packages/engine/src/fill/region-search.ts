@@ -6,7 +6,7 @@ import { closeGaps } from "./gap-closing";
 import { getPixel, type PixelSource } from "./pixel-source";
 import {
   createRectRegion,
-  createRegion,
+  EMPTY_REGION,
   intersectRegions,
   type Region,
   subtractRegion,
@@ -31,8 +31,6 @@ interface RegionSearchResult {
   /** The line pixels within `expansion` of `interior`. */
   readonly rim: Region;
 }
-
-const EMPTY_REGION = createRegion(0, []);
 
 /** Finds the area that a fill at `point` covers. It is empty for a point outside `source`. */
 export async function searchRegion(

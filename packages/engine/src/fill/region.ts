@@ -14,6 +14,7 @@ export interface Region {
 export const SetOperation = { union: 0b1110, intersection: 0b1000, difference: 0b0010 } as const;
 export type SetOperation = (typeof SetOperation)[keyof typeof SetOperation];
 
+export const EMPTY_REGION: Region = { top: 0, rows: [] };
 const EMPTY_ROW: RegionRow = [];
 const NO_OFFSET: Point = { x: 0, y: 0 };
 /** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */

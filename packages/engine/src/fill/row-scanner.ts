@@ -1,6 +1,11 @@
 import { processInSlices, type TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
-import { getColorDistance, type PixelSource, TRANSPARENT_PIXEL } from "./pixel-source";
+import {
+  getColorDistance,
+  getMaximumDistance,
+  type PixelSource,
+  TRANSPARENT_PIXEL,
+} from "./pixel-source";
 import { createRegion, type Region, type RegionRow } from "./region";
 
 /**
@@ -15,7 +20,7 @@ export function createRowScanner(
   seedPixel: number,
   threshold: number,
 ): RowScanner {
-  const maximumDistance = (threshold * 255) / 100;
+  const maximumDistance = getMaximumDistance(threshold);
   const tileSize = TILE_SIZE;
   const columnCount = Math.ceil(source.width / tileSize);
   const isTransparentMatch = getColorDistance(TRANSPARENT_PIXEL, seedPixel) <= maximumDistance;
