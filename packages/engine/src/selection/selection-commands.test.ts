@@ -69,7 +69,7 @@ test("a lasso around whole tiles covers its geometric area", async () => {
 });
 
 test.each([
-  { name: "a tap", shape: createPolygon([5, 5], [5, 5]) },
+  { name: "an empty polygon", shape: createPolygon() },
   { name: "a straight line", shape: createPolygon([5, 5], [300, 200], [5, 5]) },
   { name: "a loop outside the canvas", shape: createPolygon([-5, -5], [-90, -5], [-90, -90]) },
 ])("$name selects nothing", async ({ shape }) => {

@@ -13,19 +13,10 @@ import { RepeatableEdit } from "../repeatable-edit";
 import { TaskRunner } from "../task-runner";
 import { useToolPreferences } from "../tool-preferences";
 import { LassoBar } from "./lasso-bar";
+import { getTracePolygon, type LassoTrace } from "./lasso-trace";
 
 const MIN_POINT_SPACING_PT = 1.5;
-
-/** Returns the closed polygon of a drag. A rectangle lies on pixel edges, so its border is sharp. */
-function getPolygon(trace: readonly Point[]): Point[] {
-  const start = trace[0];
-  const end = trace.at(-1);
-  const { lassoShape } = useToolPreferences.getState();
-  if (start === undefined || end === undefined || lassoShape === "color") return [];
-  if (lassoShape === "freehand") return [...trace, start];
-  const corners = [start, { x: end.x, y: start.y }, end, { x: start.x, y: end.y }, start];
-  return corners.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y) }));
-}
+const EMPTY_TRACE: LassoTrace = { points: [], viewScale: 1 };
 
 export function createLassoTool(context: ToolContext): CanvasTool {
   const { editor } = context;
@@ -33,11 +24,12 @@ export function createLassoTool(context: ToolContext): CanvasTool {
   const edit = new RepeatableEdit(editor, runner);
   const modeStore = createStore<SelectionMode>(() => "replace");
   const polygon = makeMutable<Point[]>([]);
-  let trace: readonly Point[] = [];
+  let trace = EMPTY_TRACE;
 
-  function setTrace(points: readonly Point[]): void {
-    trace = points;
-    polygon.set(getPolygon(trace));
+  function setTrace(nextTrace: LassoTrace): void {
+    const { lassoShape } = useToolPreferences.getState();
+    trace = nextTrace;
+    polygon.set(lassoShape === "color" ? [] : getTracePolygon(trace, lassoShape));
   }
 
   function startSelection(getShape: (layerId: string) => SelectionShape): void {
@@ -50,29 +42,37 @@ export function createLassoTool(context: ToolContext): CanvasTool {
     });
   }
 
+  /** An empty polygon deselects in `replace` mode, and adds no undo step in the other modes. */
+  function selectPolygon(points: readonly Point[]): void {
+    if (points.length === 0 && modeStore.getState() !== "replace") return;
+    startSelection(() => ({ kind: "polygon", points }));
+    void edit.finishEdit();
+  }
+
+  function selectByColor(point: Point): void {
+    startSelection((layerId) => ({
+      ...useToolPreferences.getState(),
+      kind: "color",
+      point,
+      layerId,
+    }));
+  }
+
   return {
-    beginPointer: ({ x, y }) => setTrace([{ x, y }]),
+    beginPointer: ({ x, y, viewScale }) => setTrace({ points: [{ x, y }], viewScale }),
     movePointer({ x, y, viewScale }) {
-      const spacingPt = getDistance(trace.at(-1) ?? { x, y }, { x, y }) * viewScale;
-      if (spacingPt >= MIN_POINT_SPACING_PT) setTrace([...trace, { x, y }]);
+      const spacingPt = getDistance(trace.points.at(-1) ?? { x, y }, { x, y }) * viewScale;
+      if (spacingPt < MIN_POINT_SPACING_PT) return;
+      setTrace({ points: [...trace.points, { x, y }], viewScale });
     },
     endPointer() {
-      const point = trace.at(-1);
-      const points = getPolygon(trace);
-      setTrace([]);
-      if (points.length > 0) {
-        startSelection(() => ({ kind: "polygon", points }));
-        void edit.finishEdit();
-      } else if (point !== undefined) {
-        startSelection((layerId) => ({
-          ...useToolPreferences.getState(),
-          kind: "color",
-          point,
-          layerId,
-        }));
-      }
+      const { lassoShape } = useToolPreferences.getState();
+      const point = trace.points.at(-1);
+      if (lassoShape !== "color") selectPolygon(getTracePolygon(trace, lassoShape));
+      else if (point !== undefined) selectByColor(point);
+      setTrace(EMPTY_TRACE);
     },
-    cancelPointer: () => setTrace([]),
+    cancelPointer: () => setTrace(EMPTY_TRACE),
     commit: () => edit.finishEdit(),
     renderOverlay: (view) => (
       <OverlayPoints points={polygon} mode="polygon" widthPt={1.5} view={view} />
