@@ -1,7 +1,13 @@
 import { expect, test } from "vitest";
 
 import { getPointBounds } from "../selection/bounds";
-import { createPlacement, getCorners, isIdentityPlacement, rotateQuarterTurn } from "./placement";
+import {
+  createPlacement,
+  getCorners,
+  isIdentityPlacement,
+  isPixelExact,
+  rotateQuarterTurn,
+} from "./placement";
 import { dragHandle, pinchPlacement } from "./transform-gestures";
 import { findHandle } from "./transform-handles";
 
@@ -77,6 +83,12 @@ test("a pinch scales and rotates about the point between the fingers", () => {
   const pinch = { startCenter: bounds, center: { x: 300, y: 50 }, scale: 2, rotation: Math.PI / 2 };
 
   expect(getRoundedBox(pinchPlacement(placement, pinch))).toEqual([100, 50, 200, 400]);
+});
+
+test("a two-finger move with tremor is pixel-exact", () => {
+  const pinch = { startCenter: bounds, center: { x: 300, y: 50 }, scale: 1.02, rotation: 0.02 };
+
+  expect(isPixelExact(pinchPlacement(placement, pinch))).toBe(true);
 });
 
 test("four quarter turns change nothing", () => {

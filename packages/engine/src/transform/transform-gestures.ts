@@ -6,6 +6,8 @@ import type { TransformHandle } from "./transform-handles";
 
 const ROTATION_SNAP_STEP_RADIANS = Math.PI / 4;
 const ROTATION_SNAP_RADIANS = (2 * Math.PI) / 180;
+/** Two fingers never keep their exact distance, and any change of scale would resample a move. */
+const PINCH_SCALE_SNAP = 0.03;
 const MAX_SCALE = 64;
 
 function snapRotation(rotation: number): number {
@@ -70,7 +72,8 @@ export function dragHandle(
 
 export function pinchPlacement(placement: Placement, pinch: Pinch): Placement {
   const { center, scaleX, scaleY } = placement;
-  const factor = clampScaleFactor(placement, { x: 1, y: 1 }, pinch.scale);
+  const snappedScale = Math.abs(pinch.scale - 1) <= PINCH_SCALE_SNAP ? 1 : pinch.scale;
+  const factor = clampScaleFactor(placement, { x: 1, y: 1 }, snappedScale);
   const rotation = snapRotation(placement.rotation + pinch.rotation);
   const startOffset = { x: center.x - pinch.startCenter.x, y: center.y - pinch.startCenter.y };
   const offset = rotateVector(startOffset, rotation - placement.rotation);
