@@ -17,6 +17,12 @@ export function cancelJob(job: LocalJob): void {
   removeJob(job);
 }
 
+/** Cancels the job of an artwork that was deleted, whose result nobody can receive. */
+export function cancelArtworkJob(artworkId: string): void {
+  const artworkJob = useAssistStore.getState().jobs.find((job) => job.artworkId === artworkId);
+  if (artworkJob !== undefined) cancelJob(artworkJob);
+}
+
 /** Also cancels the job on the backend, so that an image the artist never saw is not counted. */
 export function failJob(job: LocalJob, reason: FailureReason): void {
   if (!isJobCurrent(job)) return;

@@ -6,7 +6,7 @@ import { fetchEntitlement } from "../backend/entitlement-sync";
 import { BackendUnreachableError } from "../backend/send-request";
 import { fetchJob } from "./assist-api";
 import { storeJob, useAssistStore } from "./assist-store";
-import { cancelJob, loadAssistState, sendCancellations } from "./cancel-job";
+import { cancelArtworkJob, cancelJob, loadAssistState, sendCancellations } from "./cancel-job";
 import { addResultLayer, discardResult, getResultPath } from "./job-result";
 import { POLL_TIMEOUT_MS, pollJob, receiveResult } from "./poll-job";
 import { submitJob } from "./submit-job";
@@ -202,4 +202,13 @@ test("an upload that a restart interrupted is canceled", async () => {
   await loadAssistState(services.keyValueStore);
 
   expect(useAssistStore.getState().canceledKeys).toEqual(["key"]);
+});
+
+test("the job of a deleted artwork is refunded", async () => {
+  const { services } = await startJob();
+
+  cancelArtworkJob(getStoredJob().artworkId);
+  await sendCancellations(services.backend);
+
+  expect((await fetchEntitlement(services.backend)).assistUsed).toBe(0);
 });
