@@ -13,7 +13,7 @@ import { type Dab, getDabBounds } from "./dab";
 const LANE_RATES = [1.3, 0.6, 1.1, 0.8, 1.5, 0.5, 1, 1.4, 0.7, 1.2, 0.55, 0.9, 1.35];
 /** Travel between updates of the lanes, in diameters and at least in pixels. */
 const UPDATE_SPACING = 0.12;
-const MIN_UPDATE_DISTANCE = 6;
+const MIN_UPDATE_DISTANCE = 10;
 /** Travel, in diameters, over which a lane takes 63% of the color under it at full pickup. */
 const PICKUP_LENGTH = 0.6;
 /** Travel, in diameters, over which fresh paint replaces 63% of a lane's color. */
@@ -80,7 +80,7 @@ export class ColorPickup {
     const laneWidth = diameter / this.lanes.length;
     // Each lane also colors the front of the tip, which the next update overwrites.
     const front = diameter / 2;
-    const back = Math.min(travel * 1.5, front);
+    const back = Math.min(travel * 1.5, Math.max(front, MIN_UPDATE_DISTANCE));
     const tileIndexes = getTileIndexes(sampler.target.size, getDabBounds([start, end]));
     const tiles = tileIndexes.map((index) => colorSurfaces.getTile(index));
 
