@@ -99,6 +99,12 @@ describe("strokes", () => {
 
     expect(getCommandTypes(events).at(-1)).toBe("endStroke");
   });
+
+  test("a system cancel keeps a short stylus stroke", () => {
+    const events = [stylus.down(0, 0, 0), stylus.move(20, 0, 60), { type: "cancel" }];
+
+    expect(getCommandTypes(events).at(-1)).toBe("endStroke");
+  });
 });
 
 describe("palm rejection", () => {

@@ -99,7 +99,8 @@ function reduceStroke(stroke: TrackedStroke, event: InputEvent): InputTransition
   }
   if (event.type === "cancel") {
     // An incoming call or a system gesture must not discard what was painted.
-    const type = isStrokeEstablished(stroke) ? "endStroke" : "cancelStroke";
+    const isPainting = stroke.firstSample.kind === "stylus" || isStrokeEstablished(stroke);
+    const type = isPainting ? "endStroke" : "cancelStroke";
     return { state: INITIAL_INPUT_STATE, commands: [{ type }] };
   }
   if (event.type === "down") return addPointerToStroke(stroke, event);
