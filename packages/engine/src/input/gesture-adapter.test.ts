@@ -21,6 +21,10 @@ function createUpdate(pressure?) {
   return { type: "update", pose: createPose(pressure) };
 }
 
+function createSinglePointerUpdate(x, pressure?) {
+  return { ...createUpdate(pressure), position: { x, y: 0 } };
+}
+
 /** Returns each command as "type", or as "type kind x pressure" if it has a sample. */
 function runCallbacks(callbacks, { canFingerPaint = true } = {}) {
   let adapterState = INITIAL_ADAPTER_STATE;
@@ -236,6 +240,61 @@ describe("a palm that lands before the stylus", () => {
     );
 
     expect(commands).toEqual(["beginStroke stylus 10 0.6", "extendStroke stylus 40 0.6"]);
+  });
+});
+
+describe("on iOS, a palm that is canceled while the pan gesture continues", () => {
+  const PALM_THEN_STYLUS_DOWN = [...PALM_DOWN, createTouch("touchesDown", 1, 10)];
+  const CANCEL_DURING_STROKE = [
+    ...PALM_THEN_STYLUS_DOWN,
+    createUpdate(0.6),
+    { type: "touchesCancel" },
+  ];
+
+  test("the stroke follows the pan position until the gesture ends", () => {
+    const commands = runCallbacks([
+      ...CANCEL_DURING_STROKE,
+      createSinglePointerUpdate(40, 0.7),
+      { type: "finalize" },
+    ]);
+
+    expect(commands.slice(-2)).toEqual(["extendStroke stylus 40 0.7", "endStroke"]);
+  });
+
+  test("a stylus whose pose is first reported after the cancel paints from where it landed", () => {
+    const commands = runCallbacks(
+      [...PALM_THEN_STYLUS_DOWN, { type: "touchesCancel" }, createSinglePointerUpdate(40, 0.7)],
+      { canFingerPaint: false },
+    );
+
+    expect(commands).toEqual(["beginStroke stylus 10 0.7", "extendStroke stylus 40 0.7"]);
+  });
+
+  test("a remaining finger paints nothing", () => {
+    const commands = runCallbacks([
+      ...PALM_DOWN,
+      createTouch("touchesDown", 1, 10),
+      { type: "touchesCancel" },
+      createSinglePointerUpdate(90),
+      { type: "finalize" },
+    ]);
+
+    expect(commands.slice(1)).toEqual(["cancelStroke"]);
+  });
+
+  test("the stroke does not jump to a palm that lands again", () => {
+    const commands = runCallbacks(
+      [
+        ...CANCEL_DURING_STROKE,
+        createTouch("touchesDown", 0, 300),
+        createUpdate(0.8),
+        createTouch("touchesMove", 0, 310),
+        createSinglePointerUpdate(310, 0.1),
+      ],
+      { canFingerPaint: false },
+    );
+
+    expect(commands.slice(1)).toEqual(["extendStroke stylus 10 0.6", "endStroke"]);
   });
 });
 

@@ -1,12 +1,29 @@
 import type { Point } from "../geometry/point";
-import type { InputEvent, PointerInputEvent, StylusPose } from "./input-event";
+import {
+  type AdapterState,
+  type AdapterTransition,
+  addContacts,
+  cancelContacts,
+  cancelPalmContacts,
+  type Contact,
+  createPointerEvent,
+  findStylusCandidate,
+  FINGER_POSE,
+  flushMoves,
+  moveContacts,
+  removeContacts,
+  type Touch,
+} from "./contacts";
+import type { StylusPose } from "./input-event";
 
-const FINGER_POSE: StylusPose = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
 /** Gives a stylus without a pressure sensor a medium pressure. */
 const DEFAULT_STYLUS_POSE: StylusPose = { ...FINGER_POSE, pressure: 0.5 };
 
-interface Touch extends Point {
-  readonly id: number;
+interface PanUpdate {
+  readonly type: "update";
+  readonly pose: StylusPose | undefined;
+  /** Undefined unless exactly one pointer is down, because the pan position is an average. */
+  readonly position: Point | undefined;
 }
 
 /** One callback of react-native-gesture-handler's pan gesture, or the hold timer. */
@@ -15,49 +32,16 @@ export type PanCallback =
       readonly type: "touchesDown" | "touchesMove" | "touchesUp";
       readonly touches: readonly Touch[];
     }
-  | { readonly type: "begin" | "update"; readonly pose: StylusPose | undefined }
+  | { readonly type: "begin"; readonly pose: StylusPose | undefined }
+  | PanUpdate
   | { readonly type: "touchesCancel" | "finalize" | "tick" };
-
-interface Contact {
-  readonly id: number;
-  /** "unknown" acts as a finger, but can turn out to be a stylus that a palm was hiding. */
-  readonly kind: "stylus" | "finger" | "unknown";
-  readonly start: Point;
-  readonly position: Point;
-  /** Whether `position` has yet to be reported. */
-  readonly hasPendingMove: boolean;
-}
-
-export interface AdapterState {
-  /** In landing order. */
-  readonly contacts: readonly Contact[];
-  readonly hasBegun: boolean;
-  readonly pose: StylusPose;
-}
-
-interface AdapterTransition {
-  readonly state: AdapterState;
-  readonly events: readonly InputEvent[];
-}
 
 export const INITIAL_ADAPTER_STATE: AdapterState = {
   contacts: [],
   hasBegun: false,
+  isContactUntracked: false,
   pose: DEFAULT_STYLUS_POSE,
 };
-
-function createPointerEvent(
-  type: PointerInputEvent["type"],
-  contact: Contact,
-  pose: StylusPose,
-  timeMs: number,
-): InputEvent {
-  "worklet";
-  const { x, y } = type === "down" ? contact.start : contact.position;
-  const kind = contact.kind === "stylus" ? "stylus" : "finger";
-  const contactPose = kind === "stylus" ? pose : FINGER_POSE;
-  return { type, pointerId: contact.id, sample: { ...contactPose, x, y, kind, timeMs } };
-}
 
 function resolvePose(reported: StylusPose | undefined, previous: StylusPose): StylusPose {
   "worklet";
@@ -66,64 +50,6 @@ function resolvePose(reported: StylusPose | undefined, previous: StylusPose): St
   const pressure = Number.isFinite(reported.pressure) ? reported.pressure : previous.pressure;
   const { altitudeAngle, azimuthAngle } = reported;
   return { pressure: Math.min(pressure, 1), altitudeAngle, azimuthAngle };
-}
-
-function flushMoves(state: AdapterState, timeMs: number): AdapterTransition {
-  "worklet";
-  const events = state.contacts
-    .filter((contact) => contact.hasPendingMove)
-    .map((contact) => createPointerEvent("move", contact, state.pose, timeMs));
-  const contacts = state.contacts.map((contact) => ({ ...contact, hasPendingMove: false }));
-  return { state: { ...state, contacts }, events };
-}
-
-function addContacts(
-  state: AdapterState,
-  touches: readonly Touch[],
-  timeMs: number,
-): AdapterTransition {
-  "worklet";
-  const hasStylus = state.contacts.some((contact) => contact.kind === "stylus");
-  const added = touches.map(({ id, x, y }): Contact => ({
-    id,
-    kind: hasStylus ? "finger" : "unknown",
-    start: { x, y },
-    position: { x, y },
-    hasPendingMove: false,
-  }));
-  return {
-    state: { ...state, contacts: [...state.contacts, ...added] },
-    // The first contact is reported by `beginGesture`, which knows its type.
-    events: state.hasBegun
-      ? added.map((contact) => createPointerEvent("down", contact, state.pose, timeMs))
-      : [],
-  };
-}
-
-function moveContacts(state: AdapterState, touches: readonly Touch[]): AdapterState {
-  "worklet";
-  const contacts = state.contacts.map((contact): Contact => {
-    const touch = touches.find(({ id }) => id === contact.id);
-    if (touch === undefined) return contact;
-    return { ...contact, position: { x: touch.x, y: touch.y }, hasPendingMove: true };
-  });
-  return { ...state, contacts };
-}
-
-function removeContacts(
-  state: AdapterState,
-  touches: readonly Touch[],
-  timeMs: number,
-): AdapterTransition {
-  "worklet";
-  const liftedIds = touches.map((touch) => touch.id);
-  const { contacts } = moveContacts(state, touches);
-  return {
-    state: { ...state, contacts: contacts.filter(({ id }) => !liftedIds.includes(id)) },
-    events: contacts
-      .filter(({ id }) => liftedIds.includes(id))
-      .map((contact) => createPointerEvent("up", contact, state.pose, timeMs)),
-  };
 }
 
 /**
@@ -142,7 +68,7 @@ function beginGesture(
     return { ...contact, kind: index === 0 ? "stylus" : "finger" };
   });
   return {
-    state: { contacts, hasBegun: true, pose },
+    state: { ...state, contacts, hasBegun: true, pose },
     events: contacts.map((contact) => createPointerEvent("down", contact, pose, timeMs)),
   };
 }
@@ -154,9 +80,7 @@ function updatePose(state: AdapterState, pose: StylusPose, timeMs: number): Adap
     pose.pressure !== state.pose.pressure ||
     pose.altitudeAngle !== state.pose.altitudeAngle ||
     pose.azimuthAngle !== state.pose.azimuthAngle;
-  const source =
-    state.contacts.find(({ kind }) => kind === "stylus") ??
-    state.contacts.findLast(({ kind }) => kind === "unknown");
+  const source = findStylusCandidate(state);
   if (!hasPoseChanged || pose.pressure === 0 || source === undefined) {
     return flushMoves({ ...state, pose }, timeMs);
   }
@@ -169,6 +93,16 @@ function updatePose(state: AdapterState, pose: StylusPose, timeMs: number): Adap
   if (source.kind === "stylus") return flushed;
   const downEvent = createPointerEvent("down", stylus, pose, timeMs);
   return { state: flushed.state, events: [downEvent, ...flushed.events] };
+}
+
+function updateGesture(state: AdapterState, update: PanUpdate, timeMs: number): AdapterTransition {
+  "worklet";
+  const { position } = update;
+  const pose = resolvePose(update.pose, state.pose);
+  if (!state.isContactUntracked) return updatePose(state, pose, timeMs);
+  if (position === undefined) return cancelContacts(state);
+  const touches = state.contacts.map(({ id }) => ({ id, ...position }));
+  return updatePose(moveContacts(state, touches), pose, timeMs);
 }
 
 function applyCallback(
@@ -187,15 +121,13 @@ function applyCallback(
     case "begin":
       return beginGesture(state, callback.pose, timeMs);
     case "update":
-      return updatePose(state, resolvePose(callback.pose, state.pose), timeMs);
+      return updateGesture(state, callback, timeMs);
     case "tick":
       return { state, events: [{ type: "tick", timeMs }] };
     case "touchesCancel":
+      return cancelPalmContacts(state);
     case "finalize":
-      return {
-        state: INITIAL_ADAPTER_STATE,
-        events: state.contacts.length > 0 ? [{ type: "cancel" }] : [],
-      };
+      return { state: INITIAL_ADAPTER_STATE, events: cancelContacts(state).events };
   }
 }
 

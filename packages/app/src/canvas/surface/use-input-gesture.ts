@@ -58,7 +58,10 @@ export function useInputGesture(
       stopTimer(tickTimer);
       tickTimer.set(setInterval(() => handleCallback({ type: "tick" }), TICK_INTERVAL_MS));
     },
-    onUpdate: (event) => handleCallback({ type: "update", pose: event.stylusData }),
+    onUpdate: ({ x, y, numberOfPointers, stylusData }) => {
+      const position = numberOfPointers === 1 ? { x, y } : undefined;
+      handleCallback({ type: "update", pose: stylusData, position });
+    },
     onFinalize: () => {
       stopTimer(tickTimer);
       handleCallback({ type: "finalize" });
