@@ -62,6 +62,18 @@ test("a palm that lands during a stylus stroke neither interrupts it nor presses
   await expectPixel(canvas, { x: 256, y: 400 }, WHITE);
 });
 
+// On a phone, the next stroke can land before the interface has rendered the end of this one.
+test("nothing covers the drawing surface during a stylus stroke", async ({ page }) => {
+  await sendPointer(page, "down", canvas.mapToPage({ x: 60, y: 60 }));
+
+  const tagName = await page.evaluate(
+    ({ x, y }) => document.elementFromPoint(x, y).tagName,
+    canvas.mapToPage(CENTER),
+  );
+
+  expect(tagName).toBe("CANVAS");
+});
+
 test("stylus pressure sets the width of a stroke", async () => {
   await drawStroke(canvas, createRow(150), { pressure: 1 });
   await drawStroke(canvas, createRow(350), { pressure: 0.2 });

@@ -15,7 +15,6 @@ import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
 import { CanvasSheets } from "./controls/canvas-sheets";
 import { DrawingSurface } from "./surface/drawing-surface";
-import { PalmBlocker } from "./surface/palm-blocker";
 import { useCanvasView } from "./surface/use-canvas-view";
 import { isBrushTool, type ToolController } from "./tool-controller";
 import { useToolInterruptions } from "./use-tool-interruptions";
@@ -55,7 +54,6 @@ export function CanvasScreen() {
       {isFullScreen && isFocused && <SystemBars hidden />}
       <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
       <CanvasControls controller={controller} canvasView={canvasView} />
-      <PalmBlocker />
       <CanvasSheets controller={controller} />
     </View>
   );

@@ -9,6 +9,7 @@ import { IconButton } from "../../components/ui/icon-button";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
 import type { CanvasView } from "../surface/use-canvas-view";
 import type { ToolController } from "../tool-controller";
+import { PalmGuard } from "./palm-guard";
 import { SaveErrorBanner } from "./save-error-banner";
 import { SideControls } from "./side-controls";
 import { StatusChips } from "./status-chips";
@@ -39,13 +40,15 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
       />
       <View pointerEvents="box-none" style={[styles.overlay, controlInsets]}>
         {isFullScreen ? (
-          <Capsule style={styles.exitButton}>
-            <IconButton
-              icon={Minimize}
-              label={t("canvas.exitFullScreen")}
-              onPress={() => toggleCanvasMode("isFullScreen")}
-            />
-          </Capsule>
+          <PalmGuard style={styles.exitButton}>
+            <Capsule>
+              <IconButton
+                icon={Minimize}
+                label={t("canvas.exitFullScreen")}
+                onPress={() => toggleCanvasMode("isFullScreen")}
+              />
+            </Capsule>
+          </PalmGuard>
         ) : (
           <>
             <View pointerEvents="box-none" style={[styles.sideArea, isWide && styles.wideSideArea]}>
@@ -63,13 +66,9 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
         <SaveErrorBanner />
         <StatusChips controller={controller} />
         <View pointerEvents="box-none" style={styles.bottomArea}>
-          <View
-            key={toolId}
-            pointerEvents="box-none"
-            style={[styles.options, isWide && styles.wideOptions]}
-          >
+          <PalmGuard key={toolId} style={[styles.options, isWide && styles.wideOptions]}>
             {tool.renderBar?.()}
-          </View>
+          </PalmGuard>
           {!isFullScreen && !isWide && toolbar}
         </View>
       </View>

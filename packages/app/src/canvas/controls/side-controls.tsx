@@ -14,6 +14,7 @@ import { SliderTrack } from "../../components/ui/slider";
 import { formatPercent } from "../../components/ui/slider-scale";
 import { useCanvasStore } from "../canvas-store";
 import { isBrushTool, type ToolController } from "../tool-controller";
+import { PalmGuard } from "./palm-guard";
 import { BrushPreview, type BrushPreviewProps } from "./brush-preview";
 
 /** Gives sizes under 64 px half of the track. */
@@ -50,44 +51,52 @@ export function SideControls({ controller, view, edge }: SideControlsProps) {
     setPreview(null);
   }
 
-  if (mainToolId === "fill") return <Capsule style={edgeStyle}>{eyedropperButton}</Capsule>;
+  if (mainToolId === "fill")
+    return (
+      <PalmGuard style={edgeStyle}>
+        <Capsule>{eyedropperButton}</Capsule>
+      </PalmGuard>
+    );
   if (!isBrushTool(mainToolId)) return null;
   return (
     <>
       {preview && <BrushPreview {...preview} />}
-      <Capsule isVertical style={[styles.sliders, edgeStyle]}>
-        <SliderTrack
-          {...BRUSH_SIZE_RANGE}
-          step={1}
-          exponent={SIZE_EXPONENT}
-          isVertical
-          tooltipSide={tooltipSide}
-          label={t("canvas.sliders.size")}
-          value={size}
-          formatValue={(value) => t("canvas.sliders.sizeValue", { size: value })}
-          onChange={(value) => setPreview({ diameter: value * view.get().scale, opacity })}
-          onCommit={(value) => commitBrush({ size: value })}
-        />
-        {eyedropperButton}
-        <SliderTrack
-          minimum={0.01}
-          maximum={1}
-          step={0.01}
-          isVertical
-          tooltipSide={tooltipSide}
-          label={t(brushTool === "smudge" ? "canvas.sliders.strength" : "canvas.sliders.opacity")}
-          value={opacity}
-          formatValue={formatPercent}
-          onChange={(value) => setPreview({ diameter: size * view.get().scale, opacity: value })}
-          onCommit={(value) => commitBrush({ opacity: value })}
-        />
-      </Capsule>
+      <PalmGuard style={[styles.column, edgeStyle]}>
+        <Capsule isVertical style={styles.sliders}>
+          <SliderTrack
+            {...BRUSH_SIZE_RANGE}
+            step={1}
+            exponent={SIZE_EXPONENT}
+            isVertical
+            tooltipSide={tooltipSide}
+            label={t("canvas.sliders.size")}
+            value={size}
+            formatValue={(value) => t("canvas.sliders.sizeValue", { size: value })}
+            onChange={(value) => setPreview({ diameter: value * view.get().scale, opacity })}
+            onCommit={(value) => commitBrush({ size: value })}
+          />
+          {eyedropperButton}
+          <SliderTrack
+            minimum={0.01}
+            maximum={1}
+            step={0.01}
+            isVertical
+            tooltipSide={tooltipSide}
+            label={t(brushTool === "smudge" ? "canvas.sliders.strength" : "canvas.sliders.opacity")}
+            value={opacity}
+            formatValue={formatPercent}
+            onChange={(value) => setPreview({ diameter: size * view.get().scale, opacity: value })}
+            onCommit={(value) => commitBrush({ opacity: value })}
+          />
+        </Capsule>
+      </PalmGuard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sliders: { flex: 1, maxHeight: 340, paddingVertical: 10 },
+  column: { flex: 1, maxHeight: 340 },
+  sliders: { flex: 1, paddingVertical: 10 },
   leftEdge: { alignSelf: "flex-start" },
   rightEdge: { alignSelf: "flex-end" },
 });

@@ -12,6 +12,7 @@ import { commitSelection } from "../../tools/lasso/selection-actions";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
 import { isBrushTool, type ToolController } from "../tool-controller";
+import { PalmGuard } from "./palm-guard";
 
 /** Shows each mode that changes how the canvas looks or paints. */
 export function StatusChips({ controller }: { readonly controller: ToolController }) {
@@ -70,17 +71,19 @@ interface StatusChipProps {
 
 function StatusChip({ icon, label, actionLabel, onPress }: StatusChipProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={actionLabel}
-      onPress={onPress}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-    >
-      <View style={styles.chip}>
-        <Text variant="captionLabel">{label}</Text>
-        <Icon icon={icon} tone="muted" size={14} />
-      </View>
-    </Pressable>
+    <PalmGuard>
+      <Pressable
+        role="button"
+        aria-label={actionLabel}
+        onPress={onPress}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
+        <View style={styles.chip}>
+          <Text variant="captionLabel">{label}</Text>
+          <Icon icon={icon} tone="muted" size={14} />
+        </View>
+      </Pressable>
+    </PalmGuard>
   );
 }
 

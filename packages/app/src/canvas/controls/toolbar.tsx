@@ -15,6 +15,7 @@ import { Capsule } from "../../components/ui/capsule";
 import { IconButton } from "../../components/ui/icon-button";
 import type { ToolId } from "../canvas-tool";
 import { isBrushTool, type ToolController } from "../tool-controller";
+import { PalmGuard } from "./palm-guard";
 
 const TOOLBAR_TOOLS: readonly { readonly toolId: ToolId; readonly icon: LucideIcon }[] = [
   { toolId: "paint", icon: Brush },
@@ -35,23 +36,25 @@ export function Toolbar({ controller }: { readonly controller: ToolController })
   }
 
   return (
-    <Capsule role="toolbar">
-      {TOOLBAR_TOOLS.map(({ toolId, icon }) => (
+    <PalmGuard>
+      <Capsule role="toolbar">
+        {TOOLBAR_TOOLS.map(({ toolId, icon }) => (
+          <IconButton
+            key={toolId}
+            icon={icon}
+            label={t(`canvas.tools.${toolId}`)}
+            isSelected={toolId === selectedToolId}
+            onPress={() => handleToolPress(toolId)}
+          />
+        ))}
         <IconButton
-          key={toolId}
-          icon={icon}
-          label={t(`canvas.tools.${toolId}`)}
-          isSelected={toolId === selectedToolId}
-          onPress={() => handleToolPress(toolId)}
+          icon={Layers}
+          label={t("canvas.layers")}
+          onPress={() => controller.openSheet("layers")}
         />
-      ))}
-      <IconButton
-        icon={Layers}
-        label={t("canvas.layers")}
-        onPress={() => controller.openSheet("layers")}
-      />
-      <ColorButton onPress={() => controller.openSheet("color")} />
-    </Capsule>
+        <ColorButton onPress={() => controller.openSheet("color")} />
+      </Capsule>
+    </PalmGuard>
   );
 }
 

@@ -17,6 +17,7 @@ import { showToast } from "../../components/ui/toast";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { useCanvasPreferences } from "../canvas-preferences";
 import type { ToolController } from "../tool-controller";
+import { PalmGuard } from "./palm-guard";
 
 interface TopBarProps {
   readonly controller: ToolController;
@@ -39,40 +40,44 @@ export function TopBar({ controller, onFitToScreen, children }: TopBarProps) {
 
   return (
     <View pointerEvents="box-none" style={styles.bar}>
-      <Capsule>
-        <IconButton
-          icon={ChevronLeft}
-          label={t("canvas.gallery")}
-          onPress={() => controller.runAfterCommit(leaveScreen)}
-        />
-        <IconButton
-          icon={Undo}
-          label={t("canvas.undo")}
-          isDisabled={!canUndo}
-          onPress={() => controller.undo()}
-        />
-        <IconButton
-          icon={Redo}
-          label={t("canvas.redo")}
-          isDisabled={!canRedo}
-          onPress={() => controller.redo()}
-        />
-      </Capsule>
+      <PalmGuard>
+        <Capsule>
+          <IconButton
+            icon={ChevronLeft}
+            label={t("canvas.gallery")}
+            onPress={() => controller.runAfterCommit(leaveScreen)}
+          />
+          <IconButton
+            icon={Undo}
+            label={t("canvas.undo")}
+            isDisabled={!canUndo}
+            onPress={() => controller.undo()}
+          />
+          <IconButton
+            icon={Redo}
+            label={t("canvas.redo")}
+            isDisabled={!canRedo}
+            onPress={() => controller.redo()}
+          />
+        </Capsule>
+      </PalmGuard>
       {children}
-      <Capsule>
-        <IconButton
-          icon={Shapes}
-          label={t("canvas.shapeSnap")}
-          isSelected={isShapeSnapEnabled}
-          onPress={toggleShapeSnap}
-        />
-        <IconButton icon={Scan} label={t("canvas.fitToScreen")} onPress={onFitToScreen} />
-        <IconButton
-          icon={Ellipsis}
-          label={t("canvas.menu.title")}
-          onPress={() => controller.openSheet("menu")}
-        />
-      </Capsule>
+      <PalmGuard>
+        <Capsule>
+          <IconButton
+            icon={Shapes}
+            label={t("canvas.shapeSnap")}
+            isSelected={isShapeSnapEnabled}
+            onPress={toggleShapeSnap}
+          />
+          <IconButton icon={Scan} label={t("canvas.fitToScreen")} onPress={onFitToScreen} />
+          <IconButton
+            icon={Ellipsis}
+            label={t("canvas.menu.title")}
+            onPress={() => controller.openSheet("menu")}
+          />
+        </Capsule>
+      </PalmGuard>
     </View>
   );
 }
