@@ -3,11 +3,13 @@ import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { readCompositePixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork, openFileCopy } from "@filbert/engine/testing/test-editor";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, BackHandler, Platform } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
+import { useCanvasStore } from "./canvas-store";
 import { createBrushTool } from "./tools/brush-tool";
 
 const STYLUS_POSE = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
@@ -67,6 +69,19 @@ function findRemoteFunctionNames(worklet) {
     .flatMap((value) => (value.__workletHash ? findRemoteFunctionNames(value) : [value.name]));
 }
 
+/** Gives both presets Android's Back button, and returns the function that presses it. */
+function installBackButton() {
+  const listeners = new Set();
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => act(() => void [...listeners].findLast((listener) => listener()));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(() => AppState.addEventListener.mockClear());
 
 test("the gesture's worklets reach the JavaScript thread only to dispatch a command", async () => {
@@ -125,6 +140,20 @@ test("painting on a hidden layer paints nothing and offers to show it", async ()
 
   expect(editor.store.getState().revision.layers[0].visible).toBe(true);
   expect(readCompositePixel(editor, 200, 100)).toEqual(TRANSPARENT);
+});
+
+test("Back closes a sheet that stayed open under the Paywall", async () => {
+  const pressBack = installBackButton();
+  await renderCanvas();
+  await pressButton("More");
+  await pressButton(/^Adjust/);
+  await screen.findByText("Filbert Pro");
+  await pressBack();
+
+  await pressBack();
+
+  expect(useCanvasStore.getState().openSheet).toBeNull();
+  expect(screen.getByRole("button", { name: "Brush" })).toBeOnTheScreen();
 });
 
 test("a launch returns to the canvas on which the app was left", async () => {

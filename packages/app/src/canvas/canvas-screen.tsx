@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
@@ -40,7 +40,8 @@ export function CanvasScreen() {
   const canvasView = useCanvasView(canvasSize);
   useToolInterruptions(controller);
 
-  useEffect(
+  // A layout effect runs before the effects of open sheets, so their listeners stay the newest.
+  useLayoutEffect(
     () => (isFocused ? interceptBackButton(() => handleBackButton(controller)) : undefined),
     [controller, isFocused],
   );
