@@ -6,6 +6,7 @@ import type { Pinch } from "@filbert/engine/view/pinch";
 import type { ViewTransform } from "@filbert/engine/view/view-transform";
 import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
+import type { StoreApi } from "zustand";
 
 import type { Services } from "../services/services";
 
@@ -52,6 +53,10 @@ export interface CanvasTool {
    * sheet, leaving the screen and leaving the foreground, and the tool can be used again after it.
    */
   commit?(): void | Promise<void>;
+  /** Whether the tool shows a change that is not in the history yet, which enables Undo. */
+  readonly pendingEditStore?: StoreApi<boolean>;
+  /** Reverts a change that is still pending after `commit`. Undo calls it instead of the history. */
+  discardPendingEdit?(): void;
   /** Releases resources after the last `commit`. */
   dispose?(): void;
   /** Returns Skia elements in canvas coordinates. They have no access to React context. */

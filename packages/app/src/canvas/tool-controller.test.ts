@@ -1,5 +1,6 @@
 import { IDENTITY_VIEW } from "@filbert/engine/view/view-transform";
 import { beforeEach, expect, test, vi } from "vitest";
+import { createStore } from "zustand";
 
 import { resetCanvasStore } from "./canvas-store";
 import { ToolController } from "./tool-controller";
@@ -75,6 +76,18 @@ test("undo commits pending work first", async () => {
   await waitForMicrotasks();
 
   expect(calls).toEqual(["paint.commit", "undo"]);
+});
+
+test("undo discards an edit that stays pending and leaves the history alone", async () => {
+  const { controller, calls } = createTestController({
+    pendingEditStore: createStore(() => true),
+    discardPendingEdit: () => calls.push("discardPendingEdit"),
+  });
+
+  controller.undo();
+  await waitForMicrotasks();
+
+  expect(calls).toEqual(["paint.commit", "discardPendingEdit"]);
 });
 
 test("a stroke drawn during a slow commit goes to the next tool", async () => {

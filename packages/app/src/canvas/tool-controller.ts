@@ -98,7 +98,10 @@ export class ToolController {
   }
 
   undo(): void {
-    this.runAfterCommit(() => this.options.editor.undo());
+    this.runAfterCommit(() => {
+      if (this.tool.pendingEditStore?.getState()) this.tool.discardPendingEdit?.();
+      else this.options.editor.undo();
+    });
   }
 
   redo(): void {

@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useStore } from "zustand";
+import { createStore, useStore } from "zustand";
 
 import { Capsule } from "../../components/ui/capsule";
 import { IconButton } from "../../components/ui/icon-button";
@@ -18,6 +18,8 @@ import { useArtworkEditor } from "../artwork-editor-context";
 import { useCanvasPreferences } from "../canvas-preferences";
 import type { ToolController } from "../tool-controller";
 import { PalmGuard } from "./palm-guard";
+
+const NO_PENDING_EDIT_STORE = createStore(() => false);
 
 interface TopBarProps {
   readonly controller: ToolController;
@@ -30,6 +32,8 @@ export function TopBar({ controller, onFitToScreen, children }: TopBarProps) {
   const { t } = useTranslation();
   const editor = useArtworkEditor();
   const canUndo = useStore(editor.store, (state) => state.canUndo);
+  const pendingEditStore = useStore(controller.store, ({ tool }) => tool.pendingEditStore);
+  const hasPendingEdit = useStore(pendingEditStore ?? NO_PENDING_EDIT_STORE);
   const canRedo = useStore(editor.store, (state) => state.canRedo);
   const isShapeSnapEnabled = useCanvasPreferences((state) => state.isShapeSnapEnabled);
 
@@ -50,7 +54,7 @@ export function TopBar({ controller, onFitToScreen, children }: TopBarProps) {
           <IconButton
             icon={Undo}
             label={t("canvas.undo")}
-            isDisabled={!canUndo}
+            isDisabled={!canUndo && !hasPendingEdit}
             onPress={() => controller.undo()}
           />
           <IconButton
