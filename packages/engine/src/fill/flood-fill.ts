@@ -9,8 +9,9 @@ import { getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
 import { blendEdgePixel } from "./edge-blending";
 import { getPixel, TRANSPARENT_PIXEL } from "./pixel-source";
-import { EMPTY_REGION, intersectRegions, type Region, unionRegions } from "./region";
+import { EMPTY_REGION, type Region } from "./region";
 import { dilateRegion } from "./region-morphology";
+import { intersectRegions, unionRegions } from "./region-operations";
 import { type RegionSearchSettings, searchRegion } from "./region-search";
 import { drawTilePixels, forEachTileRun, isWholeTile, splitRegionByTile } from "./region-tiles";
 import { sampleBitmap, type SampleMode, sampleRevision } from "./sampling";
@@ -32,7 +33,7 @@ function packOpaqueColor({ skia }: Graphics, color: string): number {
 /** The faintest pixels of a line are within the threshold, so the edge starts 1 px inside. */
 async function findEdge(interior: Region, rim: Region, options: TaskOptions): Promise<Region> {
   const nearRim = await dilateRegion(rim, 1, options);
-  return unionRegions([rim, intersectRegions(nearRim, interior)]);
+  return unionRegions([rim, await intersectRegions(nearRim, interior, options)], options);
 }
 
 /** Returns `revision` after a flood fill, or `revision` itself for a point outside the canvas. */
@@ -61,11 +62,11 @@ export async function applyFloodFill(
 
   // The lines of a separate reference layer are not on this layer, so no edge needs blending.
   const hasLines = request.sampleMode !== "referenceLayer" || getLayer(revision, layerId).reference;
-  const solidArea = hasLines ? interior : unionRegions([interior, rim]);
+  const solidArea = hasLines ? interior : await unionRegions([interior, rim], options);
   const edgeOptions = getSubtaskOptions(options, 0.6, 0.65);
   const edge = hasLines ? await findEdge(interior, rim, edgeOptions) : EMPTY_REGION;
-  const solidRuns = splitRegionByTile(revision, solidArea);
-  const edgeRuns = splitRegionByTile(revision, edge);
+  const solidRuns = await splitRegionByTile(revision, solidArea, options);
+  const edgeRuns = await splitRegionByTile(revision, edge, options);
 
   const source: TileSource = {
     tileIndexes: new Set([...solidRuns.keys(), ...edgeRuns.keys()]),

@@ -1,23 +1,21 @@
 import type { Point } from "../geometry/point";
 import { getSubtaskOptions, processInSlices, type TaskOptions } from "../tasks/task";
-import {
-  containsPixel,
-  createRectRegion,
-  getRegionArea,
-  intersectRegions,
-  type Region,
-  subtractRegion,
-  unionRegions,
-} from "./region";
+import { containsPixel, createRectRegion, getRegionArea, type Region } from "./region";
 import { splitRegion } from "./region-components";
 import { dilateRegion, erodeRegion } from "./region-morphology";
+import { intersectRegions, subtractRegion, unionRegions } from "./region-operations";
 
 /** Largest area of a corner relative to the square of its opening. It admits wedges down to 3°. */
 const MAX_CORNER_AREA_RATIO = 4;
 
 /** Returns the length of each connected part of `openingPixels` in `component`. */
-function getOpeningLengths(component: Region, openingPixels: Region): number[] {
-  return splitRegion(intersectRegions(component, openingPixels)).map(getRegionArea);
+async function getOpeningLengths(
+  component: Region,
+  openingPixels: Region,
+  options: TaskOptions,
+): Promise<number[]> {
+  const openings = await intersectRegions(component, openingPixels, options);
+  return (await splitRegion(openings, options)).map(getRegionArea);
 }
 
 function getMaximum(values: readonly number[]): number {
@@ -34,12 +32,13 @@ async function findNearestCore(
   const neighborhood = await dilateRegion(target, distance, { signal });
   let nearestCore: Region | null = null;
   let largestArea = 0;
-  for (const core of cores) {
-    const area = getRegionArea(intersectRegions(core, neighborhood));
-    if (area <= largestArea) continue;
+  async function measureCore(core: Region): Promise<void> {
+    const area = getRegionArea(await intersectRegions(core, neighborhood, { signal }));
+    if (area <= largestArea) return;
     nearestCore = core;
     largestArea = area;
   }
+  await processInSlices(cores, measureCore, { signal });
   return nearestCore;
 }
 
@@ -54,21 +53,24 @@ async function addCorners(
   options: TaskOptions,
 ): Promise<Region> {
   const { signal } = options;
-  const ownOpenings = intersectRegions(remainder, await dilateRegion(ownArea, 1, { signal }));
-  const otherOpenings = intersectRegions(remainder, await dilateRegion(otherArea, 1, { signal }));
+  async function findOpenings(area: Region): Promise<Region> {
+    return intersectRegions(remainder, await dilateRegion(area, 1, { signal }), options);
+  }
+  const ownOpenings = await findOpenings(ownArea);
+  const otherOpenings = await findOpenings(otherArea);
   const corners: Region[] = [];
   await processInSlices(
-    splitRegion(remainder),
-    (component) => {
-      const lengths = getOpeningLengths(component, ownOpenings);
+    await splitRegion(remainder, options),
+    async (component) => {
+      const lengths = await getOpeningLengths(component, ownOpenings, options);
       const sumOfSquares = lengths.reduce((sum, length) => sum + length ** 2, 0);
       if (getRegionArea(component) > MAX_CORNER_AREA_RATIO * sumOfSquares) return;
-      const otherLengths = getOpeningLengths(component, otherOpenings);
+      const otherLengths = await getOpeningLengths(component, otherOpenings, options);
       if (getMaximum(lengths) >= getMaximum(otherLengths)) corners.push(component);
     },
     options,
   );
-  return unionRegions([ownArea, unionRegions(corners)]);
+  return unionRegions([ownArea, await unionRegions(corners, options)], options);
 }
 
 /**
@@ -85,13 +87,21 @@ export async function closeGaps(
   const radius = Math.ceil(gapSize / 2);
   const centers = await erodeRegion(region, radius, getSubtaskOptions(options, 0, 0.4));
   // Where a corner is about as wide as the ball, pixel noise splits off cores of a few pixels.
-  const cores = splitRegion(centers).filter((core) => getRegionArea(core) > radius);
+  const cores = (await splitRegion(centers, options)).filter(
+    (core) => getRegionArea(core) > radius,
+  );
 
   async function getCoreArea(core: Region): Promise<Region> {
-    const otherCores = unionRegions(cores.filter((otherCore) => otherCore !== core));
+    const otherCores = cores.filter((otherCore) => otherCore !== core);
+    const otherCenters = await unionRegions(otherCores, options);
     const ownArea = await dilateRegion(core, radius, getSubtaskOptions(options, 0.4, 0.6));
-    const otherArea = await dilateRegion(otherCores, radius, getSubtaskOptions(options, 0.6, 0.8));
-    const remainder = subtractRegion(subtractRegion(region, ownArea), otherArea);
+    const otherArea = await dilateRegion(
+      otherCenters,
+      radius,
+      getSubtaskOptions(options, 0.6, 0.8),
+    );
+    const outerArea = await subtractRegion(region, ownArea, options);
+    const remainder = await subtractRegion(outerArea, otherArea, options);
     return addCorners(ownArea, otherArea, remainder, getSubtaskOptions(options, 0.8, 1));
   }
 
@@ -100,8 +110,9 @@ export async function closeGaps(
   if (seedCore !== null) return getCoreArea(seedCore);
 
   // The ball does not cover the seed, which is in a corner or in a narrow area of its own.
-  const coveredArea = await dilateRegion(unionRegions(cores), radius, { signal: options.signal });
-  const remainders = splitRegion(subtractRegion(region, coveredArea));
+  const coreCenters = await unionRegions(cores, options);
+  const coveredArea = await dilateRegion(coreCenters, radius, { signal: options.signal });
+  const remainders = await splitRegion(await subtractRegion(region, coveredArea, options), options);
   const narrowArea = remainders.find((remainder) => containsPixel(remainder, seed)) ?? seedRegion;
   const adjacentCore = await findNearestCore(cores, narrowArea, radius + 1, options);
   if (adjacentCore === null) return narrowArea;

@@ -1,4 +1,5 @@
-import { forEachRun, type Region } from "./region";
+import type { TaskOptions } from "../tasks/task";
+import { forEachRun, processRows, type Region } from "./region";
 
 function findRoot(parents: Int32Array, runIndex: number): number {
   let index = runIndex;
@@ -12,11 +13,12 @@ function findRoot(parents: Int32Array, runIndex: number): number {
 }
 
 /** Returns a union-find forest over the region's runs, which are indexed in row-major order. */
-function connectRuns({ rows }: Region): Int32Array {
+async function connectRuns({ rows }: Region, options: TaskOptions): Promise<Int32Array> {
   const runCount = rows.reduce((count, row) => count + row.length / 2, 0);
   const parents = new Int32Array(runCount).map((_parent, runIndex) => runIndex);
   let upperRunIndex = 0;
-  rows.forEach((upperRow, rowIndex) => {
+  function connectRowToNext(rowIndex: number): void {
+    const upperRow = rows[rowIndex] ?? [];
     const lowerRow = rows[rowIndex + 1] ?? [];
     const lowerRunIndex = upperRunIndex + upperRow.length / 2;
     let upperIndex = 0;
@@ -32,16 +34,17 @@ function connectRuns({ rows }: Region): Int32Array {
       else lowerIndex += 2;
     }
     upperRunIndex = lowerRunIndex;
-  });
+  }
+  await processRows(0, rows.length, connectRowToNext, options);
   return parents;
 }
 
 /** Splits `region` into its 4-connected components by two-pass labeling of runs. */
-export function splitRegion(region: Region): Region[] {
-  const parents = connectRuns(region);
+export async function splitRegion(region: Region, { signal }: TaskOptions): Promise<Region[]> {
+  const parents = await connectRuns(region, { signal });
   const components = new Map<number, { top: number; rows: number[][] }>();
   let runIndex = 0;
-  forEachRun(region, (y, startX, endX) => {
+  function addRun(y: number, startX: number, endX: number): void {
     const root = findRoot(parents, runIndex++);
     let component = components.get(root);
     if (component === undefined) {
@@ -49,6 +52,7 @@ export function splitRegion(region: Region): Region[] {
       components.set(root, component);
     }
     (component.rows[y - component.top] ??= []).push(startX, endX);
-  });
+  }
+  await forEachRun(region, addRun, { signal });
   return [...components.values()];
 }

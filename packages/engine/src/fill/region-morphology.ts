@@ -1,6 +1,7 @@
 import type { Point } from "../geometry/point";
 import { processInSlices, type TaskOptions } from "../tasks/task";
-import { combineRegions, type Region, SetOperation } from "./region";
+import { buildRegion, getRegionBottom, getRegionRow, type Region } from "./region";
+import { combineRegions, SetOperation } from "./region-operations";
 
 /** Returns doubling steps whose subset sums are exactly the integers from 0 to `length`. */
 function getDoublingSteps(length: number): number[] {
@@ -29,15 +30,18 @@ async function applyOctagon(
     ...diagonalSteps.map((step) => ({ x: step, y: step })),
     ...diagonalSteps.map((step) => ({ x: -step, y: step })),
   ];
+  const { signal } = options;
   // The offsets are relative to the octagon's top left vertex.
-  let result: Region = {
-    top: region.top - radius,
-    rows: region.rows.map((row) => row.map((x) => x - halfSideLength)),
-  };
+  let result = await buildRegion(
+    region.top - radius,
+    getRegionBottom(region) - radius,
+    (y) => getRegionRow(region, y + radius).map((x) => x - halfSideLength),
+    { signal },
+  );
   await processInSlices(
     offsets,
-    (offset) => {
-      result = combineRegions(result, operation, result, offset);
+    async (secondOffset) => {
+      result = await combineRegions(result, operation, result, { secondOffset, signal });
     },
     options,
   );

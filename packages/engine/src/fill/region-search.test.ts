@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { containsPixel, getRegionArea, getRegionBounds } from "./region";
+import { containsPixel, getRegionArea } from "./region";
 import { searchRegion } from "./region-search";
 import { createLineSource, createProceduralSource } from "./testing/procedural-source";
+import { getRegionBounds } from "./testing/region-bounds";
 
 const size = { width: 400, height: 300 };
 const plainSettings = { threshold: 25, gapSize: 0, expansion: 0 };

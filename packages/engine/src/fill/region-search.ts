@@ -4,14 +4,9 @@ import { getCanvasRect } from "../tiles/tile-grid";
 import { findConnectedRegion } from "./flood-search";
 import { closeGaps } from "./gap-closing";
 import { getPixel, type PixelSource } from "./pixel-source";
-import {
-  createRectRegion,
-  EMPTY_REGION,
-  intersectRegions,
-  type Region,
-  subtractRegion,
-} from "./region";
+import { createRectRegion, EMPTY_REGION, type Region } from "./region";
 import { dilateRegion } from "./region-morphology";
+import { intersectRegions, subtractRegion } from "./region-operations";
 import { createRowScanner, findMismatches } from "./row-scanner";
 
 export interface RegionSearchSettings {
@@ -52,9 +47,9 @@ export async function searchRegion(
   if (expansion === 0) return { seed, interior, rim: EMPTY_REGION };
 
   const expanded = await dilateRegion(interior, expansion, getSubtaskOptions(options, 0.9, 0.95));
-  const exterior = subtractRegion(createRectRegion(getCanvasRect(source)), interior);
+  const exterior = await subtractRegion(createRectRegion(getCanvasRect(source)), interior, options);
   // Only line pixels are kept, so expansion does not cross a thin line or a closed gap.
-  const border = intersectRegions(expanded, exterior);
+  const border = await intersectRegions(expanded, exterior, options);
   const rim = await findMismatches(border, scanRow, getSubtaskOptions(options, 0.95, 1));
   return { seed, interior, rim };
 }

@@ -6,6 +6,7 @@ import {
 
 import type { Rect, Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
+import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
 import { forEachRun, type Region } from "./region";
 
@@ -13,10 +14,14 @@ import { forEachRun, type Region } from "./region";
 export type TileRuns = readonly number[];
 
 /** Returns the runs of `region` by tile index. */
-export function splitRegionByTile(size: Size, region: Region): ReadonlyMap<number, TileRuns> {
+export async function splitRegionByTile(
+  size: Size,
+  region: Region,
+  { signal }: TaskOptions,
+): Promise<ReadonlyMap<number, TileRuns>> {
   const columnCount = Math.ceil(size.width / TILE_SIZE);
   const runsByTile = new Map<number, number[]>();
-  forEachRun(region, (y, startX, endX) => {
+  function addRun(y: number, startX: number, endX: number): void {
     const firstTileIndex = Math.floor(y / TILE_SIZE) * columnCount;
     for (let left = startX - (startX % TILE_SIZE); left < endX; left += TILE_SIZE) {
       const tileIndex = firstTileIndex + left / TILE_SIZE;
@@ -28,7 +33,8 @@ export function splitRegionByTile(size: Size, region: Region): ReadonlyMap<numbe
       else if (runs.at(-1) === start) runs[runs.length - 1] = end;
       else runs.push(start, end);
     }
-  });
+  }
+  await forEachRun(region, addRun, { signal });
   return runsByTile;
 }
 

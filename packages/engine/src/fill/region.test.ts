@@ -1,42 +1,48 @@
 import { expect, test } from "vitest";
 
-import {
-  containsPixel,
-  createRectRegion,
-  getRegionBounds,
-  intersectRegions,
-  subtractRegion,
-  unionRegions,
-} from "./region";
+import { TaskCanceledError } from "../tasks/task";
+import { containsPixel, createRectRegion } from "./region";
 import { splitRegion } from "./region-components";
 import { dilateRegion, erodeRegion } from "./region-morphology";
+import { intersectRegions, subtractRegion, unionRegions } from "./region-operations";
 import { formatRegion, parseRegion } from "./testing/ascii-region";
+import { getRegionBounds } from "./testing/region-bounds";
 
 const first = parseRegion(["###..", "###.."]);
 const second = parseRegion([".....", "..###", "..###"]);
 
-test("a union has the pixels of either region", () => {
-  expect(formatRegion(unionRegions([second, first]))).toEqual(["###..", "#####", "..###"]);
+test("a union has the pixels of either region", async () => {
+  expect(formatRegion(await unionRegions([second, first], {}))).toEqual([
+    "###..",
+    "#####",
+    "..###",
+  ]);
 });
 
-test("an intersection has the pixels of both regions", () => {
-  const bounds = getRegionBounds(intersectRegions(first, second));
+test("an intersection has the pixels of both regions", async () => {
+  const bounds = getRegionBounds(await intersectRegions(first, second, {}));
 
   expect(bounds).toEqual({ x: 2, y: 1, width: 1, height: 1 });
 });
 
-test("a difference has the pixels of only the first region", () => {
-  expect(formatRegion(subtractRegion(first, second))).toEqual(["###", "##."]);
+test("a difference has the pixels of only the first region", async () => {
+  expect(formatRegion(await subtractRegion(first, second, {}))).toEqual(["###", "##."]);
 });
 
-test("branches that join in a later row are one component", () => {
+test("a set operation stops when its task is aborted", async () => {
+  const result = subtractRegion(first, second, { signal: AbortSignal.abort() });
+
+  await expect(result).rejects.toThrow(TaskCanceledError);
+});
+
+test("branches that join in a later row are one component", async () => {
   const lines = ["#.#.#", "#.###", "###.."];
 
-  expect(splitRegion(parseRegion(lines)).map(formatRegion)).toEqual([lines]);
+  expect((await splitRegion(parseRegion(lines), {})).map(formatRegion)).toEqual([lines]);
 });
 
-test("pixels that touch diagonally are separate components", () => {
-  expect(splitRegion(parseRegion(["#.", ".#"]))).toHaveLength(2);
+test("pixels that touch diagonally are separate components", async () => {
+  expect(await splitRegion(parseRegion(["#.", ".#"]), {})).toHaveLength(2);
 });
 
 test.each([1, 2, 5, 8, 17])(

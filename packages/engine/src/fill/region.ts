@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import type { Rect } from "../geometry/rect";
+import { createCheckpoint, type TaskOptions } from "../tasks/task";
 
 /** Ascending x boundaries of one row's runs: start, exclusive end, start, exclusive end, and so on. */
 export type RegionRow = readonly number[];
@@ -10,18 +11,19 @@ export interface Region {
   readonly rows: readonly RegionRow[];
 }
 
-/** Truth table of a set operation. Bit `isInFirst + 2 * isInSecond` is set for an included pixel. */
-export const SetOperation = { union: 0b1110, intersection: 0b1000, difference: 0b0010 } as const;
-export type SetOperation = (typeof SetOperation)[keyof typeof SetOperation];
-
 export const EMPTY_REGION: Region = { top: 0, rows: [] };
 const EMPTY_ROW: RegionRow = [];
-const NO_OFFSET: Point = { x: 0, y: 0 };
 /** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */
-const END_OF_ROW = 1 << 24;
+export const END_OF_ROW = 1 << 24;
+const ROWS_PER_CHECKPOINT = 64;
 
-function getRegionRow(region: Region, y: number): RegionRow {
+export function getRegionRow(region: Region, y: number): RegionRow {
   return y < region.top ? EMPTY_ROW : (region.rows[y - region.top] ?? EMPTY_ROW);
+}
+
+/** Returns the y after the last row. */
+export function getRegionBottom({ top, rows }: Region): number {
+  return top + rows.length;
 }
 
 /** Returns the region of `rows` without their leading and trailing empty rows. */
@@ -38,34 +40,53 @@ export function createRectRegion({ x, y, width, height }: Rect): Region {
   return { top: y, rows: Array.from({ length: height }, () => row) };
 }
 
+/** A row of a grainy area has hundreds of runs, so every pass over a region yields between rows. */
+export async function processRows(
+  top: number,
+  bottom: number,
+  processRow: (y: number) => void,
+  options: TaskOptions,
+): Promise<void> {
+  const passCheckpoint = createCheckpoint(options);
+  for (let y = top; y < bottom; y++) {
+    if (y % ROWS_PER_CHECKPOINT === 0) await passCheckpoint((y - top) / (bottom - top));
+    processRow(y);
+  }
+}
+
+export async function buildRegion(
+  top: number,
+  bottom: number,
+  getRow: (y: number) => RegionRow,
+  options: TaskOptions,
+): Promise<Region> {
+  const rows: RegionRow[] = [];
+  await processRows(top, bottom, (y) => rows.push(getRow(y)), options);
+  return createRegion(top, rows);
+}
+
 export function forEachRun(
   region: Region,
   visitRun: (y: number, startX: number, endX: number) => void,
-): void {
-  region.rows.forEach((row, rowIndex) => {
+  options: TaskOptions,
+): Promise<void> {
+  function visitRow(y: number): void {
+    const row = getRegionRow(region, y);
     for (let index = 0; index < row.length; index += 2) {
-      visitRun(region.top + rowIndex, row[index] ?? 0, row[index + 1] ?? 0);
+      visitRun(y, row[index] ?? 0, row[index + 1] ?? 0);
     }
-  });
-}
-
-export function getRegionArea(region: Region): number {
-  let area = 0;
-  forEachRun(region, (_y, startX, endX) => {
-    area += endX - startX;
-  });
-  return area;
-}
-
-/** Returns null for an empty region. */
-export function getRegionBounds({ top, rows }: Region): Rect | null {
-  let left = END_OF_ROW;
-  let right = -END_OF_ROW;
-  for (const row of rows) {
-    left = Math.min(left, row[0] ?? left);
-    right = Math.max(right, row.at(-1) ?? right);
   }
-  return left < right ? { x: left, y: top, width: right - left, height: rows.length } : null;
+  return processRows(region.top, getRegionBottom(region), visitRow, options);
+}
+
+export function getRegionArea({ rows }: Region): number {
+  let area = 0;
+  for (const row of rows) {
+    for (let index = 0; index < row.length; index += 2) {
+      area += (row[index + 1] ?? 0) - (row[index] ?? 0);
+    }
+  }
+  return area;
 }
 
 /** Counts the boundaries at or before `x` by binary search. The count is odd inside a run. */
@@ -82,87 +103,4 @@ export function countBoundaries(row: RegionRow, x: number): number {
 
 export function containsPixel(region: Region, { x, y }: Point): boolean {
   return countBoundaries(getRegionRow(region, y), x) % 2 === 1;
-}
-
-/** Sweeps over the boundaries of both rows. An odd index means that the sweep is inside a run. */
-function combineRows(
-  first: RegionRow,
-  operation: SetOperation,
-  second: RegionRow,
-  secondOffsetX: number,
-): RegionRow {
-  const row: number[] = [];
-  // Only a union has pixels outside `first`, so the other operations skip the rest of `second`.
-  const isUnion = operation === SetOperation.union;
-  let firstIndex = 0;
-  let firstX = first[0] ?? END_OF_ROW;
-  let secondIndex = isUnion ? 0 : countBoundaries(second, firstX - secondOffsetX - 1);
-  let secondX = (second[secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
-  let inclusionBit = 0;
-  for (;;) {
-    const x = firstX < secondX ? firstX : secondX;
-    if ((isUnion ? x : firstX) === END_OF_ROW) return row;
-    if (x === firstX) firstX = first[++firstIndex] ?? END_OF_ROW;
-    if (x === secondX) {
-      secondX = (second[++secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
-    }
-    if (((operation >> ((firstIndex & 1) + 2 * (secondIndex & 1))) & 1) === inclusionBit) continue;
-    inclusionBit ^= 1;
-    row.push(x);
-  }
-}
-
-/** Applies `operation` to `first` and to `second` translated by `secondOffset`. */
-export function combineRegions(
-  first: Region,
-  operation: SetOperation,
-  second: Region,
-  secondOffset = NO_OFFSET,
-): Region {
-  let top = first.top;
-  let bottom = top + first.rows.length;
-  if (operation === SetOperation.union) {
-    top = Math.min(top, second.top + secondOffset.y);
-    bottom = Math.max(bottom, second.top + secondOffset.y + second.rows.length);
-  }
-  const rows: RegionRow[] = [];
-  for (let y = top; y < bottom; y++) {
-    const secondRow = getRegionRow(second, y - secondOffset.y);
-    rows.push(combineRows(getRegionRow(first, y), operation, secondRow, secondOffset.x));
-  }
-  return createRegion(top, rows);
-}
-
-export function intersectRegions(first: Region, second: Region): Region {
-  return combineRegions(first, SetOperation.intersection, second);
-}
-
-export function subtractRegion(first: Region, second: Region): Region {
-  return combineRegions(first, SetOperation.difference, second);
-}
-
-/** Unites halves recursively, because adding rows one at a time takes quadratic time. */
-function unionRows(rows: readonly RegionRow[]): RegionRow {
-  if (rows.length < 2) return rows[0] ?? EMPTY_ROW;
-  const middle = rows.length >> 1;
-  return combineRows(
-    unionRows(rows.slice(0, middle)),
-    SetOperation.union,
-    unionRows(rows.slice(middle)),
-    0,
-  );
-}
-
-export function unionRegions(regions: readonly Region[]): Region {
-  const top = regions.reduce((minimum, region) => Math.min(minimum, region.top), END_OF_ROW);
-  const rowGroups: (RegionRow[] | undefined)[] = [];
-  for (const region of regions) {
-    region.rows.forEach((row, rowIndex) =>
-      (rowGroups[region.top - top + rowIndex] ??= []).push(row),
-    );
-  }
-  return createRegion(
-    top,
-    Array.from(rowGroups, (rowGroup) => unionRows(rowGroup ?? [])),
-  );
 }

@@ -1,4 +1,4 @@
-import { processInSlices, type TaskOptions } from "../tasks/task";
+import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
 import {
   getColorDistance,
@@ -6,7 +6,7 @@ import {
   type PixelSource,
   TRANSPARENT_PIXEL,
 } from "./pixel-source";
-import { createRegion, type Region, type RegionRow } from "./region";
+import { buildRegion, getRegionBottom, getRegionRow, type Region, type RegionRow } from "./region";
 
 /**
  * Scans row `y` from `startX` toward the exclusive `limitX`, in either direction, over pixels whose
@@ -60,14 +60,13 @@ export function createRowScanner(
 }
 
 /** Returns the pixels of `region` that do not match the scanner's seed color. */
-export async function findMismatches(
+export function findMismatches(
   region: Region,
   scanRow: RowScanner,
   options: TaskOptions,
 ): Promise<Region> {
-  const rows: RegionRow[] = [];
-  function addRow(sourceRow: RegionRow): void {
-    const y = region.top + rows.length;
+  function getRow(y: number): RegionRow {
+    const sourceRow = getRegionRow(region, y);
     const row: number[] = [];
     for (let index = 0; index < sourceRow.length; index += 2) {
       const limitX = sourceRow[index + 1] ?? 0;
@@ -78,8 +77,7 @@ export async function findMismatches(
         startX = scanRow(y, endX, limitX, true);
       }
     }
-    rows.push(row);
+    return row;
   }
-  await processInSlices(region.rows, addRow, options);
-  return createRegion(region.top, rows);
+  return buildRegion(region.top, getRegionBottom(region), getRow, options);
 }

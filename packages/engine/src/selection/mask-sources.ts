@@ -9,6 +9,7 @@ import type { Point } from "../geometry/point";
 import type { Size } from "../geometry/rect";
 import { getPointBounds, inflateRect } from "./bounds";
 import type { Graphics } from "../graphics/graphics";
+import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
 import { getAllTileIndexes, getTileIndexes, getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
@@ -56,8 +57,13 @@ export function createPolygonMaskSource(
   };
 }
 
-export function createRegionMaskSource(graphics: Graphics, size: Size, region: Region): TileSource {
-  const runsByTile = splitRegionByTile(size, region);
+export async function createRegionMaskSource(
+  graphics: Graphics,
+  size: Size,
+  region: Region,
+  options: TaskOptions,
+): Promise<TileSource> {
+  const runsByTile = await splitRegionByTile(size, region, options);
   return {
     tileIndexes: new Set(runsByTile.keys()),
     getTileKey: (tileIndex) =>

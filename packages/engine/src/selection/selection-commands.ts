@@ -56,9 +56,8 @@ export async function createSelection(
   if (bounds === null) return null;
   const scanRow = createRowScanner(source, TRANSPARENT_PIXEL, OUTLINE_COVERAGE_PERCENT);
   const scanOptions = getSubtaskOptions(options, 0.3, 1);
-  const outline = traceOutline(
-    await findMismatches(createRectRegion(bounds), scanRow, scanOptions),
-  );
+  const region = await findMismatches(createRectRegion(bounds), scanRow, scanOptions);
+  const outline = await traceOutline(region, { signal: options.signal });
   return outline.length === 0 ? null : { mask, bounds, outline };
 }
 
@@ -77,7 +76,7 @@ async function createShapeSource(
     { ...shape, expansion: 0 },
     options,
   );
-  return createRegionMaskSource(graphics, revision, interior);
+  return createRegionMaskSource(graphics, revision, interior, options);
 }
 
 export async function selectShape(

@@ -1,5 +1,13 @@
-import { combineRegions, forEachRun, type Region, SetOperation } from "../fill/region";
+import {
+  buildRegion,
+  forEachRun,
+  getRegionBottom,
+  getRegionRow,
+  type Region,
+} from "../fill/region";
+import { subtractRegion } from "../fill/region-operations";
 import type { Point } from "../geometry/point";
+import type { TaskOptions } from "../tasks/task";
 import { simplifyPolyline } from "./simplify-polyline";
 
 /** Bounds the cost of drawing the outline of a grainy selection. */
@@ -12,45 +20,53 @@ const MAX_EXACT_VERTEX_COUNT = 32;
 const VERTEX_STRIDE = 8192;
 
 /** Keeps the pixels with even coordinates. */
-function halveRegion({ top, rows }: Region): Region {
-  const evenRows = rows.filter((_row, rowIndex) => (top + rowIndex) % 2 === 0);
-  return {
-    top: Math.ceil(top / 2),
-    rows: evenRows.map((row) => {
-      const halvedRow: number[] = [];
-      for (const x of row) {
-        if (halvedRow.at(-1) === Math.ceil(x / 2)) halvedRow.pop();
-        else halvedRow.push(Math.ceil(x / 2));
-      }
-      return halvedRow;
-    }),
-  };
+function halveRegion(region: Region, options: TaskOptions): Promise<Region> {
+  function getHalvedRow(y: number): number[] {
+    const row: number[] = [];
+    for (const x of getRegionRow(region, 2 * y)) {
+      if (row.at(-1) === Math.ceil(x / 2)) row.pop();
+      else row.push(Math.ceil(x / 2));
+    }
+    return row;
+  }
+  const bottom = Math.ceil(getRegionBottom(region) / 2);
+  return buildRegion(Math.ceil(region.top / 2), bottom, getHalvedRow, options);
 }
 
 /** Returns the clockwise boundary edges of `region`, as end vertices by start vertex. */
-function findBoundaryEdges(region: Region): Map<number, number[]> {
+async function findBoundaryEdges(
+  region: Region,
+  options: TaskOptions,
+): Promise<Map<number, number[]>> {
   const edges = new Map<number, number[]>();
   function addEdge(startX: number, startY: number, endX: number, endY: number): void {
     const start = startY * VERTEX_STRIDE + startX;
     edges.set(start, [...(edges.get(start) ?? []), endY * VERTEX_STRIDE + endX]);
   }
-  const topPixels = combineRegions(region, SetOperation.difference, region, { x: 0, y: 1 });
-  const bottomPixels = combineRegions(region, SetOperation.difference, region, { x: 0, y: -1 });
-  forEachRun(topPixels, (y, startX, endX) => addEdge(startX, y, endX, y));
-  forEachRun(bottomPixels, (y, startX, endX) => addEdge(endX, y + 1, startX, y + 1));
-  forEachRun(region, (y, startX, endX) => {
+  function addSideEdges(y: number, startX: number, endX: number): void {
     addEdge(startX, y + 1, startX, y);
     addEdge(endX, y, endX, y + 1);
-  });
+  }
+  const topPixels = await subtractRegion(region, { ...region, top: region.top + 1 }, options);
+  const bottomPixels = await subtractRegion(region, { ...region, top: region.top - 1 }, options);
+  await forEachRun(topPixels, (y, startX, endX) => addEdge(startX, y, endX, y), options);
+  await forEachRun(bottomPixels, (y, startX, endX) => addEdge(endX, y + 1, startX, y + 1), options);
+  await forEachRun(region, addSideEdges, options);
   return edges;
 }
 
 /** Returns closed polygons around the pixels of `region`, each of which is `pixelSize` wide. */
-export function traceOutline(region: Region, pixelSize = 1): Point[][] {
+export async function traceOutline(
+  region: Region,
+  options: TaskOptions,
+  pixelSize = 1,
+): Promise<Point[][]> {
   const boundaryCount = region.rows.reduce((count, row) => count + row.length, 0);
-  if (boundaryCount > MAX_BOUNDARY_COUNT) return traceOutline(halveRegion(region), 2 * pixelSize);
+  if (boundaryCount > MAX_BOUNDARY_COUNT) {
+    return traceOutline(await halveRegion(region, options), options, 2 * pixelSize);
+  }
 
-  const edges = findBoundaryEdges(region);
+  const edges = await findBoundaryEdges(region, options);
   const polygons: Point[][] = [];
   for (const [startVertex, endVertices] of edges) {
     if (endVertices.length === 0) continue;

@@ -1,4 +1,5 @@
-import { containsPixel, createRegion, getRegionBounds } from "../region";
+import { containsPixel, createRegion } from "../region";
+import { getRegionBounds } from "./region-bounds";
 
 /** Returns the region of the "#" characters, with the first character at the origin. */
 export function parseRegion(lines) {
