@@ -9,12 +9,34 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Capsule } from "../../components/ui/capsule";
 import { SegmentedControl } from "../../components/ui/segmented-control";
-import { Slider } from "../../components/ui/slider";
+import { SliderTrack } from "../../components/ui/slider";
+import { Text } from "../../components/ui/text";
 import { ActionButton } from "../../tools/controls/action-button";
 import { OptionsRow } from "../../tools/controls/options-bar";
 import { updateSymmetry, useCanvasStore } from "../canvas-store";
 
 const SYMMETRY_MODES = ["vertical", "horizontal", "both", "radial"] as const;
+
+/** Shares a row with the buttons, because a third row would cover a square canvas on a small phone. */
+function SegmentSlider({ segmentCount }: { readonly segmentCount: number }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.slider}>
+      <SliderTrack
+        {...RADIAL_SEGMENT_RANGE}
+        step={1}
+        label={t("canvas.symmetry.segments")}
+        value={segmentCount}
+        formatValue={String}
+        tooltipSide="top"
+        onChange={(value) => updateSymmetry({ segmentCount: value })}
+      />
+      <Text aria-hidden variant="caption" isCentered numberOfLines={1} style={styles.caption}>
+        {t("tools.segmentCount", { value: segmentCount })}
+      </Text>
+    </View>
+  );
+}
 
 interface SymmetryBarProps {
   readonly canvasCenter: Point;
@@ -33,17 +55,6 @@ export function SymmetryBar({ canvasCenter, onClose }: SymmetryBarProps) {
 
   return (
     <Capsule isVertical style={styles.bar}>
-      {symmetry.mode === "radial" && (
-        <View style={styles.slider}>
-          <Slider
-            {...RADIAL_SEGMENT_RANGE}
-            step={1}
-            label={t("canvas.symmetry.segments")}
-            value={symmetry.segmentCount}
-            onChange={(segmentCount) => updateSymmetry({ segmentCount })}
-          />
-        </View>
-      )}
       <SegmentedControl
         label={t("canvas.symmetry.mode")}
         options={SYMMETRY_MODES.map((value) => ({ value, label: t(`canvas.symmetry.${value}`) }))}
@@ -57,6 +68,7 @@ export function SymmetryBar({ canvasCenter, onClose }: SymmetryBarProps) {
           caption={t("canvas.symmetry.recenter")}
           onPress={() => updateSymmetry({ center: canvasCenter })}
         />
+        {symmetry.mode === "radial" && <SegmentSlider segmentCount={symmetry.segmentCount} />}
         <ActionButton icon={Check} caption={t("common.done")} isPrimary onPress={onClose} />
       </OptionsRow>
     </Capsule>
@@ -65,5 +77,11 @@ export function SymmetryBar({ canvasCenter, onClose }: SymmetryBarProps) {
 
 const styles = StyleSheet.create((theme) => ({
   bar: { alignItems: "stretch", padding: theme.space.xs, paddingBottom: 0 },
-  slider: { paddingHorizontal: theme.space.md, paddingTop: theme.space.sm },
+  slider: {
+    flexBasis: "42%",
+    flexShrink: 1,
+    marginTop: -theme.space.xs,
+    paddingHorizontal: theme.space.xs,
+  },
+  caption: { marginTop: -theme.space.sm, pointerEvents: "none" },
 }));

@@ -58,6 +58,11 @@ export function createSymmetryTool(context: ToolContext, brushTool: CanvasTool):
         {brushTool.renderOverlay?.(view)}
       </>
     ),
-    renderBar: () => <SymmetryBar canvasCenter={canvasCenter} onClose={() => context.exitTool()} />,
+    renderBar: () => (
+      <>
+        {brushTool.renderBar?.()}
+        <SymmetryBar canvasCenter={canvasCenter} onClose={() => context.exitTool()} />
+      </>
+    ),
   };
 }

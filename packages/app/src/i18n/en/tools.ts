@@ -8,6 +8,7 @@ export const toolsMessages = {
   percent: "{{value}}%",
   pixels: "{{value}} px",
   degrees: "{{value}}°",
+  segmentCount: "{{value}} segments",
   fill: {
     threshold: "Threshold",
     gapSize: "Close gaps",
