@@ -21,8 +21,31 @@ export function throwIfCanceled({ signal }: TaskOptions): void {
   if (signal?.aborted) throw new TaskCanceledError();
 }
 
+type Scheduler = (callback: () => void) => void;
+
+const pendingYields = new Set<() => void>();
+let backgroundScheduler: Scheduler | null = null;
+
+/**
+ * Makes tasks resume through `scheduler` rather than a timer, until it is set to null. Android
+ * stops timers in the background, where a save would otherwise stall until the app is killed.
+ */
+export function setBackgroundScheduler(scheduler: Scheduler | null): void {
+  backgroundScheduler = scheduler;
+  for (const resumeTask of pendingYields) scheduler?.(resumeTask);
+}
+
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => {
+    function resumeTask(): void {
+      pendingYields.delete(resumeTask);
+      resolve();
+    }
+
+    pendingYields.add(resumeTask);
+    if (backgroundScheduler === null) setTimeout(resumeTask, 0);
+    else backgroundScheduler(resumeTask);
+  });
 }
 
 /** Returns options whose progress from 0 to 1 maps to the range from `start` to `end`. */
