@@ -13,6 +13,7 @@ import {
 import { TILE_BYTE_COUNT } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getAllTileIndexes, getCanvasRect } from "../tiles/tile-grid";
+import { catchTileReadError } from "../tiles/tile-read-error";
 import { compositeLayers } from "./composite-layers";
 import { hasVisibleTile, renderCompositeTile } from "./render-composite";
 import { splitLayers } from "./split-layers";
@@ -84,9 +85,11 @@ export class LayerPreview {
       const pendingTile = this.pendingTiles.pop();
       if (pendingTile === undefined) return;
       const { plane, tileIndex } = pendingTile;
-      const image = renderCompositeTile(tileCache, plane.revision, { ...plane, tileIndex });
-      const reducedImage = image && reduceImage(tileCache.graphics, image, reductionFactor);
-      this.getPlaneImages(plane).setImage(tileIndex, reducedImage);
+      catchTileReadError(() => {
+        const image = renderCompositeTile(tileCache, plane.revision, { ...plane, tileIndex });
+        const reducedImage = image && reduceImage(tileCache.graphics, image, reductionFactor);
+        this.getPlaneImages(plane).setImage(tileIndex, reducedImage);
+      });
     } while (performance.now() < deadlineMs);
   }
 

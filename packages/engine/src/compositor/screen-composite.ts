@@ -15,6 +15,7 @@ import type { PaintOperation } from "../paint/paint-operation";
 import { TIME_SLICE_MS } from "../tasks/task";
 import type { TileCache } from "../tiles/tile-cache";
 import { getCanvasRect, getClippedTileRect, getTileIndexes } from "../tiles/tile-grid";
+import { catchTileReadError } from "../tiles/tile-read-error";
 import type { TileSource } from "../tiles/tile-source";
 import { LayerPreview } from "./layer-preview";
 import { CachingCompositor } from "./caching-compositor";
@@ -39,7 +40,8 @@ export class ScreenComposite {
   private readonly compositor: CachingCompositor;
   private readonly staleTileIndexes = new Set<number>();
   private readonly dirtyPaintRects = new Map<number, Rect>();
-  private readonly paintedTileIndexes = new Set<number>();
+  /** Positions that show a stroke preview or lack an unreadable tile, until the next revision. */
+  private readonly provisionalTileIndexes = new Set<number>();
   private revision: Revision;
   private operation: PaintOperation | null = null;
   private layerPreview: LayerPreview | null = null;
@@ -116,7 +118,7 @@ export class ScreenComposite {
       if (rect === null) continue;
       const previousRect = this.dirtyPaintRects.get(tileIndex) ?? rect;
       this.dirtyPaintRects.set(tileIndex, unionRects(previousRect, rect));
-      this.paintedTileIndexes.add(tileIndex);
+      this.provisionalTileIndexes.add(tileIndex);
     }
     this.notifyListeners();
   }
@@ -149,8 +151,8 @@ export class ScreenComposite {
   }
 
   private endPaintPreview(): void {
-    for (const tileIndex of this.paintedTileIndexes) this.staleTileIndexes.add(tileIndex);
-    this.paintedTileIndexes.clear();
+    for (const tileIndex of this.provisionalTileIndexes) this.staleTileIndexes.add(tileIndex);
+    this.provisionalTileIndexes.clear();
     this.dirtyPaintRects.clear();
     this.operation = null;
   }
@@ -170,12 +172,12 @@ export class ScreenComposite {
     if (this.operation !== null) {
       const drawTile = this.compositor.createPaintDrawer(this.revision, this.operation);
       for (const [tileIndex, dirtyRect] of this.dirtyPaintRects) {
-        this.setImage(tileIndex, this.renderPaintedTile(tileIndex, dirtyRect, drawTile));
+        this.updateImage(tileIndex, () => this.renderPaintedTile(tileIndex, dirtyRect, drawTile));
         if (performance.now() - startMs > PAINT_TIME_SLICE_MS) return;
       }
     }
     for (const tileIndex of this.staleTileIndexes) {
-      this.setImage(tileIndex, this.compositor.renderTile(this.revision, tileIndex));
+      this.updateImage(tileIndex, () => this.compositor.renderTile(this.revision, tileIndex));
       if (performance.now() - startMs > TIME_SLICE_MS) return;
     }
   }
@@ -199,8 +201,14 @@ export class ScreenComposite {
     });
   }
 
-  private setImage(tileIndex: number, image: SkImage | null): void {
-    this.images.setImage(tileIndex, image);
+  private updateImage(tileIndex: number, renderTile: () => SkImage | null): void {
+    catchTileReadError(
+      () => this.images.setImage(tileIndex, renderTile()),
+      () => {
+        this.images.setImage(tileIndex, null);
+        this.provisionalTileIndexes.add(tileIndex);
+      },
+    );
     this.staleTileIndexes.delete(tileIndex);
     this.dirtyPaintRects.delete(tileIndex);
     this.placeholder.deleteTile(tileIndex);

@@ -16,7 +16,7 @@ export interface EditorState extends ArtworkState {
   /** Whether a long edit is running. */
   readonly isBusy: boolean;
   readonly saveStatus: SaveStatus;
-  /** Whether a tile's file could not be decoded, so that the tile shows as transparent. */
+  /** Whether a tile's file could not be read or decoded, so that the screen lacks it. */
   readonly hasDamagedTiles: boolean;
 }
 

@@ -44,7 +44,13 @@ export class ArtworkReader {
     const fileSizes = new Map<string, number>();
     for (const directory of CONTENT_DIRECTORIES) {
       const entries = await fileStore.listDirectory(getArtworkPath(artworkId, directory));
-      for (const { name, byteCount } of entries) fileSizes.set(`${directory}/${name}`, byteCount);
+      for (const { name, byteCount } of entries) {
+        const path = `${directory}/${name}`;
+        // The phone also reports 0 when it cannot get a size, which must not pass for truncation.
+        const size =
+          byteCount || (await fileStore.readFile(getArtworkPath(artworkId, path))).length;
+        fileSizes.set(path, size);
+      }
     }
     return new ArtworkReader(fileStore, artworkId, manifestSequences, fileSizes);
   }

@@ -31,7 +31,8 @@ function addRevisionPaths(paths: Set<string>, revision: StoredRevision): void {
 
 /**
  * Returns the relative paths of the files that no retained version needs. Only the newest version
- * keeps its undo history. An artwork without a complete version keeps every file.
+ * keeps its undo history. While the newest version seems incomplete, every file is kept, since a
+ * faulty listing would otherwise delete the latest work.
  */
 export async function findUnreachablePaths(
   fileStore: FileStore,
@@ -39,8 +40,9 @@ export async function findUnreachablePaths(
 ): Promise<string[]> {
   const reader = await ArtworkReader.openDirectory(fileStore, artworkId);
   const versions = await readRetainedVersions(reader);
-  const history = versions[0]?.manifest.history;
-  if (history === undefined) return [];
+  const [latest] = versions;
+  if (latest === undefined || latest.sequence !== reader.manifestSequences[0]) return [];
+  const { history } = latest.manifest;
 
   const reachablePaths = new Set<string>();
   for (const { sequence, manifest, revision } of versions) {

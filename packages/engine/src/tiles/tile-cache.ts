@@ -7,6 +7,7 @@ import { hasPngTrailer } from "../graphics/png";
 import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
 import { writeFile } from "../storage/write-file";
 import { type Tile, TILE_BYTE_COUNT, TILE_SIZE } from "./tile";
+import { TileReadError } from "./tile-read-error";
 
 export const TILE_BUDGET_BYTES = 384 * 2 ** 20;
 
@@ -24,7 +25,7 @@ interface TileEntry {
 /** Holds the pixels of one artwork's tiles within a byte budget, paging them to and from disk. */
 export class TileCache {
   readonly graphics: Graphics;
-  /** Called when a tile's file cannot be decoded. That tile draws as transparent. */
+  /** Called when a tile's file cannot be read or decoded. */
   onTileDamaged?: () => void;
   private readonly entries = new Map<string, TileEntry>();
   /** Images that have no file yet. They stay pinned here while they are encoded. */
@@ -62,7 +63,10 @@ export class TileCache {
     return this.findTile(tileId) ?? this.registerTile(tileId, fileByteCount);
   }
 
-  /** The image is borrowed: draw it before the next call to the cache, and do not dispose it. */
+  /**
+   * The image is borrowed: draw it before the next call to the cache, and do not dispose it. It is
+   * transparent when the file does not decode. A failed read throws TileReadError.
+   */
   getImage(tile: Tile): SkImage {
     const unstoredImage = this.unstoredImages.get(tile.id);
     if (unstoredImage !== undefined) return unstoredImage;
@@ -167,11 +171,21 @@ export class TileCache {
     }
   }
 
+  private readTileFile(tile: Tile): Uint8Array {
+    const path = this.getFilePath(tile);
+    try {
+      return this.host.fileStore.readFileSync(path);
+    } catch (error) {
+      this.onTileDamaged?.();
+      throw new TileReadError(path, { cause: error });
+    }
+  }
+
   private loadImage(tile: Tile): SkImage {
     const { fileByteCount } = this.getEntry(tile);
+    const bytes = this.readTileFile(tile);
     this.evictToFit(TILE_BYTE_COUNT);
     try {
-      const bytes = this.host.fileStore.readFileSync(this.getFilePath(tile));
       if (bytes.length !== fileByteCount || !hasPngTrailer(bytes)) {
         throw new Error(`file of tile ${tile.id} is not a complete PNG of ${fileByteCount} bytes`);
       }
