@@ -190,10 +190,14 @@ export class ArtworkEditor {
     return this.autosave.flush();
   }
 
-  /** Saves and frees the editor. Returns false, and leaves it usable, when the save failed. */
+  /**
+   * Saves and frees the editor. Returns false when the save failed. The editor then stays usable,
+   * but keeps only its unsaved pixels in memory, since another artwork may be opened meanwhile.
+   */
   async close(): Promise<boolean> {
     const isClosed = await this.editQueue.runTask(() => this.autosave.finish());
-    if (isClosed) this.disposeImages();
+    this.disposeImages();
+    if (!isClosed) this.screen.showRevision(this.revision);
     return isClosed;
   }
 
@@ -206,6 +210,7 @@ export class ArtworkEditor {
   private disposeImages(): void {
     this.screen.dispose();
     this.layerThumbnails.dispose();
+    this.tileCache.evictStoredTiles();
   }
 
   private changeRunningEditCount(change: number): void {

@@ -3,9 +3,18 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { decodeImage, readImagePixels } from "../graphics/images";
 import { getArtworkPath } from "../storage/artwork-paths";
+import { collectGarbage } from "../testing/collect-garbage";
 import { paintRect } from "../testing/paint-rect";
-import { readCompositePixel } from "../testing/pixels";
-import { createTestEditor, openFileCopy, reopenEditor } from "../testing/test-editor";
+import { readCompositePixel, readScreenPixels } from "../testing/pixels";
+import {
+  createTestArtwork,
+  createTestEditor,
+  createTestHost,
+  openFileCopy,
+  reopenEditor,
+} from "../testing/test-editor";
+import { TILE_BYTE_COUNT } from "../tiles/tile";
+import { ArtworkEditor } from "./artwork-editor";
 import { closeArtworkEditor, openArtworkEditor } from "./open-editors";
 
 const graphics = await loadGraphics();
@@ -128,6 +137,38 @@ describe("a full disk", () => {
     expect(readCompositePixel(reopened, 5, 5)).toEqual(BLUE);
   });
 
+  it("keeps only the unsaved tiles of a closed artwork in memory", async () => {
+    const editor = await createEditorWithFullDisk();
+    readScreenPixels(editor);
+
+    await closeArtworkEditor(editor);
+
+    expect(editor.tileCache.byteCount).toBe(TILE_BYTE_COUNT);
+  });
+
+  it("shows the unsaved work when the artwork is closed and opened again", async () => {
+    const editor = await createEditorWithFullDisk();
+    readScreenPixels(editor);
+
+    await closeArtworkEditor(editor);
+    const reopened = await openArtworkEditor(editor.host, editor.store.getState().artwork.id);
+
+    expect([...readScreenPixels(reopened).subarray(0, 4)]).toEqual(BLUE);
+  });
+
+  it("shortens the undo history instead of exceeding the tile budget", async () => {
+    const host = createTestHost(graphics);
+    const { id } = await createTestArtwork(host, CANVAS_RECT);
+    const editor = await ArtworkEditor.loadArtwork(host, id, 8 * TILE_BYTE_COUNT);
+    host.fileStore.isFull = true;
+
+    for (let index = 0; index < 12; index++) await paintAndFlush(editor, "blue");
+    await collectGarbage();
+    await editor.flush();
+
+    expect(editor.tileCache.byteCount).toBeLessThanOrEqual(editor.tileCache.budgetBytes);
+  });
+
   it("saves and frees a closed artwork once there is room", async () => {
     installFakeClock();
     const editor = await createEditorWithFullDisk();
@@ -197,6 +238,16 @@ describe("cleanup", () => {
     await vi.advanceTimersByTimeAsync(5000);
 
     expect(listFiles(editor, "manifests")).toHaveLength(2);
+  });
+
+  it("deletes old manifests of an artwork that is only ever open for seconds", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    for (const cssColor of ["red", "lime", "blue"]) await paintAndFlush(editor, cssColor);
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(listFiles(editor, "manifests")).toHaveLength(3);
   });
 
   it("can store a revision that a tool held outside the history during a cleanup", async () => {

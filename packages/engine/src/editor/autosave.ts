@@ -3,6 +3,7 @@ import { getTilePath } from "../storage/artwork-paths";
 import type { ArtworkStorage } from "../storage/artwork-storage";
 import { StorageFullError } from "../storage/file-store";
 import { TaskQueue } from "../tasks/task-queue";
+import { TILE_BYTE_COUNT } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { type EditorStore, getHistoryState } from "./editor-state";
 import type { ThumbnailWriter } from "./thumbnail";
@@ -14,6 +15,9 @@ const IDLE_DELAY_MS = 2000;
 const CLEANUP_INTERVAL_MS = 60_000;
 const MAX_STORED_HISTORY_BYTES = 64 * 2 ** 20;
 
+/** The share of the tile budget that undo steps may pin in memory while saves fail. */
+const MAX_UNSTORED_HISTORY_FRACTION = 1 / 2;
+
 /** Keeps an artwork's files, thumbnail included, in step with its editor's store. */
 export class Autosave {
   /** Saves and cleanups. A thumbnail is rendered outside this queue, so it never delays a save. */
@@ -22,7 +26,7 @@ export class Autosave {
   private lastSave = Promise.resolve();
   private isSaveQueued = false;
   private isStopped = false;
-  private lastCleanupMs = Date.now();
+  private lastCleanupMs = -Infinity;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private idleTimer?: ReturnType<typeof setTimeout>;
 
@@ -89,6 +93,7 @@ export class Autosave {
     } catch (error) {
       const saveStatus = error instanceof StorageFullError ? "storageFull" : "failed";
       this.store.setState({ saveStatus });
+      this.trimUnstoredHistory();
       if (this.isStopped || this.isSaveQueued) return;
       this.retryTimer = setTimeout(() => void this.flush(), SAVE_RETRY_INTERVAL_MS);
     }
@@ -127,6 +132,18 @@ export class Autosave {
     return this.storageQueue
       .runTask(() => this.storage.deleteUnusedFiles(getPathsInUse))
       .catch(() => {});
+  }
+
+  /** Tiles without a file cannot be evicted, and running out of memory would lose all of them. */
+  private trimUnstoredHistory(): void {
+    const { tileCache } = this;
+    const history = trimHistory(
+      this.store.getState().history,
+      tileCache.budgetBytes * MAX_UNSTORED_HISTORY_FRACTION,
+      (tile) => (tileCache.isStored(tile) ? 0 : TILE_BYTE_COUNT),
+    );
+    this.store.setState(getHistoryState(history));
+    tileCache.deleteUnreferencedTiles();
   }
 
   private async trimStoredHistory(): Promise<void> {

@@ -1,6 +1,3 @@
-import { setFlagsFromString } from "node:v8";
-import { runInNewContext } from "node:vm";
-
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { describe, expect, it, vi } from "vitest";
 
@@ -8,6 +5,7 @@ import { renderImage } from "../graphics/images";
 import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
 import { StorageFullError } from "../storage/file-store";
 import { yieldToEventLoop } from "../tasks/task";
+import { collectGarbage } from "../testing/collect-garbage";
 import { createTestHost } from "../testing/test-editor";
 import { buildBitmapInSlices } from "./build-bitmap";
 import { readTilePixels } from "./draw-bitmap";
@@ -48,13 +46,6 @@ function buildLargeBitmap(cache, onTile = () => {}) {
     },
   };
   return buildBitmapInSlices(cache, { width: 1024, height: 1024 }, source);
-}
-
-async function collectGarbage() {
-  // A WeakRef keeps its target until the end of the task that created it.
-  await yieldToEventLoop();
-  setFlagsFromString("--expose-gc");
-  runInNewContext("gc")();
 }
 
 describe("paging", () => {
