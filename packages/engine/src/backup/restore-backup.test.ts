@@ -44,6 +44,10 @@ async function readLayers(host, title) {
   }));
 }
 
+function findEntryPath(pathPart) {
+  return Object.keys(unzipSync(archive)).find((path) => path.includes(pathPart));
+}
+
 function editEntryText(path, editText) {
   const entries = unzipSync(archive);
   return zipSync({ ...entries, [path]: strToU8(editText(strFromU8(entries[path]))) });
@@ -131,6 +135,14 @@ describe("a damaged backup", () => {
 
   it("names an artwork with a missing tile and restores the rest", async () => {
     const result = await restoreArchive(omitEntries(`${harborId}/tiles/`));
+
+    expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
+  });
+
+  it("names an artwork whose tile was truncated before being zipped again", async () => {
+    const tilePath = findEntryPath(`${harborId}/tiles/`);
+
+    const result = await restoreArchive(editEntryText(tilePath, () => ""));
 
     expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
   });

@@ -7,6 +7,7 @@ import { getArtworkPath } from "../storage/artwork-paths";
 import { type ArtworkSnapshot, artworkSnapshotSchema } from "../storage/artwork-snapshot";
 import { bitmapRecordSchema, type LayerRecord, revisionRecordSchema } from "../storage/records";
 import { discardArtwork, publishArtwork, stageArtwork } from "../storage/staging";
+import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions, throwIfCanceled } from "../tasks/task";
 import { BackupArchive, parseBackupValue } from "./backup-archive";
 import {
@@ -58,6 +59,11 @@ async function readSnapshot(context: RestoreContext, artwork: Artwork): Promise<
   return parseBackupValue(artworkSnapshotSchema, { artwork, layers, files });
 }
 
+/** A tile that was damaged before the backup was zipped again has a valid CRC but the wrong size. */
+function rethrowStagingError(error: unknown): never {
+  throw error instanceof ArtworkDamagedError ? new BackupCorruptError(error.message) : error;
+}
+
 /** Rejects with BackupCorruptError when a file that the layers need is damaged. */
 async function stageArchivedArtwork(
   context: RestoreContext,
@@ -74,7 +80,8 @@ async function stageArchivedArtwork(
   }
 
   const tileFiles = snapshot.files.filter(({ path }) => path.startsWith("tiles/"));
-  const { id } = await stageArtwork(host, { ...snapshot, files: tileFiles }, readFile);
+  const tileSnapshot = { ...snapshot, files: tileFiles };
+  const { id } = await stageArtwork(host, tileSnapshot, readFile).catch(rethrowStagingError);
   context.stagedIds.push(id);
 
   // A damaged frame does not cost the artwork, and the editor renders a missing thumbnail again.
