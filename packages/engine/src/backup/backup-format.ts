@@ -22,6 +22,11 @@ export const backupManifestSchema = z.object({
 
 export type BackupManifest = z.infer<typeof backupManifestSchema>;
 
+/** An artwork is kept without a time-lapse frame, and the editor renders a missing thumbnail again. */
+export function isOptionalFile({ path }: { readonly path: string }): boolean {
+  return !path.startsWith("tiles/");
+}
+
 export class BackupCorruptError extends Error {
   override name = "BackupCorruptError";
 }

@@ -17,6 +17,7 @@ import {
   backupManifestSchema,
   BackupVersionError,
   FILE_LIST_NAME,
+  isOptionalFile,
 } from "./backup-format";
 
 interface RestoreOptions<Preferences> extends TaskOptions {
@@ -79,14 +80,12 @@ async function stageArchivedArtwork(
     return archive.readFile(getArtworkPath(artwork.id, path));
   }
 
-  const tileFiles = snapshot.files.filter(({ path }) => path.startsWith("tiles/"));
+  const tileFiles = snapshot.files.filter((file) => !isOptionalFile(file));
   const tileSnapshot = { ...snapshot, files: tileFiles };
   const { id } = await stageArtwork(host, tileSnapshot, readFile).catch(rethrowStagingError);
   context.stagedIds.push(id);
 
-  // A damaged frame does not cost the artwork, and the editor renders a missing thumbnail again.
-  const optionalFiles = snapshot.files.filter(({ path }) => !path.startsWith("tiles/"));
-  for (const { path } of optionalFiles) {
+  for (const { path } of snapshot.files.filter(isOptionalFile)) {
     try {
       await host.fileStore.createFile(getArtworkPath(id, path), await readFile(path));
     } catch (error) {

@@ -1,6 +1,6 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { strFromU8, unzipSync } from "fflate";
-import { beforeEach, expect, it } from "vitest";
+import { beforeEach, expect, it, vi } from "vitest";
 
 import { TaskCanceledError } from "../tasks/task";
 import { createTestHost } from "../testing/test-editor";
@@ -58,6 +58,19 @@ it.each([
     artworkCount: 1,
     damagedTitles: [expectedTitle],
   });
+});
+
+it.each([
+  ["timelapse", []],
+  ["thumbnails", []],
+  ["tiles", ["Harbor"]],
+])("with an unreadable file in %s, leaves out %j", async (directory, expectedTitles) => {
+  const readFile = host.fileStore.readFile.bind(host.fileStore);
+  vi.spyOn(host.fileStore, "readFile").mockImplementation((path) =>
+    readFile(path.replace(`/${directory}/`, "/missing/")),
+  );
+
+  expect((await createBackup(host)).damagedTitles).toEqual(expectedTitles);
 });
 
 it("stops when canceled", async () => {

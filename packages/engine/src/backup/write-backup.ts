@@ -12,6 +12,7 @@ import {
   BACKUP_VERSION,
   type BackupManifest,
   FILE_LIST_NAME,
+  isOptionalFile,
 } from "./backup-format";
 
 interface BackupOptions extends TaskOptions {
@@ -29,7 +30,7 @@ function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
 }
 
-/** Rejects with ArtworkDamagedError when one of the artwork's files cannot be read. */
+/** Rejects with ArtworkDamagedError when a file that the layers need cannot be read. */
 async function addArtwork(
   host: EngineHost,
   zip: ZipWriter,
@@ -46,7 +47,10 @@ async function addArtwork(
   for (const [index, file] of snapshot.files.entries()) {
     await passCheckpoint(index / snapshot.files.length);
     const path = getArtworkPath(artworkId, file.path);
-    await zip.addEntry(path, await host.fileStore.readFile(path).catch(rethrowReadError));
+    const bytes = await host.fileStore
+      .readFile(path)
+      .catch((error: unknown) => (isOptionalFile(file) ? null : rethrowReadError(error)));
+    if (bytes !== null) await zip.addEntry(path, bytes);
   }
   // A duplicated layer shares its bitmap with the original.
   const bitmaps = new Map(snapshot.layers.map(({ bitmapPath, tiles }) => [bitmapPath, { tiles }]));
