@@ -112,6 +112,14 @@ it("includes the composite", async () => {
   expect(getMaxDifference(imageData.data, readCompositePixels(editor))).toBe(0);
 });
 
+it("stores white under the composite's transparent pixels", async () => {
+  const editor = await createTestEditor(graphics, canvasSize);
+
+  const { imageData } = await exportPsd(editor);
+
+  expect([...imageData.data.subarray(-4)]).toEqual([255, 255, 255, 0]);
+});
+
 it("stops when canceled", async () => {
   const editor = await createTestEditor(graphics, canvasSize);
 

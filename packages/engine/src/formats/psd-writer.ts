@@ -29,6 +29,8 @@ import {
 } from "./psd-channels";
 
 const BYTES_PER_PIXEL = 4;
+/** RGBA (255, 255, 255, 0) as a little-endian integer. */
+const TRANSPARENT_WHITE = 0x00ffffff;
 /** The reported progress after the layers and after the composite. Serialization follows. */
 const LAYERS_PROGRESS = 0.5;
 const COMPOSITE_PROGRESS = 0.9;
@@ -162,6 +164,17 @@ async function createPsdLayers(
   return psdLayers;
 }
 
+/**
+ * A PSD's composite is matted with white, for viewers that ignore its alpha. ag-psd mattes only
+ * translucent pixels, which would leave black line art on black.
+ */
+function matteTransparentPixels({ buffer, byteOffset, length }: Uint8Array): void {
+  const pixels = new Uint32Array(buffer, byteOffset, length / BYTES_PER_PIXEL);
+  for (let index = 0; index < pixels.length; index++) {
+    if (pixels[index] === 0) pixels[index] = TRANSPARENT_WHITE;
+  }
+}
+
 /** Composites tile by tile, which needs one full-size buffer where one Skia image needs four. */
 async function readComposite(
   tileCache: TileCache,
@@ -179,6 +192,7 @@ async function readComposite(
     });
     const pixels = readImagePixels(tileCache.graphics, image, AlphaType.Unpremul);
     image.dispose();
+    if (options.background === "transparent") matteTransparentPixels(pixels);
     const rowByteCount = rect.width * BYTES_PER_PIXEL;
     for (let rowIndex = 0; rowIndex < rect.height; rowIndex++) {
       const row = pixels.subarray(rowIndex * rowByteCount, (rowIndex + 1) * rowByteCount);
