@@ -4,6 +4,7 @@ import { createFakeOutputServices } from "@filbert/dev/fakes/output/output-servi
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { createTestEditor } from "@filbert/engine/testing/test-editor";
 import { updateActiveLayer } from "@filbert/engine/testing/test-layers";
+import { readPsd } from "ag-psd";
 import sharp from "sharp";
 import { beforeEach, describe, expect, it } from "vitest";
 
@@ -13,12 +14,16 @@ import { writeExport } from "./write-export";
 const graphics = await loadGraphics();
 const smallCanvas = { width: 64, height: 64 };
 
-async function exportImage(editor, options = {}) {
+async function exportBytes(editor, options) {
   const services = createFakeOutputServices(graphics, editor.host.fileStore);
   const file = services.temporaryFiles.createFile("export");
   const defaults = { format: "png", longSide: 4096, isTransparent: false, quality: 0.9 };
   await writeExport({ services, editor, file, task: {} }, { ...defaults, ...options });
-  return sharp(services.temporaryFiles.readFile(file.uri).bytes);
+  return services.temporaryFiles.readFile(file.uri).bytes;
+}
+
+async function exportImage(editor, options = {}) {
+  return sharp(await exportBytes(editor, options));
 }
 
 async function readCornerPixel(image) {
@@ -90,6 +95,18 @@ describe("a Pro export", () => {
     const image = await exportImage(editor, { isTransparent: true });
 
     expect(await readCornerPixel(image)).toEqual([255, 0, 0, 102]);
+  });
+
+  it.each([
+    [true, ["Layer 1"]],
+    [false, ["Background", "Layer 1"]],
+  ])("as PSD with transparency %s has the layers %j", async (isTransparent, expectedNames) => {
+    const editor = await createTestEditor(graphics, { ...smallCanvas, background: "white" });
+
+    const bytes = await exportBytes(editor, { format: "psd", isTransparent });
+
+    const { children } = readPsd(bytes, { useRawData: true });
+    expect(children.map(({ name }) => name)).toEqual(expectedNames);
   });
 
   it("is always flattened onto white as JPEG", async () => {
