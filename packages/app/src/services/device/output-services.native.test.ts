@@ -2,7 +2,7 @@ import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
-import { requestPermissionsAsync } from "expo-media-library";
+import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -11,7 +11,10 @@ import { createDeviceOutputServices } from "./output-services";
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), requireNativeModule: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-media-library", () => ({ requestPermissionsAsync: jest.fn() }));
+jest.mock("expo-media-library", () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -117,6 +120,12 @@ test("photo permission is requested for writing only", async () => {
   await photoLibrary.requestPermission();
 
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
+});
+
+test("punctuation is escaped in the URI of a file that is saved to photos", async () => {
+  await photoLibrary.saveFile("file:///Mom's%20cat,%20Q&A!.mp4");
+
+  expect(Asset.create).toHaveBeenCalledWith("file:///Mom%27s%20cat%2c%20Q%26A%21.mp4");
 });
 
 test("only Android's share sheet is given a MIME type", async () => {

@@ -48,6 +48,16 @@ async function requestPhotoPermission(): Promise<boolean> {
   return (await requestPermissionsAsync(isWriteOnly, [])).granted;
 }
 
+async function saveToPhotos(uri: string): Promise<void> {
+  // Android's MimeTypeMap finds no extension in a file name that has one of these characters
+  // unescaped, and expo-media-library then inserts a video into the image collection.
+  const escapedUri = uri.replace(
+    /[!$&'+,;=@~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
+  );
+  await Asset.create(escapedUri);
+}
+
 export function createDeviceOutputServices(): OutputServices {
   const isAndroid = Platform.OS === "android";
   return {
@@ -56,9 +66,7 @@ export function createDeviceOutputServices(): OutputServices {
     videoEncoder: createVideoEncoder(),
     photoLibrary: {
       requestPermission: requestPhotoPermission,
-      async saveFile(uri) {
-        await Asset.create(uri);
-      },
+      saveFile: saveToPhotos,
       openPermissionSettings: () => Linking.openSettings(),
     },
     shareSheet: {
