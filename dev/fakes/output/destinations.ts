@@ -20,8 +20,6 @@ class FakeDestination {
 }
 
 export class FakeShareSheet extends FakeDestination implements ShareSheet {
-  isReadDeferred = false;
-
   async shareFile(uri: string): Promise<void> {
     this.receiveFile(uri);
   }

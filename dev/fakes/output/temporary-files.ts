@@ -37,7 +37,8 @@ export class MemoryTemporaryFiles implements TemporaryFiles {
   }
 
   deleteStaleFiles(): void {
-    // No file in memory outlives the process, so none is stale.
+    // As on iOS, where no file is in use once the next delivery starts.
+    this.chunksByUri.clear();
   }
 
   readFile(uri: string): OutputFile {

@@ -14,16 +14,13 @@ function deliverPng(services, destination) {
   });
 }
 
-it.each(["photos", "share"])(
-  "deletes the temporary file after delivery to %s",
-  async (destination) => {
-    const services = createFakeOutputServices(null, { isFull: false });
+it("deletes the temporary file after saving it to photos", async () => {
+  const services = createFakeOutputServices(null, { isFull: false });
 
-    await deliverPng(services, destination);
+  await deliverPng(services, "photos");
 
-    expect(services.temporaryFiles.fileCount).toBe(0);
-  },
-);
+  expect(services.temporaryFiles.fileCount).toBe(0);
+});
 
 it("deletes the temporary file after a failed write", async () => {
   const services = createFakeOutputServices(null, { isFull: true });
@@ -33,11 +30,19 @@ it("deletes the temporary file after a failed write", async () => {
   expect(services.temporaryFiles.fileCount).toBe(0);
 });
 
-it("keeps a shared file that the receiving app can still be reading", async () => {
+it("keeps a shared file that the share sheet or the receiving app can still read", async () => {
   const services = createFakeOutputServices(null, { isFull: false });
-  services.shareSheet.isReadDeferred = true;
 
   await deliverPng(services, "share");
 
   expect(services.temporaryFiles.fileCount).toBe(1);
+});
+
+it("deletes a stale shared file at the next delivery", async () => {
+  const services = createFakeOutputServices(null, { isFull: false });
+  await deliverPng(services, "share");
+
+  await deliverPng(services, "photos");
+
+  expect(services.temporaryFiles.fileCount).toBe(0);
 });

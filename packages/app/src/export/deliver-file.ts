@@ -31,7 +31,7 @@ async function promptForSettings(photoLibrary: PhotoLibrary): Promise<void> {
   if (isConfirmed) await photoLibrary.openPermissionSettings();
 }
 
-/** Writes a temporary file, hands it to its destination and deletes it. */
+/** Writes a temporary file and delivers it. A shared file is left for `deleteStaleFiles`. */
 export async function deliverFile(services: OutputServices, delivery: Delivery): Promise<void> {
   const { temporaryFiles, photoLibrary, shareSheet } = services;
   const { destination, title } = delivery;
@@ -55,7 +55,7 @@ export async function deliverFile(services: OutputServices, delivery: Delivery):
       showToast({ message: t("export.savedToPhotos") });
     } else {
       await shareSheet.shareFile(file.uri, mimeType);
-      isFileInUse = shareSheet.isReadDeferred;
+      isFileInUse = true;
     }
   } finally {
     if (!isFileInUse) file.deleteFile();

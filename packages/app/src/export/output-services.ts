@@ -39,9 +39,10 @@ export interface PhotoLibrary {
 }
 
 export interface ShareSheet {
-  /** Whether the receiving app can still be reading the file after `shareFile` resolves. */
-  readonly isReadDeferred: boolean;
-  /** Resolves when the sheet closes. The platforms do not report whether the file was shared. */
+  /**
+   * Does not report whether the file was shared. The file can be read after this resolves: by the
+   * receiving app on Android, and by the sheet on iOS, which stays open when a target is canceled.
+   */
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 

@@ -60,7 +60,7 @@ describe("a temporary file", () => {
   });
 
   test.each([
-    [59, true],
+    [59, Platform.OS === "android"],
     [61, false],
   ])("that is %i minutes old survives cleanup: %s", (ageMinutes, isKept) => {
     const file = temporaryFiles.createFile("a.png");

@@ -70,7 +70,6 @@ export function createDeviceOutputServices(): OutputServices {
       openPermissionSettings: () => Linking.openSettings(),
     },
     shareSheet: {
-      isReadDeferred: isAndroid,
       // iOS takes the type from the extension, and can append a second one for a MIME type.
       shareFile: (uri, mimeType) => shareAsync(uri, isAndroid ? { mimeType } : {}),
     },

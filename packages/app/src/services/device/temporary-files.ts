@@ -1,12 +1,13 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
 import type { TemporaryFile, TemporaryFiles } from "../../export/output-services";
 import { classifyWriteError } from "./file-store";
 
 const ROOT_DIRECTORY_NAME = "output";
-/** How long the app that received a shared file has to read it. */
-const STALE_AGE_MS = 60 * 60 * 1000;
+/** How long the app that received a shared file has to read it. On iOS it receives a copy. */
+const STALE_AGE_MS = Platform.OS === "android" ? 60 * 60 * 1000 : 0;
 /** Native code copies what it writes, so a large buffer is written in parts. */
 const MAX_WRITE_BYTES = 4 * 1024 * 1024;
 
