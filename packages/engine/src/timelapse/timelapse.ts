@@ -4,6 +4,7 @@ import type { ArtworkEditor } from "../editor/artwork-editor";
 import { encodeArtworkPng } from "../export/export-image";
 import { fitSize, type Size } from "../geometry/rect";
 import { decodeImage } from "../graphics/images";
+import { hasJpegTrailer } from "../graphics/jpeg";
 import { getArtworkPath } from "../storage/artwork-paths";
 import type { TaskOptions } from "../tasks/task";
 import { listFrames, MAX_FRAME_SIDE, type TimelapseFrame } from "./frames";
@@ -14,11 +15,6 @@ export interface Timelapse {
   readonly pictureCount: number;
   /** Returns an opaque image, which the caller disposes. The next picture replaces a damaged one. */
   loadPicture(pictureIndex: number): Promise<SkImage>;
-}
-
-/** Skia draws the readable part of a truncated JPEG without an error. */
-function hasJpegTrailer(bytes: Uint8Array): boolean {
-  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
 }
 
 async function loadFrame({ host }: ArtworkEditor, frame: TimelapseFrame): Promise<SkImage | null> {

@@ -104,14 +104,28 @@ describe("a picked file", () => {
   });
 });
 
-test("an encoded image replaces the destination file", async () => {
-  const image = { saveAsync: async () => ({ uri: createCacheFile([7]).uri }), release() {} };
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release() {} });
-  const { uri: destinationUri } = temporaryFiles.createFile("a.jpg");
+describe("an encoded image", () => {
+  /** Returns the destination file of an encoding in which the manipulator saves `savedBytes`. */
+  async function encodeImage(format, savedBytes) {
+    const { uri } = createCacheFile(savedBytes);
+    const image = { saveAsync: async () => ({ uri }), release() {} };
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release() {} });
+    const { uri: destinationUri } = temporaryFiles.createFile("image");
+    await imageEncoder.encodeImage({ destinationUri, resizeSteps: [], format, quality: 1 });
+    return new File(destinationUri);
+  }
 
-  await imageEncoder.encodeImage({ destinationUri, resizeSteps: [], format: "jpeg", quality: 1 });
+  test("replaces the destination file", async () => {
+    const file = await encodeImage("jpeg", [7, 0xff, 0xd9]);
 
-  expect([...new File(destinationUri).bytesSync()]).toEqual([7]);
+    expect([...file.bytesSync()]).toEqual([7, 0xff, 0xd9]);
+  });
+
+  test.each(["png", "jpeg"])("is rejected when a full disk truncated the %s", async (format) => {
+    jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(0);
+
+    await expect(encodeImage(format, [7])).rejects.toThrow(StorageFullError);
+  });
 });
 
 test("photo permission is requested for writing only", async () => {

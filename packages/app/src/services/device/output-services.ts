@@ -1,3 +1,5 @@
+import { hasJpegTrailer } from "@filbert/engine/graphics/jpeg";
+import { hasPngTrailer } from "@filbert/engine/graphics/png";
 import type { VideoEncoder } from "@filbert/engine/timelapse/video-encoder";
 import { requireNativeModule } from "expo";
 import { File } from "expo-file-system";
@@ -12,6 +14,7 @@ import { classifyWriteError } from "./file-store";
 import { deviceTemporaryFiles } from "./temporary-files";
 
 const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
+const TRAILER_CHECKS = { png: hasPngTrailer, jpeg: hasJpegTrailer };
 
 async function encodeImage(request: ImageEncodingRequest): Promise<void> {
   const context = ImageManipulator.manipulate(request.sourceUri);
@@ -20,7 +23,12 @@ async function encodeImage(request: ImageEncodingRequest): Promise<void> {
     const image = await context.renderAsync();
     const saveOptions = { format: SAVE_FORMATS[request.format], compress: request.quality };
     const { uri } = await image.saveAsync(saveOptions).finally(() => image.release());
-    await new File(uri).move(new File(request.destinationUri), { overwrite: true });
+    const destinationFile = new File(request.destinationUri);
+    await new File(uri).move(destinationFile, { overwrite: true });
+    // On Android, saveAsync ignores the result of Bitmap.compress, which is false on a full disk.
+    if (!TRAILER_CHECKS[request.format](await destinationFile.bytes())) {
+      throw new Error(`${request.destinationUri} is a truncated ${request.format} file`);
+    }
   } catch (error) {
     throw classifyWriteError(error, request.destinationUri, 0);
   } finally {
