@@ -36,12 +36,17 @@ export function useLongAction() {
     operation: (task: TaskOptions) => Promise<Result>,
   ): Promise<Result> {
     const controller = new AbortController();
-    const task = {
-      signal: controller.signal,
-      onProgress: (fraction: number) => setProgress({ title, fraction, controller }),
-    };
-    task.onProgress(0);
-    return operation(task).finally(() => setProgress(null));
+    let shownPercent: number | null = null;
+
+    // A task reports after every time slice, and each update renders the whole screen.
+    function onProgress(fraction: number): void {
+      const percent = Math.floor(fraction * 100);
+      if (percent !== shownPercent) setProgress({ title, fraction, controller });
+      shownPercent = percent;
+    }
+
+    onProgress(0);
+    return operation({ signal: controller.signal, onProgress }).finally(() => setProgress(null));
   }
 
   const { mutate, isPending } = useMutation({
