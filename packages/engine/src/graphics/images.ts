@@ -11,8 +11,12 @@ import { clipCanvas, copyImage, type DrawCallback } from "./drawing";
 import type { Graphics } from "./graphics";
 
 // On the phone, a canvas retains its disposed surface until garbage collection, so the surfaces
-// for tile-sized work are reused. The pool grows to the depth at which drawing calls nest.
-const surfacePools = new WeakMap<Graphics, SkSurface[]>();
+// for tiles and dabs are reused. Each pool grows to the depth at which drawing calls nest.
+// The larger side fits the largest brush tip with its margin.
+const surfacePools = [TILE_SIZE, 2 * TILE_SIZE + 16].map((side) => ({
+  side,
+  surfaces: new WeakMap<Graphics, SkSurface[]>(),
+}));
 
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
@@ -23,7 +27,8 @@ export function renderToSurface<Result>(
   draw: DrawCallback,
   read: (surface: SkSurface) => Result,
 ): Result {
-  if (size.width > TILE_SIZE || size.height > TILE_SIZE) {
+  const pool = surfacePools.find(({ side }) => side >= Math.max(size.width, size.height));
+  if (pool === undefined) {
     const surface = graphics.createSurface(size.width, size.height);
     try {
       draw(surface.getCanvas());
@@ -33,19 +38,19 @@ export function renderToSurface<Result>(
     }
   }
 
-  const pool = surfacePools.get(graphics) ?? [];
-  surfacePools.set(graphics, pool);
-  const surface = pool.pop() ?? graphics.createSurface(TILE_SIZE, TILE_SIZE);
+  const surfaces = pool.surfaces.get(graphics) ?? [];
+  pool.surfaces.set(graphics, surfaces);
+  const surface = surfaces.pop() ?? graphics.createSurface(pool.side, pool.side);
   const canvas = surface.getCanvas();
-  canvas.clear(TRANSPARENT);
   const saveCount = canvas.save();
   try {
     clipCanvas(canvas, { x: 0, y: 0, width: size.width, height: size.height });
+    canvas.clear(TRANSPARENT);
     draw(canvas);
     return read(surface);
   } finally {
     canvas.restoreToCount(saveCount);
-    pool.push(surface);
+    surfaces.push(surface);
   }
 }
 
