@@ -5,6 +5,7 @@ import {
   BLACK,
   createCanvas,
   drawStroke,
+  expectPagePixel,
   expectPixel,
   getButton,
   locateCanvas,
@@ -151,4 +152,16 @@ test("work painted on a full disk is kept, saved later and on screen after a res
 
   await expectPixel(await locateCanvas(page), CENTER, BLACK);
   await expect(getButton(page, "Undo")).toBeEnabled();
+});
+
+test("the Gallery shows work that is saved after its canvas was left", async ({ page }) => {
+  await page.evaluate(() => (window.devControls.storage.isFull = true));
+  await drawStroke(canvas, createRow(256));
+  await pressButton(page, "Gallery");
+  await page.getByText("“Untitled” has unsaved changes.").waitFor();
+  const box = (await getButton(page, "Open Untitled").locator("img").last().boundingBox())!;
+
+  await page.evaluate(() => (window.devControls.storage.isFull = false));
+
+  await expectPagePixel(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 }, BLACK);
 });

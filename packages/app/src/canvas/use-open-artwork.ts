@@ -1,5 +1,6 @@
+import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { closeArtworkEditor, openArtworkEditor } from "@filbert/engine/editor/open-editors";
-import { useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useEffect, useState } from "react";
 
@@ -38,7 +39,19 @@ async function openArtwork(services: Services, artworkId: string): Promise<OpenR
   }
 }
 
-async function closeArtwork({ editor, controller }: OpenArtwork): Promise<void> {
+/** An editor with unsaved work outlives its screen, and saves by itself once there is room. */
+function refreshGalleryOnSave(editor: ArtworkEditor, queryClient: QueryClient): void {
+  const unsubscribe = editor.store.subscribe((state, previousState) => {
+    if (state.saveStatus !== "saved" || previousState.saveStatus === "saved") return;
+    if (state.isThumbnailCurrent) unsubscribe();
+    void queryClient.invalidateQueries({ queryKey: GALLERY_QUERY_KEY });
+  });
+}
+
+async function closeArtwork(
+  { editor, controller }: OpenArtwork,
+  queryClient: QueryClient,
+): Promise<void> {
   await controller.dispose();
   await closeArtworkEditor(editor);
   const { artwork, saveStatus } = editor.store.getState();
@@ -47,7 +60,9 @@ async function closeArtwork({ editor, controller }: OpenArtwork): Promise<void> 
       message: t("canvas.save.unsavedOnLeave", { title: artwork.title }),
       isError: true,
     });
+    refreshGalleryOnSave(editor, queryClient);
   }
+  await queryClient.invalidateQueries({ queryKey: GALLERY_QUERY_KEY });
 }
 
 /** Keeps an artwork open while the component is mounted. It is a resource, so it is not a query. */
@@ -71,9 +86,7 @@ export function useOpenArtwork(artworkId: string): OpenResult {
       // The action of a notice would otherwise outlive the editor.
       dismissToast();
       void opening.then(async (opened) => {
-        if (opened.status !== "open") return;
-        await closeArtwork(opened.artwork);
-        await queryClient.invalidateQueries({ queryKey: GALLERY_QUERY_KEY });
+        if (opened.status === "open") await closeArtwork(opened.artwork, queryClient);
       });
     };
   }, [services, queryClient, artworkId]);
