@@ -10,6 +10,7 @@ import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
 import { useCanvasStore } from "./canvas-store";
+import { showFingerNotice } from "./surface/palm-rejection";
 import { createBrushTool } from "./tools/brush-tool";
 
 const STYLUS_POSE = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
@@ -102,6 +103,15 @@ test("leaving the foreground saves a stroke that is under way", async () => {
   await waitFor(async () =>
     expect(readCompositePixel(await openFileCopy(editor), 200, 100)).toEqual(BLACK),
   );
+});
+
+test("a stylus stroke removes the notice that a palm raised", async () => {
+  await renderCanvas();
+  await act(showFingerNotice);
+
+  await dragStylus();
+
+  expect(screen.queryByText("Draw with finger")).not.toBeOnTheScreen();
 });
 
 test("a hold at the end of a stroke snaps it with a haptic tick", async () => {

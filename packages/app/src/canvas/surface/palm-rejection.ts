@@ -1,7 +1,7 @@
 import type { InputCommand } from "@filbert/engine/input/input-event";
 import { t } from "i18next";
 
-import { showToast } from "../../components/ui/toast";
+import { dismissToast, showToast, useToastStore } from "../../components/ui/toast";
 import { allowFingerPainting, recordStylusSeen } from "../../settings/settings-store";
 import { useCanvasStore } from "../canvas-store";
 
@@ -10,6 +10,7 @@ export function trackStylus(command: InputCommand): void {
   if (command.type === "beginStroke" && command.sample.kind === "stylus") {
     useCanvasStore.setState({ isStylusDown: true });
     recordStylusSeen();
+    dismissFingerNotice();
   } else if (command.type === "endStroke" || command.type === "cancelStroke") {
     useCanvasStore.setState({ isStylusDown: false });
   }
@@ -23,4 +24,9 @@ export function showFingerNotice(): void {
       onPress: allowFingerPainting,
     },
   });
+}
+
+/** A palm also raises the notice, which then covers a part of the canvas that the stylus needs. */
+function dismissFingerNotice(): void {
+  if (useToastStore.getState().toast?.action?.onPress === allowFingerPainting) dismissToast();
 }
