@@ -12,3 +12,8 @@ export const useCanvasPreferences = createPersistedStore({
   }),
   initialState: { isShapeSnapEnabled: true, openArtworkId: null },
 });
+
+export function recordOpenArtwork(openArtworkId: string | null): void {
+  if (useCanvasPreferences.getState().openArtworkId === openArtworkId) return;
+  useCanvasPreferences.setState({ openArtworkId });
+}

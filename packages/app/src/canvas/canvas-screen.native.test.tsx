@@ -1,3 +1,4 @@
+import { ScreenComposite } from "@filbert/engine/compositor/screen-composite";
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { readCompositePixel } from "@filbert/engine/testing/pixels";
@@ -177,10 +178,22 @@ test("a launch returns to the canvas on which the app was left", async () => {
 
 test("after leaving the canvas, the next launch has no artwork to return to", async () => {
   await renderCanvas();
+  await waitFor(() => expect(useCanvasPreferences.getState().openArtworkId).not.toBeNull());
 
-  await fireEvent.press(screen.getByRole("button", { name: "Gallery" }));
+  await pressButton("Gallery");
+  await screen.findByRole("button", { name: "Sort" });
 
-  await waitFor(() => expect(useCanvasPreferences.getState().openArtworkId).toBeNull());
+  expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
+});
+
+test("an artwork whose tiles are still loading is not opened at the next launch", async () => {
+  jest.spyOn(ScreenComposite.prototype, "isCurrent", "get").mockReturnValue(false);
+  const recordPicture = jest.spyOn(ScreenComposite.prototype, "recordPicture");
+
+  await renderCanvas();
+  await waitFor(() => expect(recordPicture).toHaveBeenCalled());
+
+  expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
 });
 
 test("an artwork that fails to open shows an error and is not opened at the next launch", async () => {

@@ -9,7 +9,7 @@ import { GALLERY_QUERY_KEY } from "../gallery/gallery-query";
 import type { Services } from "../services/services";
 import { useServices } from "../services/services-context";
 import type { OpenArtwork } from "./artwork-editor-context";
-import { useCanvasPreferences } from "./canvas-preferences";
+import { recordOpenArtwork } from "./canvas-preferences";
 import { resetCanvasStore } from "./canvas-store";
 import { ToolController } from "./tool-controller";
 import { createTool } from "./tools/create-tool";
@@ -78,11 +78,10 @@ export function useOpenArtwork(artworkId: string): OpenResult {
       if (!isMounted) return;
       resetCanvasStore();
       setResult(opened);
-      useCanvasPreferences.setState({ openArtworkId: opened.status === "open" ? artworkId : null });
     });
     return () => {
       isMounted = false;
-      useCanvasPreferences.setState({ openArtworkId: null });
+      recordOpenArtwork(null);
       // The action of a notice would otherwise outlive the editor.
       dismissToast();
       void opening.then(async (opened) => {

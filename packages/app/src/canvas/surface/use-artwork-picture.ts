@@ -7,6 +7,7 @@ import { type SharedValue, useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useArtworkEditor } from "../artwork-editor-context";
+import { recordOpenArtwork } from "../canvas-preferences";
 import { createFrameTask } from "../frame-task";
 import { createSharedPicture } from "./shared-picture";
 
@@ -16,9 +17,11 @@ export function useArtworkPicture(view: SharedValue<ViewTransform>): SharedValue
   const pixelRatio = PixelRatio.get();
   const [{ picture, replacePicture }] = useState(createSharedPicture);
   const [{ schedule: scheduleRedraw, cancel: cancelRedraw }] = useState(() =>
-    createFrameTask(() =>
-      replacePicture(editor.screen.recordPicture(view.get().scale * pixelRatio)),
-    ),
+    createFrameTask(() => {
+      replacePicture(editor.screen.recordPicture(view.get().scale * pixelRatio));
+      // Tiles are decoded when first drawn, so only a complete picture proves that the artwork opens.
+      if (editor.screen.isCurrent) recordOpenArtwork(editor.store.getState().artwork.id);
+    }),
   );
 
   useEffect(() => {
