@@ -64,11 +64,11 @@ async function renderAppLeftOnCanvas(services, openArtworkId) {
   await renderApp({ services });
 }
 
-/** Returns the names of the functions that `worklet` captures, at any depth, and are not worklets. */
-function findRemoteFunctionNames(worklet) {
-  return Object.values(worklet.__closure ?? {})
-    .filter((value) => typeof value === "function")
-    .flatMap((value) => (value.__workletHash ? findRemoteFunctionNames(value) : [value.name]));
+/** Returns the values that `worklet` captures, at any depth, other than worklets. */
+function findCapturedValues(worklet) {
+  return Object.values(worklet.__closure ?? {}).flatMap((value) =>
+    value?.__workletHash ? findCapturedValues(value) : [value],
+  );
 }
 
 /** Gives both presets Android's Back button, and returns the function that presses it. */
@@ -89,9 +89,17 @@ beforeEach(() => AppState.addEventListener.mockClear());
 test("the gesture's worklets reach the JavaScript thread only to dispatch a command", async () => {
   await renderCanvas();
 
-  const names = findRemoteFunctionNames(getGestureConfig().onBegin);
+  const names = findCapturedValues(getGestureConfig().onBegin)
+    .filter((value) => typeof value === "function")
+    .map(({ name }) => name);
 
   expect(new Set(names)).toEqual(new Set(["scheduleOnRN", "dispatchCommand"]));
+});
+
+test("the gesture's worklets capture nothing before it is declared", async () => {
+  await renderCanvas();
+
+  expect(findCapturedValues(getGestureConfig().onBegin)).not.toContain(undefined);
 });
 
 test("leaving the foreground saves a stroke that is under way", async () => {
