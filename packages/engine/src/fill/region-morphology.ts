@@ -1,6 +1,6 @@
 import type { Point } from "../geometry/point";
 import { processInSlices, type TaskOptions } from "../tasks/task";
-import { buildRegion, getRegionBottom, getRegionRow, type Region } from "./region";
+import { buildRegion, getRegionBottom, getRegionRow, type Region, type RegionRow } from "./region";
 import { combineRegions, SetOperation } from "./region-operations";
 
 /** Returns doubling steps whose subset sums are exactly the integers from 0 to `length`. */
@@ -8,6 +8,19 @@ function getDoublingSteps(length: number): number[] {
   const steps: number[] = [];
   for (let sum = 0; sum < length; sum = 2 * sum + 1) steps.push(Math.min(sum + 1, length - sum));
   return steps;
+}
+
+/** Moves both ends of each run outward by `margin`, or inward when it is negative. */
+function widenRuns(sourceRow: RegionRow, margin: number): RegionRow {
+  const row: number[] = [];
+  for (let index = 0; index < sourceRow.length; index += 2) {
+    const startX = (sourceRow[index] ?? 0) - margin;
+    const endX = (sourceRow[index + 1] ?? 0) + margin;
+    if (startX >= endX) continue;
+    if (startX <= (row.at(-1) ?? -Infinity)) row[row.length - 1] = endX;
+    else row.push(startX, endX);
+  }
+  return row;
 }
 
 /**
@@ -25,17 +38,17 @@ async function applyOctagon(
   const sideSteps = getDoublingSteps(2 * halfSideLength);
   const diagonalSteps = getDoublingSteps(diagonalLength);
   const offsets: Point[] = [
-    ...sideSteps.map((step) => ({ x: step, y: 0 })),
     ...sideSteps.map((step) => ({ x: 0, y: step })),
     ...diagonalSteps.map((step) => ({ x: step, y: step })),
     ...diagonalSteps.map((step) => ({ x: -step, y: step })),
   ];
   const { signal } = options;
-  // The offsets are relative to the octagon's top left vertex.
+  const margin = operation === SetOperation.union ? halfSideLength : -halfSideLength;
+  // The first pass applies the octagon's top side, and the offsets are relative to that side.
   let result = await buildRegion(
     region.top - radius,
     getRegionBottom(region) - radius,
-    (y) => getRegionRow(region, y + radius).map((x) => x - halfSideLength),
+    (y) => widenRuns(getRegionRow(region, y + radius), margin),
     { signal },
   );
   await processInSlices(

@@ -3,7 +3,6 @@ import { processInSlices, type TaskOptions } from "../tasks/task";
 import {
   buildRegion,
   countBoundaries,
-  END_OF_ROW,
   getRegionBottom,
   getRegionRow,
   type Region,
@@ -15,6 +14,8 @@ export const SetOperation = { union: 0b1110, intersection: 0b1000, difference: 0
 export type SetOperation = (typeof SetOperation)[keyof typeof SetOperation];
 
 const NO_OFFSET: Point = { x: 0, y: 0 };
+/** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */
+const END_OF_ROW = 1 << 24;
 
 /** Sweeps over the boundaries of both rows. An odd index means that the sweep is inside a run. */
 function combineRows(

@@ -13,8 +13,6 @@ export interface Region {
 
 export const EMPTY_REGION: Region = { top: 0, rows: [] };
 const EMPTY_ROW: RegionRow = [];
-/** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */
-export const END_OF_ROW = 1 << 24;
 const ROWS_PER_CHECKPOINT = 64;
 
 export function getRegionRow(region: Region, y: number): RegionRow {
@@ -95,7 +93,7 @@ export function countBoundaries(row: RegionRow, x: number): number {
   let high = row.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((row[middle] ?? END_OF_ROW) <= x) low = middle + 1;
+    if ((row[middle] ?? 0) <= x) low = middle + 1;
     else high = middle;
   }
   return low;
