@@ -2,8 +2,9 @@ import { expect, test } from "vitest";
 
 import { getDistance } from "../geometry/point";
 import { closePolyline, resamplePolyline } from "../geometry/polyline";
+import { rotatePoint } from "../geometry/rotation";
 import { fitShape } from "./fit-shape";
-import { getShapeOutline, rotatePoint } from "./shape";
+import { getShapeOutline } from "./shape";
 
 function createPoints(...coordinates) {
   return coordinates.map(([x, y]) => ({ x, y }));

@@ -1,7 +1,8 @@
 import { getDistance, type Point } from "../geometry/point";
 import { closePolyline, getSegmentAngle, getSegments, type Segment } from "../geometry/polyline";
+import { rotatePoint } from "../geometry/rotation";
 import { getPointBounds } from "../selection/bounds";
-import { type EllipseShape, rotatePoint, type Shape } from "./shape";
+import { type EllipseShape, type Shape } from "./shape";
 
 const RIGHT_ANGLE = Math.PI / 2;
 const MIN_CIRCLE_AXIS_RATIO = 0.85;

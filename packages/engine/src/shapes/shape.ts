@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import { closePolyline } from "../geometry/polyline";
+import { rotatePoint } from "../geometry/rotation";
 
 /** Largest distance in pixels between an ellipse and the polyline that represents it. */
 const ELLIPSE_TOLERANCE_PX = 0.05;
@@ -20,12 +21,6 @@ interface VertexShape {
 }
 
 export type Shape = EllipseShape | VertexShape;
-
-export function rotatePoint({ x, y }: Point, angle: number): Point {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
-}
 
 export function sampleEllipse(ellipse: EllipseShape, pointCount: number): Point[] {
   const { center, majorRadius, minorRadius, angle } = ellipse;

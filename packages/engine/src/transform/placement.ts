@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import type { Rect, Size } from "../geometry/rect";
+import { rotatePoint } from "../geometry/rotation";
 
 const QUARTER_TURN_RADIANS = Math.PI / 2;
 
@@ -19,20 +20,13 @@ export function createPlacement({ x, y, width, height }: Rect): Placement {
   return { size: { width, height }, center, scaleX: 1, scaleY: 1, rotation: 0 };
 }
 
-export function rotateVector({ x, y }: Point, angle: number): Point {
-  "worklet";
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
-}
-
 /** Returns the canvas position of `anchor`, whose coordinates run from -1 to 1 across the content. */
 export function getAnchorPoint(placement: Placement, anchor: Point): Point {
   "worklet";
   const { size, center, scaleX, scaleY, rotation } = placement;
   const x = (anchor.x * size.width * scaleX) / 2;
   const y = (anchor.y * size.height * scaleY) / 2;
-  const offset = rotateVector({ x, y }, rotation);
+  const offset = rotatePoint({ x, y }, rotation);
   return { x: center.x + offset.x, y: center.y + offset.y };
 }
 
@@ -66,8 +60,8 @@ export function isPixelExact({ scaleX, scaleY, rotation }: Placement): boolean {
  * aligned to the pixel grid.
  */
 export function getPlacementMatrix(placement: Placement): number[] {
-  const xAxis = rotateVector({ x: placement.scaleX, y: 0 }, placement.rotation);
-  const yAxis = rotateVector({ x: 0, y: placement.scaleY }, placement.rotation);
+  const xAxis = rotatePoint({ x: placement.scaleX, y: 0 }, placement.rotation);
+  const yAxis = rotatePoint({ x: 0, y: placement.scaleY }, placement.rotation);
   const origin = getAnchorPoint(placement, { x: -1, y: -1 });
   const matrix = [xAxis.x, yAxis.x, origin.x, xAxis.y, yAxis.y, origin.y, 0, 0, 1];
   return isPixelExact(placement) ? matrix.map(Math.round) : matrix;

@@ -1,7 +1,8 @@
 import type { Point } from "../geometry/point";
+import { rotatePoint } from "../geometry/rotation";
 import { clampValue } from "../geometry/scalar";
 import type { Pinch } from "../view/pinch";
-import { getAnchorPoint, type Placement, rotateVector } from "./placement";
+import { getAnchorPoint, type Placement } from "./placement";
 import type { TransformHandle } from "./transform-handles";
 
 const ROTATION_SNAP_STEP_RADIANS = Math.PI / 4;
@@ -76,7 +77,7 @@ export function pinchPlacement(placement: Placement, pinch: Pinch): Placement {
   const factor = clampScaleFactor(placement, { x: 1, y: 1 }, snappedScale);
   const rotation = snapRotation(placement.rotation + pinch.rotation);
   const startOffset = { x: center.x - pinch.startCenter.x, y: center.y - pinch.startCenter.y };
-  const offset = rotateVector(startOffset, rotation - placement.rotation);
+  const offset = rotatePoint(startOffset, rotation - placement.rotation);
   return {
     ...placement,
     center: { x: pinch.center.x + offset.x * factor, y: pinch.center.y + offset.y * factor },

@@ -1,5 +1,6 @@
 import { getDistance, type Point } from "../geometry/point";
-import { CORNER_ANCHORS, getAnchorPoint, type Placement, rotateVector } from "./placement";
+import { rotatePoint } from "../geometry/rotation";
+import { CORNER_ANCHORS, getAnchorPoint, type Placement } from "./placement";
 
 const HANDLE_HIT_RADIUS_PT = 22;
 const ROTATION_HANDLE_OFFSET_PT = 44;
@@ -22,7 +23,7 @@ export type TransformHandle =
 
 /** Returns `point` relative to the box's center, along the box's unflipped axes. */
 function getLocalOffset({ center, rotation }: Placement, point: Point): Point {
-  return rotateVector({ x: point.x - center.x, y: point.y - center.y }, -rotation);
+  return rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -rotation);
 }
 
 /** Whether `point` is in the box after scaling the box by `fraction` about its center. */
@@ -39,7 +40,7 @@ function getRotationHandlePoint(placement: Placement, viewScale: number): Point 
   "worklet";
   const { size, center, scaleY, rotation } = placement;
   const distance = Math.abs(size.height * scaleY) / 2 + ROTATION_HANDLE_OFFSET_PT / viewScale;
-  const offset = rotateVector({ x: 0, y: -distance }, rotation);
+  const offset = rotatePoint({ x: 0, y: -distance }, rotation);
   return { x: center.x + offset.x, y: center.y + offset.y };
 }
 
