@@ -13,6 +13,12 @@ import { createTestServices, renderApp } from "../testing/render-app";
 const RED = [255, 0, 0, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
+function createProServices() {
+  const services = createTestServices();
+  services.billing.activatePlan("monthly");
+  return services;
+}
+
 /** Shows a 64×64 artwork whose active layer is red, with its left half selected. */
 async function renderSelection({ layerCount = 1, services = createTestServices() } = {}) {
   const { id } = await createTestArtwork(services, { width: 64, height: 64 });
@@ -74,11 +80,19 @@ test("Undo brings back a dropped selection", async () => {
 });
 
 test("Adjust inverts the selected pixels", async () => {
-  const services = createTestServices();
-  services.billing.activatePlan("monthly");
-  const editor = await renderSelection({ services });
+  const editor = await renderSelection({ services: createProServices() });
 
   await pressButtons("More", "Adjust", "Invert", "Apply");
 
   await expectHalves(editor, [[0, 255, 255, 255], RED]);
+});
+
+test("Undo during an Adjust preview resets the preview and keeps the last stroke", async () => {
+  const editor = await renderSelection({ services: createProServices() });
+  const { revision: expectedRevision } = editor.store.getState();
+
+  await pressButtons("More", "Adjust", "Invert", "Undo");
+
+  await waitFor(() => expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled());
+  expect(editor.store.getState().revision).toBe(expectedRevision);
 });

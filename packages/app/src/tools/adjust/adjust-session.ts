@@ -4,7 +4,11 @@ import {
   drawAdjustmentPreview,
   loadAdjustableContent,
 } from "@filbert/engine/adjustments/adjust-layer";
-import { type Adjustments, NEUTRAL_ADJUSTMENTS } from "@filbert/engine/adjustments/adjustments";
+import {
+  type Adjustments,
+  isNeutral,
+  NEUTRAL_ADJUSTMENTS,
+} from "@filbert/engine/adjustments/adjustments";
 import { createStore } from "zustand";
 
 import type { ToolContext } from "../../canvas/canvas-tool";
@@ -16,6 +20,7 @@ import { TaskRunner } from "../task-runner";
 export class AdjustSession {
   readonly runner = new TaskRunner();
   readonly store = createStore(() => ({ adjustments: NEUTRAL_ADJUSTMENTS, isApplying: false }));
+  readonly pendingEditStore = createStore(() => false);
   private readonly previewTask = createFrameTask(() => this.showPreview());
   private readonly loader: ContentLoader<AdjustableContent>;
 
@@ -30,7 +35,9 @@ export class AdjustSession {
 
   updateAdjustments(changes: Partial<Adjustments>): void {
     if (this.store.getState().isApplying) return;
-    this.store.setState(({ adjustments }) => ({ adjustments: { ...adjustments, ...changes } }));
+    const adjustments = { ...this.store.getState().adjustments, ...changes };
+    this.store.setState({ adjustments });
+    this.pendingEditStore.setState(!isNeutral(adjustments));
     this.previewTask.schedule();
   }
 

@@ -55,6 +55,23 @@ test("several gestures make one undo step", async () => {
   expect(editor.store.getState().revision).toBe(startRevision);
 });
 
+test("a moved placement is a pending edit", async () => {
+  const { session } = await startSession();
+
+  moveCenter(session, 80, 80);
+
+  expect(session.pendingEditStore.getState()).toBe(true);
+});
+
+test("a committed placement is no longer a pending edit", async () => {
+  const { session } = await startSession();
+  moveCenter(session, 80, 80);
+
+  await session.commitPlacement();
+
+  expect(session.pendingEditStore.getState()).toBe(false);
+});
+
 test("a reset transform commits nothing", async () => {
   const { session, editor, startRevision } = await startSession();
   moveCenter(session, 80, 80);

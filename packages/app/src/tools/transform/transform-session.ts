@@ -26,6 +26,8 @@ export class TransformSession {
   readonly runner = new TaskRunner();
   /** Null while the pixels are being lifted. */
   readonly placementStore = createStore<Placement | null>(() => null);
+  /** Whether the placement differs from where the pixels were lifted. */
+  readonly pendingEditStore = createStore(() => false);
   private readonly previewTask = createFrameTask(() => this.showPreview());
   private readonly loader: ContentLoader<FloatingContent>;
 
@@ -36,6 +38,12 @@ export class TransformSession {
       loadContent: liftContent,
       onChange: (content) =>
         this.placementStore.setState(content && createPlacement(content.bounds)),
+    });
+    this.placementStore.subscribe((placement) => {
+      const { content } = this.loader;
+      this.pendingEditStore.setState(
+        content !== null && placement !== null && !isIdentityPlacement(placement, content.bounds),
+      );
     });
   }
 
@@ -54,8 +62,7 @@ export class TransformSession {
     const { editor } = this.context;
     const { content } = this.loader;
     const placement = this.placementStore.getState();
-    if (content === null || placement === null || isIdentityPlacement(placement, content.bounds))
-      return;
+    if (content === null || placement === null || !this.pendingEditStore.getState()) return;
     await this.runner.runTask(async (options) => {
       const { tileCache } = editor;
       const pixelShare = content.selection === null ? 1 : 0.5;

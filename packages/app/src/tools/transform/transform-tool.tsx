@@ -59,6 +59,8 @@ export function createTransformTool(context: ToolContext): CanvasTool {
         pinchPlacement(pinchStartPlacement ?? placement, pinch),
       ),
     commit: () => session.commitPlacement(),
+    pendingEditStore: session.pendingEditStore,
+    discardPendingEdit: () => session.resetPlacement(),
     dispose() {
       session.dispose();
       useOutlineStore.setState({ isHidden: false });
