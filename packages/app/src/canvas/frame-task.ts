@@ -1,3 +1,5 @@
+import { catchTileReadError } from "@filbert/engine/tiles/tile-read-error";
+
 interface FrameTask {
   /** Schedules the callback for the next animation frame, unless it is scheduled already. */
   schedule(): void;
@@ -17,7 +19,8 @@ export function createFrameTask(callback: () => void): FrameTask {
   function flushFrame(): void {
     if (frameId === null) return;
     cancelFrame();
-    callback();
+    // Frame tasks only draw previews, and the editor reports an unreadable tile itself.
+    catchTileReadError(callback);
   }
 
   function scheduleFrame(): void {
