@@ -24,6 +24,8 @@ export interface AdapterState {
   /** Whether the only contact outlived a cancel, after which it gets no touch callbacks. */
   readonly isContactUntracked: boolean;
   readonly pose: StylusPose;
+  /** Whether a pose was reported since the gesture began or the stylus last lifted. */
+  readonly isPoseReported: boolean;
 }
 
 export interface AdapterTransition {
@@ -123,10 +125,13 @@ export function removeContacts(
   "worklet";
   const liftedIds = touches.map((touch) => touch.id);
   const { contacts } = moveContacts(state, touches);
+  const liftedContacts = contacts.filter(({ id }) => liftedIds.includes(id));
   return {
-    state: { ...state, contacts: contacts.filter(({ id }) => !liftedIds.includes(id)) },
-    events: contacts
-      .filter(({ id }) => liftedIds.includes(id))
-      .map((contact) => createPointerEvent("up", contact, state.pose, timeMs)),
+    state: {
+      ...state,
+      contacts: contacts.filter(({ id }) => !liftedIds.includes(id)),
+      isPoseReported: state.isPoseReported && !liftedContacts.some(({ kind }) => kind === "stylus"),
+    },
+    events: liftedContacts.map((contact) => createPointerEvent("up", contact, state.pose, timeMs)),
   };
 }

@@ -180,6 +180,21 @@ describe("a palm that lands after the stylus", () => {
     expect(commands[2]).toBe("beginStroke stylus 50 0.3");
   });
 
+  test("a stylus of constant pressure paints again while the palm stays down", () => {
+    const commands = runCallbacks(
+      [
+        ...STYLUS_DOWN,
+        createTouch("touchesDown", 1, 300),
+        createTouch("touchesUp", 0, 10),
+        createTouch("touchesDown", 0, 50),
+        createUpdate(0.2),
+      ],
+      { canFingerPaint: false },
+    );
+
+    expect(commands[2]).toBe("beginStroke stylus 50 0.2");
+  });
+
   test("on iOS, canceling the palm cancels every touch and the stroke so far is kept", () => {
     const commands = runCallbacks([
       ...STYLUS_DOWN,
@@ -226,6 +241,17 @@ describe("a palm that lands before the stylus", () => {
     );
 
     expect(commands[0]).toBe("beginStroke stylus 10 0.6");
+  });
+
+  test("an upright stylus at half pressure, which is the default pose, paints", () => {
+    const pose = { pressure: 0.5, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
+
+    const commands = runCallbacks(
+      [...PALM_DOWN, createTouch("touchesDown", 1, 10), { type: "update", pose }],
+      { canFingerPaint: false },
+    );
+
+    expect(commands[0]).toBe("beginStroke stylus 10 0.5");
   });
 
   test("on iOS, the stylus paints from where it landed once its pose is reported", () => {

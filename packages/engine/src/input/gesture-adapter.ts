@@ -41,6 +41,7 @@ export const INITIAL_ADAPTER_STATE: AdapterState = {
   hasBegun: false,
   isContactUntracked: false,
   pose: DEFAULT_STYLUS_POSE,
+  isPoseReported: false,
 };
 
 function resolvePose(reported: StylusPose | undefined, previous: StylusPose): StylusPose {
@@ -68,28 +69,35 @@ function beginGesture(
     return { ...contact, kind: index === 0 ? "stylus" : "finger" };
   });
   return {
-    state: { ...state, contacts, hasBegun: true, pose },
+    state: { ...state, contacts, hasBegun: true, pose, isPoseReported: reportedPose !== undefined },
     events: contacts.map((contact) => createPointerEvent("down", contact, pose, timeMs)),
   };
 }
 
-function updatePose(state: AdapterState, pose: StylusPose, timeMs: number): AdapterTransition {
+function updatePose(
+  state: AdapterState,
+  reportedPose: StylusPose | undefined,
+  timeMs: number,
+): AdapterTransition {
   "worklet";
+  if (reportedPose === undefined) return flushMoves(state, timeMs);
+  const pose = resolvePose(reportedPose, state.pose);
   // Both platforms repeat the last pose after the stylus lifts, so only a change proves contact.
   const hasPoseChanged =
+    !state.isPoseReported ||
     pose.pressure !== state.pose.pressure ||
     pose.altitudeAngle !== state.pose.altitudeAngle ||
     pose.azimuthAngle !== state.pose.azimuthAngle;
   const source = findStylusCandidate(state);
   if (!hasPoseChanged || pose.pressure === 0 || source === undefined) {
-    return flushMoves({ ...state, pose }, timeMs);
+    return flushMoves({ ...state, pose, isPoseReported: true }, timeMs);
   }
 
   const stylus: Contact = { ...source, kind: "stylus", hasPendingMove: true };
   const contacts = state.contacts.map((contact): Contact =>
     contact === source ? stylus : { ...contact, kind: "finger" },
   );
-  const flushed = flushMoves({ ...state, contacts, pose }, timeMs);
+  const flushed = flushMoves({ ...state, contacts, pose, isPoseReported: true }, timeMs);
   if (source.kind === "stylus") return flushed;
   const downEvent = createPointerEvent("down", stylus, pose, timeMs);
   return { state: flushed.state, events: [downEvent, ...flushed.events] };
@@ -97,8 +105,7 @@ function updatePose(state: AdapterState, pose: StylusPose, timeMs: number): Adap
 
 function updateGesture(state: AdapterState, update: PanUpdate, timeMs: number): AdapterTransition {
   "worklet";
-  const { position } = update;
-  const pose = resolvePose(update.pose, state.pose);
+  const { pose, position } = update;
   if (!state.isContactUntracked) return updatePose(state, pose, timeMs);
   if (position === undefined) return cancelContacts(state);
   const touches = state.contacts.map(({ id }) => ({ id, ...position }));
