@@ -3,6 +3,7 @@ import {
   type FileStore,
   StorageFullError,
 } from "@filbert/engine/storage/file-store";
+import { processInSlices } from "@filbert/engine/tasks/task";
 import { Directory, File, Paths } from "expo-file-system";
 
 /** The platforms report a full disk in localized text only, so free space identifies it. */
@@ -46,7 +47,13 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
     },
     async listDirectory(path) {
       const directory = new Directory(rootDirectory, path);
-      return directory.exists ? directory.list().map(toDirectoryEntry) : [];
+      if (!directory.exists) return [];
+      // Each size is a blocking native call, and an artwork can have thousands of tiles.
+      const entries: DirectoryEntry[] = [];
+      await processInSlices(directory.list(), (item) => {
+        entries.push(toDirectoryEntry(item));
+      });
+      return entries;
     },
     async deletePath(path) {
       // `exists` is true only for the class that matches the path's type.
