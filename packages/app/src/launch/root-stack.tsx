@@ -6,10 +6,12 @@ import { useResumeArtwork } from "../canvas/use-resume-artwork";
 import { useServices } from "../services/services-context";
 import { launchTheme } from "../styles/launch-theme";
 import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
+import { useBackgroundScheduler } from "./use-background-scheduler";
 
 export function RootStack() {
   const { billing, storeAccount } = useServices();
   useEntitlementRefresh(billing, storeAccount);
+  useBackgroundScheduler();
   useSubscriptionLink();
   useCancellationQueue();
   useResumeArtwork();

@@ -17,6 +17,8 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
 jest.mock("reanimated-color-picker", () => jest.requireActual("reanimated-color-picker/lib/src"));
 
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+
 beforeEach(() => useDialogQueue.setState({ entries: [] }));
 
 // SystemBars updates in an immediate after it unmounts, which must not outlive the environment.
