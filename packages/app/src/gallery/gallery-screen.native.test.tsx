@@ -3,13 +3,16 @@ import { getArtworkPath, MANIFESTS_DIRECTORY } from "@filbert/engine/storage/art
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { useAssistStore } from "../assist/assist-store";
 import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 async function renderWithArtwork() {
   const services = createTestServices();
   await createTestArtwork(services, { title: "Harbor" });
-  return renderApp({ services });
+  await renderApp({ services });
+  await screen.findByRole("button", { name: "Open Harbor" });
+  return services;
 }
 
 test("a damaged artwork is listed beside an intact one", async () => {
@@ -32,6 +35,18 @@ test("canceling the confirmation keeps the artwork", async () => {
   await pressButton("Cancel");
 
   expect(await listArtworks(services)).toHaveLength(1);
+});
+
+test("deleting an artwork removes its Studio Assist job", async () => {
+  const [{ id }] = await listArtworks(await renderWithArtwork());
+  await pressButton("Actions for Harbor");
+  useAssistStore.setState({ jobs: [{ artworkId: id, idempotencyKey: id, status: "pending" }] });
+
+  await pressButton("Delete");
+  await pressButton("Delete");
+  await screen.findByText("No artworks yet");
+
+  expect(useAssistStore.getState().jobs).toEqual([]);
 });
 
 test("a blank title is refused beside the field", async () => {

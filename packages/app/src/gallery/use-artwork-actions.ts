@@ -8,6 +8,7 @@ import {
 import { useIsMutating, useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { cancelArtworkJob } from "../assist/cancel-job";
 import { confirmAction, promptForText } from "../components/ui/dialog-requests";
 import { showToast } from "../components/ui/toast";
 import { useServices } from "../services/services-context";
@@ -61,6 +62,11 @@ export function useArtworkActions(entry: GalleryEntry) {
     mutate({ name: "duplicate", runAction: () => duplicateArtwork(services, entry.id, copyTitle) });
   }
 
+  async function deleteEntry() {
+    await deleteArtwork(services, entry.id);
+    cancelArtworkJob(entry.id);
+  }
+
   async function requestDeletion() {
     const isConfirmed = await confirmAction({
       title: t("gallery.deleteTitle", { title }),
@@ -68,7 +74,7 @@ export function useArtworkActions(entry: GalleryEntry) {
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) mutate({ name: "delete", runAction: () => deleteArtwork(services, entry.id) });
+    if (isConfirmed) mutate({ name: "delete", runAction: deleteEntry });
   }
 
   return { requestRename, requestDuplicate, requestDeletion };
