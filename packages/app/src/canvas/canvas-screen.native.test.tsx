@@ -4,9 +4,10 @@ import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { readCompositePixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork, openFileCopy } from "@filbert/engine/testing/test-editor";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState, BackHandler, Platform } from "react-native";
+import { AppState } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { installBackButton } from "../components/ui/testing/back-button";
 import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
@@ -69,17 +70,6 @@ function findCapturedValues(worklet) {
   return Object.values(worklet.__closure ?? {}).flatMap((value) =>
     value?.__workletHash ? findCapturedValues(value) : [value],
   );
-}
-
-/** Gives both presets Android's Back button, and returns the function that presses it. */
-function installBackButton() {
-  const listeners = new Set();
-  jest.replaceProperty(Platform, "OS", "android");
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return () => act(() => void [...listeners].findLast((listener) => listener()));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { interceptBackButton } from "../components/ui/back-button";
+import { ModalBackground } from "../components/ui/modal-background";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
 import { useArtworkEditor, useToolController } from "./artwork-editor-context";
@@ -53,8 +54,10 @@ export function CanvasScreen() {
   return (
     <View style={styles.screen}>
       {isFullScreen && isFocused && <SystemBars hidden />}
-      <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
-      <CanvasControls controller={controller} canvasView={canvasView} />
+      <ModalBackground kind="sheet">
+        <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
+        <CanvasControls controller={controller} canvasView={canvasView} />
+      </ModalBackground>
       <CanvasSheets controller={controller} />
     </View>
   );

@@ -4,6 +4,7 @@ import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { useAssistStore } from "../assist/assist-store";
+import { installBackButton } from "../components/ui/testing/back-button";
 import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 
@@ -14,6 +15,16 @@ async function renderWithArtwork() {
   await screen.findByRole("button", { name: "Open Harbor" });
   return services;
 }
+
+function isHiddenFromTalkBack(element) {
+  if (element === null) return false;
+  const { importantForAccessibility } = element.props;
+  return (
+    importantForAccessibility === "no-hide-descendants" || isHiddenFromTalkBack(element.parent)
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 test("a damaged artwork is listed beside an intact one", async () => {
   const services = createTestServices();
@@ -47,6 +58,33 @@ test("deleting an artwork removes its Studio Assist job", async () => {
   await screen.findByText("No artworks yet");
 
   expect(useAssistStore.getState().jobs).toEqual([]);
+});
+
+describe.each([
+  { overlay: "sheet", buttonNames: ["Actions for Harbor"] },
+  { overlay: "dialog", buttonNames: ["Actions for Harbor", "Delete"] },
+])("an open $overlay", ({ buttonNames }) => {
+  async function renderOverlay() {
+    await renderWithArtwork();
+    for (const name of buttonNames) await pressButton(name);
+  }
+
+  test("hides the Gallery from TalkBack", async () => {
+    await renderOverlay();
+
+    const button = screen.getByLabelText("Settings", { includeHiddenElements: true });
+
+    expect(isHiddenFromTalkBack(button)).toBe(true);
+  });
+
+  test("closes on Back", async () => {
+    const pressBack = installBackButton();
+    await renderOverlay();
+
+    await pressBack();
+
+    expect(screen.getByRole("button", { name: "Open Harbor" })).toBeOnTheScreen();
+  });
 });
 
 test("a blank title is refused beside the field", async () => {

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { interceptBackButton } from "./back-button";
 import { Backdrop } from "./backdrop";
+import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
 
 interface DialogSurfaceProps {
@@ -46,6 +47,7 @@ export function DialogSurface({
   const handleBackButton = useEffectEvent(() => onClose?.());
 
   useEffect(() => interceptBackButton(() => handleBackButton()), []);
+  useModalRegistration("dialog", true);
 
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "./icon-button";
+import { ModalBackground } from "./modal-background";
 import { Text } from "./text";
 
 /** Space that stays free below the focused field, for its error. */
@@ -33,6 +34,7 @@ export function leaveScreen(): void {
   else router.replace("/");
 }
 
+/** A `Sheet` goes beside its `Screen`, not inside it. */
 export function Screen({
   title,
   navigation = "back",
@@ -53,43 +55,45 @@ export function Screen({
     paddingLeft: left,
   };
   return (
-    <View style={[styles.screen, safeAreaStyle]}>
-      <View style={styles.header}>
-        {navigation !== "none" && (
-          <IconButton
-            icon={navigation === "back" ? ArrowLeft : X}
-            label={t(`common.${navigation}`)}
-            onPress={leaveScreen}
-          />
-        )}
-        <Text
-          role="heading"
-          variant={navigation === "none" ? "display" : "title"}
-          numberOfLines={1}
-          style={[styles.title, navigation === "none" && styles.rootTitle]}
-        >
-          {title}
-        </Text>
-        {headerActions}
-      </View>
-      <View style={styles.body}>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={ERROR_CLEARANCE_PT + (isFooterSticky ? FOOTER_HEIGHT_PT : 0)}
-            keyboardShouldPersistTaps="handled"
+    <ModalBackground kind="sheet">
+      <View style={[styles.screen, safeAreaStyle]}>
+        <View style={styles.header}>
+          {navigation !== "none" && (
+            <IconButton
+              icon={navigation === "back" ? ArrowLeft : X}
+              label={t(`common.${navigation}`)}
+              onPress={leaveScreen}
+            />
+          )}
+          <Text
+            role="heading"
+            variant={navigation === "none" ? "display" : "title"}
+            numberOfLines={1}
+            style={[styles.title, navigation === "none" && styles.rootTitle]}
           >
-            <View style={[styles.column, styles.content]}>{children}</View>
-          </KeyboardAwareScrollView>
-        ) : (
-          children
+            {title}
+          </Text>
+          {headerActions}
+        </View>
+        <View style={styles.body}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              bottomOffset={ERROR_CLEARANCE_PT + (isFooterSticky ? FOOTER_HEIGHT_PT : 0)}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View style={[styles.column, styles.content]}>{children}</View>
+            </KeyboardAwareScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {footer && (
+          <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottom }}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </KeyboardStickyView>
         )}
       </View>
-      {footer && (
-        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottom }}>
-          <View style={[styles.column, styles.footer]}>{footer}</View>
-        </KeyboardStickyView>
-      )}
-    </View>
+    </ModalBackground>
   );
 }
 

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { interceptBackButton } from "./back-button";
 import { Backdrop } from "./backdrop";
+import { useModalRegistration } from "./modal-background";
 import { SheetHeader, type SheetHeaderContent, SheetHeaderContext } from "./sheet-header";
 import { useSheetLayout } from "./use-sheet-layout";
 
@@ -71,6 +72,8 @@ function MountedSheet({
   const isScreenFocused = useIsFocused();
   const { frameStyle, contentStyle } = useSheetLayout(maxHeightFraction);
   const handleBackButton = useEffectEvent(header.onBack ?? header.onClose);
+  const isModal = isOpen && backdrop !== "none";
+  useModalRegistration("sheet", isModal && isScreenFocused);
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.expand();
@@ -85,7 +88,7 @@ function MountedSheet({
   return (
     <View
       aria-hidden={!isOpen}
-      aria-modal={isOpen && backdrop !== "none"}
+      aria-modal={isModal}
       onAccessibilityEscape={header.onClose}
       pointerEvents={isOpen ? "box-none" : "none"}
       style={styles.overlay}
