@@ -223,6 +223,9 @@ export class ArtworkEditor {
     options: CommitOptions & { readonly addedStrokeCount?: number },
   ): void {
     const state = this.store.getState();
+    if (!this.autosave.isRunning) {
+      throw new Error(`artwork ${state.artwork.id} is closed, so an edit cannot be saved`);
+    }
     const { selection = state.selection, addedStrokeCount = 0 } = options;
     const revision = history.current;
     const isSelectionStep = revision.layers === state.revision.layers;

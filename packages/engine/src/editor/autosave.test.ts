@@ -80,6 +80,14 @@ describe("autosave", () => {
     expect(await readStoredPixel(editor)).toEqual(BLUE);
   });
 
+  it("refuses an edit after closing, which it could not store", async () => {
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+
+    await closeArtworkEditor(editor);
+
+    expect(() => paintRect(editor, CANVAS_RECT, "red")).toThrow("is closed");
+  });
+
   it("writes only a manifest for an undo", async () => {
     const editor = await createTestEditor(graphics, CANVAS_RECT);
     await paintAndFlush(editor, "red");

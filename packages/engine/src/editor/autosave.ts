@@ -37,6 +37,10 @@ export class Autosave {
     private readonly thumbnailWriter: ThumbnailWriter,
   ) {}
 
+  get isRunning(): boolean {
+    return !this.isStopped;
+  }
+
   private get isSaved(): boolean {
     return this.store.getState().saveStatus === "saved";
   }
