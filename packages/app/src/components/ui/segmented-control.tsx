@@ -91,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     flexGrow: 1,
     gap: theme.space.xs,
     justifyContent: "center",
-    paddingHorizontal: theme.space.sm,
+    paddingHorizontal: theme.space.xs,
   },
   label: { flexShrink: 1 },
   pressed: { backgroundColor: theme.colors.pressedFill },
