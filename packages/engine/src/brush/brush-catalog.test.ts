@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { BRUSH_PRESETS } from "./brush-catalog";
 import { brushOverrideSchema, getBrushTuning } from "./brush-tuning";
 import { createPressureCurve } from "./pressure-curve";
-import { getSum, renderStroke } from "./testing/stroke-raster";
+import { createRange, getSum, renderStroke } from "./testing/stroke-raster";
 
 const CANVAS_SIZE = { width: 88, height: 48 };
 
@@ -35,6 +35,21 @@ it("has 12 free brushes", () => {
   expect(BRUSH_PRESETS.filter(({ proOnly }) => !proOnly)).toHaveLength(12);
 });
 
+it.each(BRUSH_PRESETS.filter(({ scatter }) => scatter < 0.1))(
+  "$name paints an unbroken line at 1 px",
+  (brush) => {
+    const samples = createStylusSamples(5, (fraction) => ({
+      x: 88 * fraction,
+      y: 20 + 6 * fraction,
+    }));
+
+    const raster = renderStroke(samples, { brush, size: 1 }, CANVAS_SIZE);
+
+    const widths = createRange(30, 58).map((x) => raster.getLineWidth(x));
+    expect(Math.min(...widths)).toBeGreaterThan(0.4 * Math.max(...widths));
+  },
+);
+
 describe.each(BRUSH_PRESETS)("$name", (brush) => {
   it("has defaults that can be saved as an override", () => {
     const override = {
@@ -52,6 +67,14 @@ describe.each(BRUSH_PRESETS)("$name", (brush) => {
 
   it.each([{ size: 1 }, { pressure: 0.15 }])("leaves a visible mark at %o", (parameters) => {
     expect(Math.max(...renderWave(brush, parameters))).toBeGreaterThan(16);
+  });
+
+  it("leaves a mark for a tap at 1 px", () => {
+    const tap = createStylusSamples(1, () => ({ x: 20, y: 20 }));
+
+    expect(getSum(renderStroke(tap, { brush, size: 1 }, CANVAS_SIZE).getAlphas())).toBeGreaterThan(
+      32,
+    );
   });
 
   it.each([

@@ -50,12 +50,19 @@ function addCircleSweep(builder: SkPathBuilder, start: Dab, end: Dab): void {
     .lineTo(start.x + startRadius * Math.cos(left), start.y + startRadius * Math.sin(left));
 }
 
-function placeOutline(outline: readonly Point[], dab: Dab): Point[] {
-  const cosine = getDiameter(dab) * Math.cos(dab.angle);
-  const sine = getDiameter(dab) * Math.sin(dab.angle);
+interface Nib {
+  readonly outline: readonly Point[];
+  readonly thickness: number;
+}
+
+function placeNib({ outline, thickness }: Nib, dab: Dab): Point[] {
+  const scaleX = Math.max(dab.diameter, MIN_DIAMETER / thickness);
+  const scaleY = getDiameter(dab);
+  const cosine = Math.cos(dab.angle);
+  const sine = Math.sin(dab.angle);
   return outline.map(({ x, y }) => ({
-    x: dab.x + x * cosine - y * sine,
-    y: dab.y + x * sine + y * cosine,
+    x: dab.x + x * scaleX * cosine - y * scaleY * sine,
+    y: dab.y + x * scaleX * sine + y * scaleY * cosine,
   }));
 }
 
@@ -63,7 +70,7 @@ function placeOutline(outline: readonly Point[], dab: Dab): Point[] {
 export class SweepRenderer implements DabRenderer {
   private readonly builder: SkPathBuilder;
   private readonly paint: SkPaint;
-  private readonly nibOutline: Point[] | null;
+  private readonly nib: Nib | null;
 
   constructor(
     { skia }: Graphics,
@@ -75,7 +82,8 @@ export class SweepRenderer implements DabRenderer {
     this.paint = skia.Paint();
     this.paint.setColor(color);
     this.paint.setStrokeCap(StrokeCap.Round);
-    this.nibOutline = tip.shape === "nib" ? getNibOutline(tip) : null;
+    this.nib =
+      tip.shape === "nib" ? { outline: getNibOutline(tip), thickness: tip.thickness } : null;
   }
 
   drawDabs(dabs: readonly Dab[], previousDab: Dab | null): void {
@@ -93,11 +101,11 @@ export class SweepRenderer implements DabRenderer {
 
   // Each sweep is one convex shape: Skia's antialiasing leaves nicks where contours of a path cross.
   private drawSweep(start: Dab, end: Dab): void {
-    const { builder, nibOutline, paint } = this;
+    const { builder, nib, paint } = this;
     const tiles = this.buffer.editTiles(getDabBounds([start, end]));
     const radiusChange = Math.abs(getDiameter(end) - getDiameter(start)) / 2;
-    if (nibOutline !== null) {
-      const corners = [...placeOutline(nibOutline, start), ...placeOutline(nibOutline, end)];
+    if (nib !== null) {
+      const corners = [...placeNib(nib, start), ...placeNib(nib, end)];
       builder.addPoly(getConvexHull(corners), true);
       this.fillContour(tiles);
     } else if (getDistance(start, end) <= radiusChange) {

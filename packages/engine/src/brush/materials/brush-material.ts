@@ -28,7 +28,7 @@ export interface PigmentMaterial {
 }
 
 /** A pool of liquid, whose pigment gathers at its edge and settles into the grain. */
-interface WashMaterial {
+export interface WashMaterial {
   readonly kind: "wash";
   readonly grain: GrainName;
   readonly opacity: number;

@@ -1,11 +1,16 @@
+import { clampValue } from "../../geometry/scalar";
 import { getRandomValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
 import type { BrushTip } from "../tips/brush-tip";
-import type { PigmentMaterial } from "./brush-material";
+import type { PigmentMaterial, WashMaterial } from "./brush-material";
 import { GRAIN_SIZE } from "./grains";
 
 /** Below this brush size, in pixels, the grain's effect fades out. */
 const MIN_GRAINED_SIZE = 4;
+/** In pixels. A sharper edge is aliased. */
+const MIN_WASH_EDGE_WIDTH = 2;
+/** Brush sizes between which a glow's core fades in. A thinner halo cannot outline it on white. */
+const GLOW_CORE_SIZES = { start: 10, end: 20 };
 
 // Positions are artwork coordinates. `dabs` is the accumulated coverage, encoded as
 // `encodeCoverage` describes. The branches skip work: the CPU runs these programs for each pixel.
@@ -73,9 +78,11 @@ half4 main(float2 position) {
 }`;
 
 const GLOW_SKSL = `${COMMON_SKSL}
+uniform float coreStrength;
+
 half4 main(float2 position) {
   float coverage = dabs.eval(position).a;
-  float core = smoothstep(0.72, 0.95, coverage);
+  float core = coreStrength * smoothstep(0.72, 0.95, coverage);
   return half4(mix(color.eval(position).rgb, half3(1), 0.92 * core), 1) * saturate(coverage * 1.3);
 }`;
 
@@ -107,6 +114,18 @@ function getPigmentProgram(
   };
 }
 
+function getWashProgram(material: WashMaterial, size: number, seed: number): MaterialProgram {
+  const { opacity, edgeDarkening, granulation, mottling } = material;
+  const edgeFraction = Math.min(MIN_WASH_EDGE_WIDTH / size, 1);
+  // A thin line is all edge, which the grain would break up.
+  const bleed = material.bleed * (1 - edgeFraction);
+  const softness = Math.max(material.softness, edgeFraction);
+  const uniforms = [opacity, edgeDarkening, bleed, softness, granulation, mottling];
+  // Each stroke pools differently, or glazes would repeat the pattern of the wash below them.
+  const offset = [0, 1].map((axis) => GRAIN_SIZE * getRandomValue(seed, 0, axis));
+  return { source: WASH_SKSL, uniforms: [...uniforms, ...offset] };
+}
+
 /** Returns null for a flat material, which a color filter draws faster than a program. */
 export function getMaterialProgram({
   brush: { material, tip },
@@ -118,14 +137,11 @@ export function getMaterialProgram({
       return null;
     case "pigment":
       return getPigmentProgram(material, tip, size);
-    case "wash": {
-      const { opacity, edgeDarkening, bleed, softness, granulation, mottling } = material;
-      const uniforms = [opacity, edgeDarkening, bleed, softness, granulation, mottling];
-      // Each stroke pools differently, or glazes would repeat the pattern of the wash below them.
-      const offset = [0, 1].map((axis) => GRAIN_SIZE * getRandomValue(seed, 0, axis));
-      return { source: WASH_SKSL, uniforms: [...uniforms, ...offset] };
+    case "wash":
+      return getWashProgram(material, size, seed);
+    case "glow": {
+      const { start, end } = GLOW_CORE_SIZES;
+      return { source: GLOW_SKSL, uniforms: [clampValue((size - start) / (end - start), 0, 1)] };
     }
-    case "glow":
-      return { source: GLOW_SKSL, uniforms: [] };
   }
 }

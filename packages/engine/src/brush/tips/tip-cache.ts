@@ -5,6 +5,7 @@ import { renderImage } from "../../graphics/images";
 import type { Dab } from "../dabs/dab";
 import { getRandomValue } from "../random";
 import { type BrushTip, TIP_VARIANT_COUNT } from "./brush-tip";
+import { getDrawableTip, HAIRLINE_DIAMETER, HAIRLINE_TIP } from "./small-tips";
 import { SpriteCache } from "./sprite-cache";
 import { recordTipPicture } from "./tip-picture";
 
@@ -22,10 +23,6 @@ const ANGLE_INDEX_COUNT = 128;
 const MAX_SUBPIXEL_COUNT = 4;
 const DABS_PER_BRISTLE_VARIANT = 12;
 const VARIANT_RANDOM_CHANNEL = 15;
-
-/** The particles of a smaller tip are too small to rasterize, so a point replaces them. */
-const MIN_PARTICLE_TIP_DIAMETER = 4;
-const POINT_TIP: BrushTip = { shape: "round", hardness: 0.5 };
 
 /** An image of a dab and the whole-pixel position of its top left corner. */
 export interface Stamp {
@@ -80,12 +77,10 @@ export class TipCache {
 
   /** The image is borrowed, and valid until the next call. */
   getStamp(brushTip: BrushTip, dab: Dab, seed: number): Stamp {
-    const isPoint = brushTip.shape === "particles" && dab.diameter < MIN_PARTICLE_TIP_DIAMETER;
-    const tip = isPoint ? POINT_TIP : brushTip;
+    const tip = getDrawableTip(brushTip, dab.diameter);
+    const exactDiameter = tip === HAIRLINE_TIP ? HAIRLINE_DIAMETER : dab.diameter;
     const variant = getTipVariant(tip, dab.index, seed);
-    const diameterIndex = Math.round(
-      Math.log(Math.max(dab.diameter, 1) + DIAMETER_OFFSET) / DIAMETER_STEP,
-    );
+    const diameterIndex = Math.round(Math.log(exactDiameter + DIAMETER_OFFSET) / DIAMETER_STEP);
     const diameter = Math.exp(diameterIndex * DIAMETER_STEP) - DIAMETER_OFFSET;
     const isRound = tip.shape === "round";
     const angleIndex = isRound ? 0 : getAngleIndex(dab.angle, diameter);
