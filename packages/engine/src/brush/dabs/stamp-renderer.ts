@@ -3,8 +3,10 @@ import { BlendMode, type SkPaint } from "@shopify/react-native-skia/lib/module/s
 import { interpolateValue } from "../../geometry/scalar";
 import { createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
+import type { BrushPreset } from "../brush-preset";
 import { getBrushResources } from "../brush-resources";
 import type { StrokeBuffer } from "../buffer/stroke-buffer";
+import { getDitherValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
 import type { BrushTip } from "../tips/brush-tip";
 import type { TipCache } from "../tips/tip-cache";
@@ -14,7 +16,8 @@ import { type Dab, type DabRenderer, getDabBounds } from "./dab";
 const ADDITIVE_FLOW_LIMIT = 0.2;
 /** Amplitude of the variation that keeps the rounding errors of faint dabs from forming rings. */
 const DITHER_AMPLITUDE = 3 / 255;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+/** Keeps the edge of a stroke whose dabs overlap many times from fading. */
+const MIN_ADDITIVE_GAIN = 0.45;
 /** Covers the difference between a dab's angle and that of its cached image. */
 const THICKNESS_MARGIN = 0.04;
 
@@ -27,10 +30,22 @@ function getTipThickness(tip: BrushTip): number {
   );
 }
 
+/**
+ * Returns the factor on each added dab's alpha with which one pass is as dense as one of blended
+ * dabs. Without it, lowering the flow past `ADDITIVE_FLOW_LIMIT` would darken the stroke.
+ */
+function getAdditiveGain({ tip, flow, spacing }: BrushPreset): number {
+  const tipLength = tip.shape === "round" ? (1 + tip.hardness) / 2 : getTipThickness(tip);
+  const addedCoverage = (flow * tipLength) / spacing;
+  const blendedCoverage = 1 - Math.exp(-addedCoverage);
+  return Math.max(blendedCoverage / addedCoverage, MIN_ADDITIVE_GAIN);
+}
+
 /** Accumulates coverage by copying a cached image of the tip for each dab. */
 export class StampRenderer implements DabRenderer {
   private readonly tipCache: TipCache;
   private readonly isAdditive: boolean;
+  private readonly additiveGain: number;
   private readonly paint: SkPaint;
   private paintAlpha = 1;
 
@@ -42,6 +57,7 @@ export class StampRenderer implements DabRenderer {
     const { flow, material } = options.brush;
     this.tipCache = getBrushResources(graphics).tipCache;
     this.isAdditive = material.kind === "flat" && flow < ADDITIVE_FLOW_LIMIT;
+    this.additiveGain = getAdditiveGain(options.brush);
     this.paint = createPaint(graphics, {
       blendMode: this.isAdditive ? BlendMode.Plus : BlendMode.SrcOver,
     });
@@ -72,7 +88,8 @@ export class StampRenderer implements DabRenderer {
     // The smallest tip is one pixel wide, so a thinner line is drawn fainter.
     const alpha = dab.alpha * Math.min(dab.diameter, 1);
     if (!this.isAdditive) return Math.round(alpha * 255) / 255;
-    const dither = 2 * ((dab.index * GOLDEN_RATIO + 0.5) % 1) - 1;
-    return alpha + dither * Math.min(alpha, DITHER_AMPLITUDE);
+    const addedAlpha = alpha * this.additiveGain;
+    const dither = 2 * getDitherValue(dab.index) - 1;
+    return addedAlpha + dither * Math.min(addedAlpha, DITHER_AMPLITUDE);
   }
 }

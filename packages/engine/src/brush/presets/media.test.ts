@@ -167,6 +167,19 @@ describe("airbrush", () => {
   });
 });
 
+describe("flow", () => {
+  function measureCoverage(brushId, flow) {
+    const brush = createBrush(brushId, { flow });
+    return getMean(renderStroke(createLineSamples(), { brush, size: 30 }).getLineAlphas());
+  }
+
+  it.each(["softAirbrush", "hardAirbrush", "roundBrush"])("darkens %s as it rises", (brushId) => {
+    const coverages = [0.05, 0.1, 0.19, 0.2, 0.25].map((flow) => measureCoverage(brushId, flow));
+
+    expect(Math.min(...getSlopes(coverages))).toBeGreaterThan(0);
+  });
+});
+
 describe("soft edges", () => {
   it.each(["softAirbrush", "wetWash", "glow", "softPencil", "spray", "bokeh"])(
     "of white %s have no dark fringe",
