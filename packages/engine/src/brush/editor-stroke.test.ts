@@ -12,6 +12,9 @@ import { EditorStroke } from "./editor-stroke";
 import {
   createBrush,
   createLineSamples,
+  createRange,
+  getMean,
+  getSteps,
   graphics,
   LINE_Y,
   Raster,
@@ -145,6 +148,16 @@ describe("smudge", () => {
     expect(readLayerPixel(editor, 270, 120)[3]).toBeGreaterThan(
       readLayerPixel(editor, 270, 40)[3] + 80,
     );
+  });
+
+  it("turns a sharp edge into a gradient without bands", () => {
+    paintRect(editor, PAINTED_RECT, "#ff0000");
+
+    paintStroke(editor, createLineSamples(), { ...parameters, opacity: 0.6 });
+
+    const raster = new Raster(readLayerPixels(editor));
+    const steps = getSteps(createRange(250, 280).map((x) => raster.getAlpha(x, LINE_Y)));
+    expect(Math.max(...steps)).toBeLessThan(3 * getMean(steps));
   });
 
   it("adds no color to an empty layer", () => {

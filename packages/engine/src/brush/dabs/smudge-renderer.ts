@@ -5,6 +5,7 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { intersectRects, type Rect } from "../../geometry/rect";
+import { interpolateValue } from "../../geometry/scalar";
 import { clipCanvas, createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
@@ -12,13 +13,17 @@ import { getCanvasRect, getTileIndexes } from "../../tiles/tile-grid";
 import { getBrushResources } from "../brush-resources";
 import type { StrokeBuffer } from "../buffer/stroke-buffer";
 import { drawTileSurface } from "../buffer/tile-surfaces";
+import { getDitherValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
 import type { Stamp } from "../tips/tip-cache";
 import type { Dab, DabRenderer } from "./dab";
 
+/** How far behind a dab its source lies, in distances to the previous dab. */
+const REACH_RANGE = [0.25, 1.75] as const;
+
 /**
  * Drags pixels along the stroke. The buffer starts as a copy of the layer, and each dab mixes in the
- * pixels under the previous dab: result = destination × (1 − mask) + source × mask.
+ * pixels behind it: result = destination × (1 − mask) + source × mask.
  */
 export class SmudgeRenderer implements DabRenderer {
   private readonly maskPaint: SkPaint;
@@ -50,8 +55,10 @@ export class SmudgeRenderer implements DabRenderer {
 
   private dragPixels(start: Dab, end: Dab): void {
     const { graphics, buffer, options } = this;
-    const offsetX = Math.round(end.x) - Math.round(start.x);
-    const offsetY = Math.round(end.y) - Math.round(start.y);
+    // Equal offsets would repeat a sharp edge at equal distances, as bands.
+    const reach = interpolateValue(...REACH_RANGE, getDitherValue(end.index));
+    const offsetX = Math.round(end.x) - Math.round(interpolateValue(end.x, start.x, reach));
+    const offsetY = Math.round(end.y) - Math.round(interpolateValue(end.y, start.y, reach));
     const stamp = getBrushResources(graphics).tipCache.getStamp(
       options.brush.tip,
       end,
