@@ -41,7 +41,7 @@ export const INKING_BRUSHES = [
     }),
     rotation: "direction",
     pressureFlow: 0.85,
-    material: definePigment({ grain: "smooth", threshold: 0.3, grainDepth: 0.12, softness: 0.26 }),
+    material: definePigment({ grain: "smooth", threshold: 0.14, grainDepth: 0.08, softness: 0.5 }),
   }),
   defineBrush({
     id: "dryInk",
