@@ -31,6 +31,7 @@ export interface PigmentMaterial {
 export interface WashMaterial {
   readonly kind: "wash";
   readonly grain: GrainName;
+  /** At full flow, as is `edgeDarkening`. */
   readonly opacity: number;
   readonly edgeDarkening: number;
   /** How far the edge creeps along the grain. */

@@ -1,12 +1,14 @@
-import { clampValue } from "../../geometry/scalar";
+import { clampValue, interpolateValue } from "../../geometry/scalar";
 import { getRandomValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
-import type { BrushTip } from "../tips/brush-tip";
 import type { PigmentMaterial, WashMaterial } from "./brush-material";
 import { GRAIN_SIZE } from "./grains";
 
-/** Below this brush size, in pixels, the grain's effect fades out. */
+// Below this brush size in pixels, or this flow, the grain's effect fades out.
 const MIN_GRAINED_SIZE = 4;
+const MIN_GRAINED_FLOW = 0.2;
+/** The share of its pigment that a wash keeps as the flow nears 0. */
+const MIN_WASH_CONCENTRATION = 0.35;
 /** In pixels. A sharper edge is aliased. */
 const MIN_WASH_EDGE_WIDTH = 2;
 /** Brush sizes between which a glow's core fades in. A thinner halo cannot outline it on white. */
@@ -91,12 +93,19 @@ export interface MaterialProgram {
   readonly uniforms: number[];
 }
 
+/** From 0 to 1. A line that is thinner than the grain could fall between its peaks. */
+function getThinness({ size }: StrokeOptions): number {
+  return Math.max(1 - size / MIN_GRAINED_SIZE, 0);
+}
+
+/** From 0 to 1. At a low flow, coverage could stay below the material's threshold everywhere. */
+function getFaintness({ brush }: StrokeOptions): number {
+  return Math.max(1 - brush.flow / MIN_GRAINED_FLOW, 0);
+}
+
 /** Leaves out the color variations that the brush does not use, which would double the cost. */
-function getPigmentProgram(
-  material: PigmentMaterial,
-  tip: BrushTip,
-  size: number,
-): MaterialProgram {
+function getPigmentProgram(material: PigmentMaterial, options: StrokeOptions): MaterialProgram {
+  const { tip } = options.brush;
   const { threshold, grainDepth, softness, opacity, relief } = material;
   const variesHue = tip.shape === "lens";
   const variesTone =
@@ -104,8 +113,9 @@ function getPigmentProgram(
     tip.shape === "star" ||
     (tip.shape === "particles" && tip.toneVariation > 0) ||
     relief > 0;
-  // A line that is thinner than the grain could fall between its peaks and leave no mark.
-  const dust = Math.max(material.dust, 1 - size / MIN_GRAINED_SIZE);
+  // A halftone's dots shrink at a low flow rather than vanish.
+  const faintness = material.grain === "dots" ? 0 : getFaintness(options);
+  const dust = Math.max(material.dust, getThinness(options), faintness);
   // deposit = (coverage − depth × grainDepth − threshold) / softness
   const depositTerms = [1, -grainDepth, -threshold].map((term) => term / softness);
   return {
@@ -114,12 +124,15 @@ function getPigmentProgram(
   };
 }
 
-function getWashProgram(material: WashMaterial, size: number, seed: number): MaterialProgram {
-  const { opacity, edgeDarkening, granulation, mottling } = material;
-  const edgeFraction = Math.min(MIN_WASH_EDGE_WIDTH / size, 1);
-  // A thin line is all edge, which the grain would break up.
-  const bleed = material.bleed * (1 - edgeFraction);
-  const softness = Math.max(material.softness, edgeFraction);
+function getWashProgram(material: WashMaterial, options: StrokeOptions): MaterialProgram {
+  const { brush, size, seed } = options;
+  const { granulation, mottling } = material;
+  // A pool looks the same at any coverage above its edge, so the flow also dilutes it.
+  const concentration = interpolateValue(MIN_WASH_CONCENTRATION, 1, brush.flow);
+  const opacity = material.opacity * concentration;
+  const edgeDarkening = material.edgeDarkening * concentration;
+  const bleed = material.bleed * (1 - Math.max(getThinness(options), getFaintness(options)));
+  const softness = clampValue(MIN_WASH_EDGE_WIDTH / size, material.softness, 1);
   const uniforms = [opacity, edgeDarkening, bleed, softness, granulation, mottling];
   // Each stroke pools differently, or glazes would repeat the pattern of the wash below them.
   const offset = [0, 1].map((axis) => GRAIN_SIZE * getRandomValue(seed, 0, axis));
@@ -127,21 +140,19 @@ function getWashProgram(material: WashMaterial, size: number, seed: number): Mat
 }
 
 /** Returns null for a flat material, which a color filter draws faster than a program. */
-export function getMaterialProgram({
-  brush: { material, tip },
-  size,
-  seed,
-}: StrokeOptions): MaterialProgram | null {
+export function getMaterialProgram(options: StrokeOptions): MaterialProgram | null {
+  const { material } = options.brush;
   switch (material.kind) {
     case "flat":
       return null;
     case "pigment":
-      return getPigmentProgram(material, tip, size);
+      return getPigmentProgram(material, options);
     case "wash":
-      return getWashProgram(material, size, seed);
+      return getWashProgram(material, options);
     case "glow": {
       const { start, end } = GLOW_CORE_SIZES;
-      return { source: GLOW_SKSL, uniforms: [clampValue((size - start) / (end - start), 0, 1)] };
+      const coreStrength = clampValue((options.size - start) / (end - start), 0, 1);
+      return { source: GLOW_SKSL, uniforms: [coreStrength] };
     }
   }
 }

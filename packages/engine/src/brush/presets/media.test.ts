@@ -178,6 +178,17 @@ describe("flow", () => {
 
     expect(Math.min(...getSlopes(coverages))).toBeGreaterThan(0);
   });
+
+  it.each(["watercolor", "feltTip"])("dilutes %s", (brushId) => {
+    expect(measureCoverage(brushId, 0.4)).toBeLessThan(0.75 * measureCoverage(brushId, 1));
+  });
+
+  it.each(["brushPen", "dryInk", "gouache", "wetWash", "oilBristle", "flatAcrylic", "oilPastel"])(
+    "of 0.04 leaves a faint layer of %s",
+    (brushId) => {
+      expect(measureCoverage(brushId, 0.04)).toBeGreaterThan(4);
+    },
+  );
 });
 
 describe("soft edges", () => {

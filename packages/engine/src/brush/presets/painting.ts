@@ -52,8 +52,8 @@ export const PAINTING_BRUSHES = [
     material: {
       kind: "wash",
       grain: "coldPress",
-      opacity: 0.42,
-      edgeDarkening: 0.45,
+      opacity: 0.57,
+      edgeDarkening: 0.6,
       bleed: 0.55,
       softness: 0.08,
       granulation: 0.22,
@@ -76,8 +76,8 @@ export const PAINTING_BRUSHES = [
     material: {
       kind: "wash",
       grain: "coldPress",
-      opacity: 0.34,
-      edgeDarkening: 0.06,
+      opacity: 0.56,
+      edgeDarkening: 0.1,
       bleed: 0.6,
       softness: 0.7,
       granulation: 0.18,
