@@ -104,6 +104,19 @@ describe("mixing", () => {
     },
   );
 
+  it("a white colored pencil adds a highlight to dark paint", () => {
+    paintRect(editor, CANVAS_RECT, "#000000");
+
+    paintStroke(editor, createLineSamples(), {
+      brush: createBrush("coloredPencil"),
+      color: "#ffffff",
+    });
+
+    const raster = new Raster(readLayerPixels(editor));
+    const reds = createRange(120, 280).map((x) => raster.getPixel(x, LINE_Y)[0]);
+    expect(getMean(reds)).toBeGreaterThan(128);
+  });
+
   it("oil carries the color that it crosses along the stroke", () => {
     paintRect(editor, { ...CANVAS_RECT, x: 160, width: 80 }, "#ff0000");
 

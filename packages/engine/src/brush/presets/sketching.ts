@@ -117,6 +117,5 @@ export const SKETCHING_BRUSHES = [
       opacity: 0.88,
       dust: 0.2,
     }),
-    mixing: "multiply",
   }),
 ];
