@@ -12,6 +12,7 @@ import { getActiveBrush, useActiveBrush } from "./active-brush";
 import { isTuningEqual } from "./brush-override-store";
 import { BrushEditor } from "./editor/brush-editor";
 import { BrushLibrary } from "./library/brush-library";
+import { useBrushPreload } from "./use-brush-preload";
 
 interface BrushSheetProps {
   readonly tool: BrushTool;
@@ -23,6 +24,7 @@ interface BrushSheetProps {
 export function BrushSheet({ tool, isOpen, onClose }: BrushSheetProps) {
   const { t } = useTranslation();
   const { brush } = useActiveBrush(tool);
+  useBrushPreload(brush);
   const name = t(`brushes.names.${brush.id}`);
   // The editor is shown while there is a draft.
   const [draft, setDraft] = useState<BrushPreset<BrushId> | null>(null);
