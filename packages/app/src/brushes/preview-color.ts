@@ -1,4 +1,5 @@
-import type { BrushCategory } from "@filbert/engine/brush/brush-preset";
+import type { BrushId } from "@filbert/engine/brush/brush-catalog";
+import type { BrushCategory, BrushPreset } from "@filbert/engine/brush/brush-preset";
 
 import { launchTheme } from "../styles/launch-theme";
 
@@ -9,6 +10,13 @@ const CATEGORY_COLORS: Partial<Record<BrushCategory, string>> = {
   effects: launchTheme.colors.effectSample,
 };
 
-export function getPreviewColor(category: BrushCategory): string {
-  return CATEGORY_COLORS[category] ?? launchTheme.colors.text;
+/** In the text color, these look like graphite, a fine liner and charcoal. */
+const BRUSH_COLORS: Partial<Record<BrushId, string>> = {
+  coloredPencil: launchTheme.colors.markerSample,
+  ballpoint: launchTheme.colors.paintSample,
+  oilPastel: launchTheme.colors.markerSample,
+};
+
+export function getPreviewColor({ id, category }: BrushPreset<BrushId>): string {
+  return BRUSH_COLORS[id] ?? CATEGORY_COLORS[category] ?? launchTheme.colors.text;
 }

@@ -1,3 +1,4 @@
+import type { BrushId } from "@filbert/engine/brush/brush-catalog";
 import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { Canvas, Picture } from "@shopify/react-native-skia";
 import { useEffect, useState } from "react";
@@ -18,7 +19,7 @@ const WINDOW_HEIGHT_FRACTION = 0.18;
 const MIN_HEIGHT_PT = 84;
 
 /** The live preview of `brush`, in which the artist can also draw. */
-export function PreviewPad({ brush }: { readonly brush: BrushPreset }) {
+export function PreviewPad({ brush }: { readonly brush: BrushPreset<BrushId> }) {
   const { t } = useTranslation();
   const { graphics } = useServices();
   const pressureSensitivity = useSettingsStore((settings) => settings.pressureSensitivity);
@@ -38,7 +39,7 @@ export function PreviewPad({ brush }: { readonly brush: BrushPreset }) {
 
   useEffect(() => {
     if (width === 0) return;
-    const color = getPreviewColor(brush.category);
+    const color = getPreviewColor(brush);
     setOptions({ brush, color, width, height, pixelRatio: PixelRatio.get(), pressureSensitivity });
   }, [setOptions, brush, width, height, pressureSensitivity]);
 

@@ -1,3 +1,4 @@
+import type { BrushId } from "@filbert/engine/brush/brush-catalog";
 import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { getBrushTuning } from "@filbert/engine/brush/brush-tuning";
 import { renderStrokeImage } from "@filbert/engine/brush/stroke-image";
@@ -17,10 +18,10 @@ const SAMPLE_HEIGHT_PT = 48;
 // One stroke is rendered per turn of the event loop, so that a new tab does not block touches.
 const renderQueue = new TaskQueue();
 
-function renderSampleUri(graphics: Graphics, brush: BrushPreset, width: number): string {
+function renderSampleUri(graphics: Graphics, brush: BrushPreset<BrushId>, width: number): string {
   const image = renderStrokeImage(graphics, {
     brush,
-    color: getPreviewColor(brush.category),
+    color: getPreviewColor(brush),
     width,
     height: SAMPLE_HEIGHT_PT,
     pixelRatio: PixelRatio.get(),
@@ -33,7 +34,7 @@ function renderSampleUri(graphics: Graphics, brush: BrushPreset, width: number):
 }
 
 /** A stroke of `brush`, drawn by the same renderer as on the canvas. */
-export function StrokeSample({ brush }: { readonly brush: BrushPreset }) {
+export function StrokeSample({ brush }: { readonly brush: BrushPreset<BrushId> }) {
   const { graphics } = useServices();
   const [width, setWidth] = useState(0);
   const { data: uri } = useQuery({
