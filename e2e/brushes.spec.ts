@@ -9,6 +9,8 @@ import {
   getButton,
   locateCanvas,
   pressButton,
+  readPagePixel,
+  setSlider,
   WHITE,
 } from "./support/canvas";
 import { dragPointer, sendPointer } from "./support/pointer";
@@ -97,6 +99,18 @@ test("the editor's preview shows a stroke that is drawn in it", async ({ page })
   );
 
   await expectPagePixel(page, middle, PREVIEW_INK);
+});
+
+test("the editor's preview follows a slider", async ({ page }) => {
+  await openInkPenEditor(page);
+  const middle = await getPagePoint(page.getByRole("img", { name: "Brush preview" }), 0.5, 0.5);
+  await expectPagePixel(page, middle, PREVIEW_INK);
+
+  await setSlider(page, "Flow", 0.02);
+
+  await expect
+    .poll(async () => Math.min(...(await readPagePixel(page, middle))))
+    .toBeGreaterThan(180);
 });
 
 test("a saved override survives a restart", async ({ page }) => {

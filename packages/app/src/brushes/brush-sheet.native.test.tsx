@@ -1,6 +1,6 @@
 import { getBrushPreset } from "@filbert/engine/brush/brush-catalog";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
@@ -19,6 +19,20 @@ beforeEach(async () => {
   const { id } = await createTestArtwork(services, { width: 64, height: 64 });
   await renderApp({ url: `/artwork/${id}`, services });
   await pressButton("Brush");
+});
+
+test("a row shows a rendered stroke once its width is known", async () => {
+  const row = within(screen.getByRole("radio", { name: "Fine liner" }));
+
+  await fireEvent(row.getByTestId("stroke-sample").parent, "layout", {
+    nativeEvent: { layout: { width: 120 } },
+  });
+
+  await waitFor(() =>
+    expect(row.getByTestId("stroke-sample")).toHaveProp("source", [
+      { uri: expect.stringMatching(/^data:image\/png;base64,/) },
+    ]),
+  );
 });
 
 test("a long press opens the editor of that brush", async () => {

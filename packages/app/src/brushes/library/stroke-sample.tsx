@@ -51,7 +51,12 @@ export function StrokeSample({ brush }: { readonly brush: BrushPreset<BrushId> }
   });
   return (
     <View onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}>
-      <Image source={uri} cachePolicy="none" style={{ width, height: SAMPLE_HEIGHT_PT }} />
+      <Image
+        testID="stroke-sample"
+        source={uri}
+        cachePolicy="none"
+        style={{ width, height: SAMPLE_HEIGHT_PT }}
+      />
     </View>
   );
 }
