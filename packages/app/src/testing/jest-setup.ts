@@ -17,6 +17,13 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
 jest.mock("reanimated-color-picker", () => jest.requireActual("reanimated-color-picker/lib/src"));
 
+// CanvasKit is loaded outside Jest's realm and checks a gradient's colors with `instanceof Array`.
+const { Matrix, Shader } = globalThis.CanvasKit;
+const { MakeRadialGradient } = Shader;
+const CanvasKitArray = Matrix.identity().constructor;
+Shader.MakeRadialGradient = (center, radius, colors, ...parameters) =>
+  MakeRadialGradient(center, radius, CanvasKitArray.from(colors), ...parameters);
+
 globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
 
 beforeEach(() => useDialogQueue.setState({ entries: [] }));
