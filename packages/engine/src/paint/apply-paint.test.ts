@@ -1,7 +1,7 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { describe, expect, it } from "vitest";
 
-import { paintRect } from "../testing/paint-rect";
+import { createRectSource, paintRect } from "../testing/paint-rect";
 import {
   getAlphaChannel,
   getMaxDifference,
@@ -120,6 +120,19 @@ describe("hidden layers", () => {
 });
 
 describe("tiles", () => {
+  it.each(PAINT_MODES)("%s keeps the pixels outside the source's changed rect", async (mode) => {
+    const editor = await createTestEditor(graphics, SIZE);
+    paintRect(editor, CANVAS_RECT, "red");
+    const source = {
+      ...createRectSource(editor, LEFT_RECT, "blue"),
+      getChangedRect: () => LEFT_RECT,
+    };
+
+    paintRect(editor, LEFT_RECT, "blue", { source, mode, opacity: 0.5 });
+
+    expect(readLayerPixel(editor, 50, 5)).toEqual([255, 0, 0, 255]);
+  });
+
   it("drops a tile that is erased completely", async () => {
     const editor = await createTestEditor(graphics, SIZE);
     paintRect(editor, LEFT_RECT, "red");

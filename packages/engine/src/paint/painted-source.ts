@@ -2,7 +2,7 @@ import { BlendMode, type SkCanvas } from "@shopify/react-native-skia/lib/module/
 
 import { getLayer, isLayerHidden, type Revision } from "../artwork/revision";
 import type { Rect } from "../geometry/rect";
-import { drawGroup, drawImage, type DrawStyle } from "../graphics/drawing";
+import { clipCanvas, drawGroup, drawImage, type DrawStyle } from "../graphics/drawing";
 import type { Tile } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getTileRect } from "../tiles/tile-grid";
@@ -75,10 +75,15 @@ class TilePainter {
   }
 
   private blendThroughSelection(blendMode: BlendMode, draw: () => void): void {
-    this.drawGroup({ blendMode, opacity: this.operation.opacity }, () => {
+    const { source, opacity } = this.operation;
+    const bounds = source.getChangedRect?.(this.tileIndex) ?? this.bounds;
+    this.canvas.save();
+    clipCanvas(this.canvas, bounds);
+    this.drawGroup({ blendMode, opacity }, () => {
       draw();
       this.drawTile(this.maskTile, BlendMode.DstIn);
     });
+    this.canvas.restore();
   }
 
   private drawSource(): void {
