@@ -6,8 +6,9 @@ import { selectRect } from "@filbert/engine/selection/testing/select-rect";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { readLayerPixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { useCanvasStore } from "../canvas/canvas-store";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 const RED = [255, 0, 0, 255];
@@ -95,4 +96,23 @@ test("Undo during an Adjust preview resets the preview and keeps the last stroke
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled());
   expect(editor.store.getState().revision).toBe(expectedRevision);
+});
+
+test("symmetry turns off when Pro expires", async () => {
+  const services = createProServices();
+  await renderSelection({ services });
+  await pressButtons("More", "Symmetry", "Recenter");
+
+  await act(async () => services.billing.expirePlan());
+
+  expect(await screen.findByRole("button", { name: "Brush", selected: true })).toBeOnTheScreen();
+  expect(useCanvasStore.getState().symmetry).toBeNull();
+});
+
+test.each(["Symmetry", "Adjust"])("%s opens the Paywall on the free tier", async (toolName) => {
+  await renderSelection();
+
+  await pressButtons("More", `${toolName}, Pro`);
+
+  expect(await screen.findByRole("heading", { name: "Filbert Pro" })).toBeOnTheScreen();
 });
