@@ -18,6 +18,7 @@ import {
   graphics,
   LINE_Y,
   Raster,
+  renderStroke,
   TEST_SIZE,
 } from "./testing/stroke-raster";
 
@@ -41,6 +42,19 @@ describe("paint and erase", () => {
     expect(paintedPixel).toEqual([255, 0, 0, 255]);
     expect(readLayerPixels(editor).some(Boolean)).toBe(false);
   });
+
+  it.each(["inkPen", "broadNib", "softAirbrush"])(
+    "commits every pixel that %s paints",
+    (brushId) => {
+      const samples = createLineSamples((fraction) => ({ y: 40 + 80 * fraction }));
+      const parameters = { brush: createBrush(brushId), size: 20 };
+
+      paintStroke(editor, samples, parameters);
+
+      const expectedPixels = renderStroke(samples, parameters).pixels;
+      expect(getMaxDifference(readLayerPixels(editor), expectedPixels)).toBe(0);
+    },
+  );
 
   it("leaves no undo step when canceled", () => {
     const stroke = new EditorStroke(editor, createStrokeOptions({ brush }));

@@ -30,6 +30,7 @@ function disposeCheckpoint(checkpoint: Checkpoint): void {
 /** Holds one stroke apart from the layer, so that opacity and blending apply to it as a whole. */
 export class StrokeBuffer implements TileSource {
   readonly tileIndexes = new Set<number>();
+  private readonly changedRects: DirtyRects = new Map();
   private readonly unreportedRects: DirtyRects = new Map();
   private readonly unshadedRects: DirtyRects = new Map();
   /** Newest first. */
@@ -63,6 +64,10 @@ export class StrokeBuffer implements TileSource {
     const rects = [...this.unreportedRects.values()];
     this.unreportedRects.clear();
     return rects;
+  }
+
+  getChangedRect(tileIndex: number): Rect | undefined {
+    return this.changedRects.get(tileIndex);
   }
 
   addCheckpoint(): void {
@@ -99,6 +104,7 @@ export class StrokeBuffer implements TileSource {
 
   private markChanged(tileIndex: number, rect: Rect): void {
     this.tileIndexes.add(tileIndex);
+    addDirtyRect(this.changedRects, tileIndex, rect);
     addDirtyRect(this.unreportedRects, tileIndex, rect);
     addDirtyRect(this.unshadedRects, tileIndex, rect);
   }
