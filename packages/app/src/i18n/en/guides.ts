@@ -1,0 +1,1 @@
+export const guidesMessages = {} as const;
