@@ -2,7 +2,7 @@ import type { BrushTool } from "@filbert/engine/brush/stroke-options";
 import type { Symmetry } from "@filbert/engine/brush/symmetry";
 import { create } from "zustand";
 
-export type CanvasSheet = "brushes" | "color" | "layers" | "menu";
+export type CanvasSheet = "brushes" | "color" | "import" | "layers" | "menu";
 
 interface CanvasState {
   /** The brush tool that was selected last. The sliders and the Brush Library apply to it. */
