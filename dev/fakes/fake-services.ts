@@ -3,6 +3,7 @@ import type { Graphics } from "@filbert/engine/graphics/graphics";
 
 import { createFakeBackendConnection } from "./backend-connection";
 import { FakeBilling } from "./billing";
+import { createFakeImportServices } from "./import-services";
 import { MemoryFileStore } from "./memory-file-store";
 import { MemoryKeyValueStore } from "./memory-key-value-store";
 import { createFakeOutputServices } from "./output/output-services";
@@ -20,6 +21,7 @@ export function createFakeServices(
 ) {
   const billing = new FakeBilling();
   return {
+    ...createFakeImportServices(graphics),
     ...createFakeOutputServices(graphics, fileStore),
     graphics,
     fileStore,

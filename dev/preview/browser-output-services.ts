@@ -6,6 +6,7 @@ import { FakeDocumentPicker, MemoryPickedFile } from "../fakes/output/document-p
 import { createFakeOutputServices } from "../fakes/output/output-services";
 import type { OutputFile, SimulatedDisk } from "../fakes/output/temporary-files";
 import { FakeVideoEncoder } from "../fakes/output/video-encoder";
+import { pickBrowserFile } from "./browser-file-picker";
 import { encodeBrowserVideo } from "./browser-video";
 
 function downloadFile({ name, bytes }: OutputFile): void {
@@ -18,15 +19,7 @@ function downloadFile({ name, bytes }: OutputFile): void {
 
 class BrowserDocumentPicker extends FakeDocumentPicker {
   override async pickFile(mimeTypes: readonly string[]): Promise<string | null> {
-    const input = document.createElement("input");
-    input.type = "file";
-    input.accept = mimeTypes.join(",");
-    await new Promise((resolve) => {
-      input.addEventListener("change", resolve);
-      input.addEventListener("cancel", resolve);
-      input.click();
-    });
-    const buffer = await input.files?.[0]?.arrayBuffer();
+    const buffer = await (await pickBrowserFile(mimeTypes))?.arrayBuffer();
     this.pickedFile = buffer ? new MemoryPickedFile(new Uint8Array(buffer)) : null;
     return super.pickFile(mimeTypes);
   }

@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDevApiUrl } from "../api-url";
 import { createCanvasKitGraphics } from "../fakes/canvaskit-graphics";
 import { createFakeServices } from "../fakes/fake-services";
+import { browserImportPicker } from "./browser-file-picker";
 import { createBrowserOutputServices } from "./browser-output-services";
 import { IndexedDbFileStore } from "./indexed-db-file-store";
 
@@ -14,6 +15,7 @@ export async function registerPreviewApp(): Promise<void> {
   const services = {
     ...createFakeServices(graphics, { fileStore, apiUrl }),
     ...createBrowserOutputServices(graphics, fileStore),
+    importPicker: browserImportPicker,
     keyValueStore: AsyncStorage,
   };
   window.devControls = {

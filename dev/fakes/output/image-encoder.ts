@@ -11,7 +11,7 @@ import {
 
 import type { MemoryTemporaryFiles } from "./temporary-files";
 
-const IMAGE_FORMATS = { png: ImageFormat.PNG, jpeg: ImageFormat.JPEG };
+export const IMAGE_FORMATS = { png: ImageFormat.PNG, jpeg: ImageFormat.JPEG };
 
 /** Filters bilinearly without mipmaps, as Android does, so a careless resize aliases here too. */
 function resizeImage(graphics: Graphics, image: SkImage, size: Size): SkImage {

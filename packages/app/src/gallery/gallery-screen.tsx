@@ -5,6 +5,7 @@ import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Brush from "lucide-react-native/icons/brush";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Plus from "lucide-react-native/icons/plus";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
@@ -17,6 +18,8 @@ import { Button, ButtonRow } from "../components/ui/button";
 import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
 import { EmptyState, ErrorState, LoadingState } from "../components/ui/status-view";
+import { SourceSheet } from "../import/source-sheet";
+import { useArtworkImport } from "../import/use-artwork-import";
 import { useServices } from "../services/services-context";
 import { ArtworkGrid } from "./artwork-grid";
 import { ArtworkMenu } from "./artwork-menu";
@@ -29,7 +32,8 @@ export function GalleryScreen() {
   // Enabling the query refetches it, so the list is current after each visit to another screen.
   const gallery = useQuery({ ...getGalleryQueryOptions(useServices()), enabled: useIsFocused() });
   const { startBackup, startRestore, progressDialog } = useBackupActions();
-  const [openSheet, setOpenSheet] = useState<"sort" | "backup" | "artwork" | null>(null);
+  const artworkImport = useArtworkImport();
+  const [openSheet, setOpenSheet] = useState<"sort" | "backup" | "import" | "artwork" | null>(null);
   // Outlives the open state, so that the menu keeps its content while it slides out.
   const [menuEntry, setMenuEntry] = useState<GalleryEntry | null>(null);
 
@@ -51,6 +55,9 @@ export function GalleryScreen() {
       label={t("gallery.create")}
       onPress={() => router.navigate("/new-canvas")}
     />
+  );
+  const importButton = (
+    <Button icon={ImagePlus} label={t("import.action")} onPress={() => setOpenSheet("import")} />
   );
   const headerActions = (
     <>
@@ -99,14 +106,15 @@ export function GalleryScreen() {
             message={t("gallery.emptyMessage")}
           >
             <ButtonRow>
-              <Button
-                variant="outline"
-                icon={ArchiveRestore}
-                label={t("gallery.backup.restore")}
-                onPress={startRestore}
-              />
+              {importButton}
               {newButton}
             </ButtonRow>
+            <Button
+              variant="ghost"
+              icon={ArchiveRestore}
+              label={t("gallery.backup.restore")}
+              onPress={startRestore}
+            />
           </EmptyState>
         )}
         {hasArtworks && (
@@ -116,7 +124,10 @@ export function GalleryScreen() {
               listedAtMs={gallery.dataUpdatedAt}
               onOpenMenu={openArtworkMenu}
             />
-            <View style={styles.floatingButton}>{newButton}</View>
+            <View style={styles.floatingRow}>
+              <View style={styles.floatingButton}>{importButton}</View>
+              <View style={styles.floatingButton}>{newButton}</View>
+            </View>
           </View>
         )}
       </Screen>
@@ -127,7 +138,15 @@ export function GalleryScreen() {
         onRestore={startRestore}
         onClose={closeSheet}
       />
+      <SourceSheet
+        isOpen={openSheet === "import"}
+        title={t("import.newArtwork")}
+        isPsdAccepted
+        onSelect={artworkImport.startImport}
+        onClose={closeSheet}
+      />
       {progressDialog}
+      {artworkImport.progressDialog}
       {menuEntry && (
         <ArtworkMenu
           key={menuEntry.id}
@@ -142,10 +161,11 @@ export function GalleryScreen() {
 
 const styles = StyleSheet.create((theme) => ({
   gridFrame: { flex: 1 },
-  floatingButton: {
-    borderRadius: theme.radius.pill,
+  floatingButton: { borderRadius: theme.radius.pill, boxShadow: theme.shadow.floating },
+  floatingRow: {
     bottom: theme.space.lg,
-    boxShadow: theme.shadow.floating,
+    flexDirection: "row",
+    gap: theme.space.sm,
     position: "absolute",
     right: theme.space.lg,
   },

@@ -3,6 +3,7 @@ import type { FileStore } from "@filbert/engine/storage/file-store";
 
 import type { BackendConnection } from "../backend/backend-connection";
 import type { OutputServices } from "../export/output-services";
+import type { ImportServices } from "../import/import-services";
 import type { Billing, StoreAccount } from "../subscription/billing";
 
 export interface KeyValueStore {
@@ -15,7 +16,7 @@ interface Haptics {
 }
 
 /** Everything that the app needs from outside. The entry point supplies the implementations. */
-export interface Services extends OutputServices {
+export interface Services extends ImportServices, OutputServices {
   readonly graphics: Graphics;
   readonly fileStore: FileStore;
   readonly keyValueStore: KeyValueStore;

@@ -66,23 +66,13 @@ export async function listArtworks({ fileStore }: EngineHost): Promise<GalleryEn
   return entries.sort((first, second) => getEditTimeMs(second) - getEditTimeMs(first));
 }
 
-async function addArtwork(
-  host: EngineHost,
-  snapshot: ArtworkSnapshot,
-  readFile: (relativePath: string) => Promise<Uint8Array>,
-): Promise<Artwork> {
-  const artwork = await stageArtwork(host, snapshot, readFile);
-  await publishArtwork(host.fileStore, artwork.id);
-  return artwork;
-}
-
 function getCreationDates(): Pick<Artwork, "createdAt" | "updatedAt"> {
   const now = new Date().toISOString();
   return { createdAt: now, updatedAt: now };
 }
 
-/** Stores an artwork with one empty layer. */
-export async function createArtwork(host: EngineHost, options: NewArtwork): Promise<Artwork> {
+/** Stages an artwork with one empty layer. */
+export async function stageBlankArtwork(host: EngineHost, options: NewArtwork): Promise<Artwork> {
   const { bitmap: _bitmap, ...layer } = createLayer({
     id: host.createId(),
     name: options.layerName,
@@ -103,7 +93,14 @@ export async function createArtwork(host: EngineHost, options: NewArtwork): Prom
     layers: [{ ...layer, artworkId: artwork.id, bitmapPath, index: 0, tiles: [] }],
     files: [{ path: artwork.thumbnailPath, byteCount: thumbnail.length }],
   };
-  return addArtwork(host, snapshot, async () => thumbnail);
+  return stageArtwork(host, snapshot, async () => thumbnail);
+}
+
+/** Adds an artwork with one empty layer to the gallery. */
+export async function createArtwork(host: EngineHost, options: NewArtwork): Promise<Artwork> {
+  const artwork = await stageBlankArtwork(host, options);
+  await publishArtwork(host.fileStore, artwork.id);
+  return artwork;
 }
 
 /** Rejects when the editor's work cannot be saved, since its files would then be out of date. */
@@ -133,9 +130,11 @@ export async function duplicateArtwork(
 ): Promise<Artwork> {
   const snapshot = await readArtworkSnapshot(host, artworkId);
   const artwork = artworkSchema.parse({ ...snapshot.artwork, ...getCreationDates(), title });
-  return addArtwork(host, { ...snapshot, artwork }, (relativePath) =>
+  const copy = await stageArtwork(host, { ...snapshot, artwork }, (relativePath) =>
     host.fileStore.readFile(getArtworkPath(artworkId, relativePath)),
   );
+  await publishArtwork(host.fileStore, copy.id);
+  return copy;
 }
 
 export function renameArtwork(

@@ -2,7 +2,8 @@ export const galleryMessages = {
   title: "Gallery",
   create: "New",
   emptyTitle: "No artworks yet",
-  emptyMessage: "Start a canvas. Everything you paint is saved on this device as you go.",
+  emptyMessage:
+    "Start a canvas, or bring in a sketch. Everything you paint is saved on this device as you go.",
   loadFailedTitle: "The gallery couldn't be loaded",
   loadFailedMessage: "Nothing was changed or deleted.",
   untitled: "Untitled",

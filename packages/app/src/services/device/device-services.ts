@@ -8,6 +8,7 @@ import type { Services } from "../services";
 import { createDeviceBackendConnection } from "./backend-connection";
 import { createDeviceFileStore } from "./file-store";
 import { createDeviceGraphics } from "./graphics";
+import { deviceImportServices } from "./import-services";
 import { createDeviceOutputServices } from "./output-services";
 
 interface DeviceOptions {
@@ -17,6 +18,7 @@ interface DeviceOptions {
 
 export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Services {
   return {
+    ...deviceImportServices,
     ...createDeviceOutputServices(),
     graphics: createDeviceGraphics(),
     fileStore: createDeviceFileStore(Paths.document),

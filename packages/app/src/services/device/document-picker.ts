@@ -1,4 +1,4 @@
-import { getDocumentAsync } from "expo-document-picker";
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { File, type FileHandle, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
 
@@ -32,11 +32,17 @@ async function openCopy(original: File): Promise<PickedFile> {
   }
 }
 
+/** Opens a copy that a picker made for the app. Closing it deletes it. */
+export function openTemporaryCopy(uri: string): PickedFile {
+  const file = new File(uri);
+  return createPickedFile(file.open(FileMode.ReadOnly), () => file.delete());
+}
+
 async function openFile(uri: string): Promise<PickedFile> {
+  // iOS returns a temporary copy, and Android returns the user's original.
+  if (Platform.OS === "ios") return openTemporaryCopy(uri);
   const file = new File(uri);
   const handle = file.open(FileMode.ReadOnly);
-  // iOS returns a temporary copy, and Android returns the user's original.
-  if (Platform.OS === "ios") return createPickedFile(handle, () => file.delete());
   // Some Android providers stream through a pipe, which has neither an offset nor a size.
   const isSeekable = handle.offset !== null && Boolean(handle.size);
   if (isSeekable) return createPickedFile(handle, () => {});
@@ -44,9 +50,15 @@ async function openFile(uri: string): Promise<PickedFile> {
   return openCopy(file);
 }
 
-async function pickFile(mimeTypes: readonly string[]): Promise<string | null> {
+export async function pickDocument(
+  mimeTypes: readonly string[],
+): Promise<DocumentPickerAsset | null> {
   const { assets } = await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: false });
-  return assets?.[0]?.uri ?? null;
+  return assets?.[0] ?? null;
+}
+
+async function pickFile(mimeTypes: readonly string[]): Promise<string | null> {
+  return (await pickDocument(mimeTypes))?.uri ?? null;
 }
 
 export const deviceDocumentPicker: DocumentPicker = { pickFile, openFile };

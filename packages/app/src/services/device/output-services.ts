@@ -1,9 +1,6 @@
-import { hasJpegTrailer } from "@filbert/engine/graphics/jpeg";
-import { hasPngTrailer } from "@filbert/engine/graphics/png";
 import type { VideoEncoder } from "@filbert/engine/timelapse/video-encoder";
 import { requireNativeModule } from "expo";
-import { File } from "expo-file-system";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator } from "expo-image-manipulator";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
@@ -11,26 +8,14 @@ import { Linking, Platform } from "react-native";
 import type { ImageEncodingRequest, OutputServices } from "../../export/output-services";
 import { deviceDocumentPicker } from "./document-picker";
 import { classifyWriteError } from "./file-store";
+import { saveImage } from "./save-image";
 import { deviceTemporaryFiles } from "./temporary-files";
-
-const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
-const TRAILER_CHECKS = { png: hasPngTrailer, jpeg: hasJpegTrailer };
 
 async function encodeImage(request: ImageEncodingRequest): Promise<void> {
   const context = ImageManipulator.manipulate(request.sourceUri);
   try {
     for (const { width, height } of request.resizeSteps) context.resize({ width, height });
-    const image = await context.renderAsync();
-    const saveOptions = { format: SAVE_FORMATS[request.format], compress: request.quality };
-    const { uri } = await image.saveAsync(saveOptions).finally(() => image.release());
-    const destinationFile = new File(request.destinationUri);
-    await new File(uri).move(destinationFile, { overwrite: true });
-    // On Android, saveAsync ignores the result of Bitmap.compress, which is false on a full disk.
-    if (!TRAILER_CHECKS[request.format](await destinationFile.bytes())) {
-      throw new Error(`${request.destinationUri} is a truncated ${request.format} file`);
-    }
-  } catch (error) {
-    throw classifyWriteError(error, request.destinationUri, 0);
+    await saveImage(await context.renderAsync(), request);
   } finally {
     context.release();
   }

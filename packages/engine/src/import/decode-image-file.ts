@@ -1,0 +1,121 @@
+import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+
+import type { ByteSource } from "../formats/bytes";
+import type { Size } from "../geometry/rect";
+import type { Graphics } from "../graphics/graphics";
+import { type TaskOptions, throwIfCanceled } from "../tasks/task";
+import {
+  detectImageFormat,
+  type ImageFormat,
+  type ImageHeader,
+  parseImageHeader,
+  SIGNATURE_BYTE_COUNT,
+} from "./image-headers";
+import { ImageImportError } from "./image-import-error";
+import { convertToSrgb } from "./srgb-image";
+
+export const MAX_IMAGE_FILE_BYTES = 150_000_000;
+export const MAX_IMAGE_PIXEL_COUNT = 250_000_000;
+export const MAX_IMAGE_SIDE = 32_000;
+
+/** The formats that Skia decodes on the phone. The others need the platform's decoder. */
+const SKIA_FORMATS: readonly ImageFormat[] = ["png", "jpeg", "webp", "gif", "bmp"];
+
+export interface ImageFile extends ByteSource {
+  readonly uri: string;
+}
+
+export interface ConversionRequest {
+  readonly maxSize: Size;
+  readonly outputFormat: "png" | "jpeg";
+}
+
+/** The platform's decoder. It scales while it decodes, so it never holds a whole large photo. */
+export interface ImageConverter {
+  /** Returns an upright image inside `maxSize`. Rejects with ImageImportError when undecodable. */
+  convertImage(file: ImageFile, request: ConversionRequest): Promise<Uint8Array>;
+}
+
+interface DecodingHost {
+  readonly graphics: Graphics;
+  readonly imageConverter: ImageConverter;
+}
+
+interface DecodedImage {
+  /** Upright, in sRGB and premultiplied. The caller disposes it. */
+  readonly image: SkImage;
+  readonly isScaledDown: boolean;
+}
+
+export async function readFileFormat(file: ByteSource): Promise<ImageFormat | "psd" | null> {
+  return detectImageFormat(await file.readBytes(0, SIGNATURE_BYTE_COUNT));
+}
+
+function checkImageSize({ width, height }: Size): void {
+  if (Math.max(width, height) > MAX_IMAGE_SIDE || width * height > MAX_IMAGE_PIXEL_COUNT) {
+    throw new ImageImportError("imageTooLarge", `image size ${width}×${height} exceeds the limit`);
+  }
+}
+
+/** Reads the whole file only after its signature and byte count are accepted. */
+async function readImageFile(
+  file: ByteSource,
+): Promise<{ bytes: Uint8Array; header: ImageHeader }> {
+  if (file.byteCount === 0) throw new ImageImportError("empty", "byteCount is 0");
+  const format = await readFileFormat(file);
+  if (format === null) throw new ImageImportError("notImage", "file has no known image signature");
+  if (format === "psd") throw new ImageImportError("psd", "expected a flat image, received a PSD");
+  if (file.byteCount > MAX_IMAGE_FILE_BYTES) {
+    throw new ImageImportError(
+      "fileTooLarge",
+      `byteCount ${file.byteCount} exceeds ${MAX_IMAGE_FILE_BYTES}`,
+    );
+  }
+  const bytes = await file.readBytes(0, file.byteCount);
+  const header = parseImageHeader(bytes, format);
+  checkImageSize(header);
+  return { bytes, header };
+}
+
+/** EXIF orientation can swap the stored sides, so only the longer ones are compared. */
+function requiresConversion({ format, width, height }: ImageHeader, maxSize: Size): boolean {
+  return (
+    !SKIA_FORMATS.includes(format) ||
+    Math.max(width, height) > Math.max(maxSize.width, maxSize.height)
+  );
+}
+
+async function decodeToSrgb(
+  graphics: Graphics,
+  bytes: Uint8Array,
+  task: TaskOptions,
+): Promise<SkImage> {
+  // Data.fromBytes reads the whole buffer behind a subarray.
+  const data = graphics.skia.Data.fromBytes(new Uint8Array(bytes));
+  const encodedImage = graphics.skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (encodedImage === null) {
+    throw new ImageImportError("undecodable", `Skia cannot decode the ${bytes.length} bytes`);
+  }
+  return convertToSrgb(graphics, encodedImage, task).finally(() => encodedImage.dispose());
+}
+
+/**
+ * Decodes a file that the artist picked. An image with a side over the longer side of `maxSize` is
+ * scaled to fit inside it. Rejects with ImageImportError when the file is refused.
+ */
+export async function decodeImageFile(
+  { graphics, imageConverter }: DecodingHost,
+  file: ImageFile,
+  maxSize: Size,
+  task: TaskOptions = {},
+): Promise<DecodedImage> {
+  const { bytes, header } = await readImageFile(file);
+  const outputFormat = header.format === "jpeg" ? "jpeg" : "png";
+  throwIfCanceled(task);
+  const decodableBytes = requiresConversion(header, maxSize)
+    ? await imageConverter.convertImage(file, { maxSize, outputFormat })
+    : bytes;
+  const image = await decodeToSrgb(graphics, decodableBytes, task);
+  return { image, isScaledDown: image.width() * image.height() < header.width * header.height };
+}
