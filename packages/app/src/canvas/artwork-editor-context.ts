@@ -1,5 +1,8 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
+import type { Size } from "@filbert/engine/geometry/rect";
 import { createContext, use } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { ToolController } from "./tool-controller";
 
@@ -19,6 +22,13 @@ function useOpenArtworkContext(): OpenArtwork {
 /** Returns the open artwork's editor on any route below `/artwork/[id]`. */
 export function useArtworkEditor(): ArtworkEditor {
   return useOpenArtworkContext().editor;
+}
+
+export function useCanvasSize(): Size {
+  return useStore(
+    useArtworkEditor().store,
+    useShallow(({ revision: { width, height } }) => ({ width, height })),
+  );
 }
 
 export function useToolController(): ToolController {

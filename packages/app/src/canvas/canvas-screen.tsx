@@ -5,19 +5,19 @@ import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { interceptBackButton } from "../components/ui/back-button";
 import { ModalBackground } from "../components/ui/modal-background";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
-import { useArtworkEditor, useToolController } from "./artwork-editor-context";
+import { useArtworkEditor, useCanvasSize, useToolController } from "./artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
 import { CanvasSheets } from "./controls/canvas-sheets";
 import { DrawingSurface } from "./surface/drawing-surface";
 import { useCanvasView } from "./surface/use-canvas-view";
 import { isBrushTool, type ToolController } from "./tool-controller";
+import { startSymmetryTracking } from "./tools/symmetry-center";
 import { useToolInterruptions } from "./use-tool-interruptions";
 
 /** Android's Back leaves one level at a time: full screen, then a tool, then the canvas. */
@@ -30,16 +30,14 @@ function handleBackButton(controller: ToolController): void {
 export function CanvasScreen() {
   const { t } = useTranslation();
   const editor = useArtworkEditor();
-  const canvasSize = useStore(
-    editor.store,
-    useShallow(({ revision: { width, height } }) => ({ width, height })),
-  );
+  const canvasSize = useCanvasSize();
   const hasDamagedTiles = useStore(editor.store, (state) => state.hasDamagedTiles);
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const isFocused = useIsFocused();
   const controller = useToolController();
   const canvasView = useCanvasView(canvasSize);
   useToolInterruptions(controller);
+  useEffect(() => startSymmetryTracking(editor), [editor]);
 
   // A layout effect runs before the effects of open sheets, so their listeners stay the newest.
   useLayoutEffect(

@@ -1,5 +1,6 @@
 import type { BrushTool } from "@filbert/engine/brush/stroke-options";
 import type { Symmetry } from "@filbert/engine/brush/symmetry";
+import type { Guide } from "@filbert/engine/guides/guide";
 import { create } from "zustand";
 
 export type CanvasSheet = "brushes" | "color" | "import" | "layers" | "menu";
@@ -8,6 +9,8 @@ interface CanvasState {
   /** The brush tool that was selected last. The sliders and the Brush Library apply to it. */
   readonly brushTool: BrushTool;
   readonly symmetry: Symmetry | null;
+  /** Replaces the artwork's drawing guide on the screen while it is dragged. */
+  readonly guidePreview: Guide | null;
   readonly isMirrored: boolean;
   readonly isGrayscale: boolean;
   readonly isFullScreen: boolean;
@@ -19,6 +22,7 @@ interface CanvasState {
 export const useCanvasStore = create<CanvasState>(() => ({
   brushTool: "paint",
   symmetry: null,
+  guidePreview: null,
   isMirrored: false,
   isGrayscale: false,
   isFullScreen: false,

@@ -17,7 +17,8 @@ export type ToolId =
   | "transform"
   | "adjust"
   | "eyedropper"
-  | "symmetry";
+  | "symmetry"
+  | "guides";
 
 export interface ToolContext {
   readonly editor: ArtworkEditor;

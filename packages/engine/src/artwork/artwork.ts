@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { guideSchema } from "../guides/guide";
+
 export const MIN_CANVAS_SIDE = 64;
 export const MAX_CANVAS_SIDE = 4096;
 export const MAX_TITLE_LENGTH = 100;
@@ -22,6 +24,8 @@ export const artworkSchema = z.object({
   layerOrder: z.array(idSchema),
   timelapsePath: z.literal("timelapse"),
   strokeCount: z.int().nonnegative(),
+  /** Like the size, a copy from the current revision, for duplicates and backups. */
+  guide: guideSchema.optional(),
 });
 
 export type Artwork = Readonly<z.infer<typeof artworkSchema>>;

@@ -1,5 +1,6 @@
 import type { Size } from "../geometry/rect";
 import type { Bitmap } from "../tiles/tile";
+import type { CanvasGeometry } from "./canvas-basis";
 
 export const MAX_LAYER_COUNT = 24;
 
@@ -41,7 +42,7 @@ export interface Layer {
 }
 
 /** One immutable state of an artwork. Every edit maps a revision to the next one. */
-export interface Revision extends Size {
+export interface Revision extends Size, CanvasGeometry {
   /** Ordered from bottom to top. */
   readonly layers: readonly Layer[];
 }

@@ -237,6 +237,7 @@ export class ArtworkEditor {
         ...state.artwork,
         width: revision.width,
         height: revision.height,
+        guide: revision.guide,
         updatedAt: isSelectionStep ? state.artwork.updatedAt : new Date().toISOString(),
         layerOrder: revision.layers.map(({ id }) => id),
         strokeCount: state.artwork.strokeCount + addedStrokeCount,

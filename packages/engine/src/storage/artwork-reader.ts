@@ -1,6 +1,5 @@
 import type { z } from "zod";
 
-import type { Size } from "../geometry/rect";
 import { CONTENT_DIRECTORIES, getArtworkPath, getTilePath } from "./artwork-paths";
 import type { FileStore } from "./file-store";
 import { readJsonFile } from "./json-file";
@@ -10,11 +9,12 @@ import {
   bitmapRecordSchema,
   type LayerRecord,
   type Manifest,
+  type RevisionRecord,
   revisionRecordSchema,
 } from "./records";
 import { ArtworkDamagedError } from "./storage-errors";
 
-export interface StoredRevision extends Size {
+export interface StoredRevision extends RevisionRecord {
   readonly path: string;
   readonly layers: (LayerRecord & BitmapRecord)[];
 }

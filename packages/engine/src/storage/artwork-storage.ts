@@ -76,8 +76,8 @@ export class ArtworkStorage {
     });
   }
 
-  private restoreRevision({ path, width, height, layers }: StoredRevision): Revision {
-    const revision = { width, height, layers: layers.map((layer) => this.restoreLayer(layer)) };
+  private restoreRevision({ path, layers, ...canvas }: StoredRevision): Revision {
+    const revision = { ...canvas, layers: layers.map((layer) => this.restoreLayer(layer)) };
     this.paths.set(revision.layers, path);
     this.writtenPaths.add(path);
     return revision;

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
 import { artworkSchema, canvasSideSchema, idSchema } from "../artwork/artwork";
+import { canvasBasisSchema } from "../artwork/canvas-basis";
 import { BLEND_MODES, MAX_LAYER_COUNT } from "../artwork/revision";
+import { guideSchema } from "../guides/guide";
 
 export const FORMAT_VERSION = 1;
 
@@ -29,6 +31,8 @@ export const revisionRecordSchema = z.object({
   width: canvasSideSchema,
   height: canvasSideSchema,
   layers: z.array(layerRecordSchema).min(1).max(MAX_LAYER_COUNT),
+  basis: canvasBasisSchema.optional(),
+  guide: guideSchema.optional(),
 });
 
 const revisionPathSchema = z.string().regex(/^revisions\/[\w-]+\.json$/);

@@ -47,12 +47,13 @@ async function writeRecords(
     await writeJsonFile(fileStore, getArtworkPath(artworkId, bitmapPath), { tiles });
     layers.push({ ...layer, id: createId(), artworkId, bitmapPath, index });
   }
-  const { width, height } = snapshot.artwork;
+  const { width, height, guide } = snapshot.artwork;
   const revisionPath = getRevisionPath(createId());
   await writeJsonFile(fileStore, getArtworkPath(artworkId, revisionPath), {
     width,
     height,
     layers,
+    guide,
   });
 
   const layerOrder = layers.map(({ id }) => id);

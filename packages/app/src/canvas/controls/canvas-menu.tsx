@@ -1,6 +1,8 @@
+import { getVisibleGuide } from "@filbert/engine/guides/guide-commands";
 import { router } from "expo-router";
 import Contrast from "lucide-react-native/icons/contrast";
 import Film from "lucide-react-native/icons/film";
+import Grid from "lucide-react-native/icons/grid-3x3";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
 import Share from "lucide-react-native/icons/share";
@@ -9,6 +11,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import SquareCenterline from "lucide-react-native/icons/square-centerline-dashed-horizontal";
 import TrianglesCenterline from "lucide-react-native/icons/triangles-centerline-dashed-vertical";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { Sheet } from "../../components/ui/sheet";
 import { useTierLimits } from "../../subscription/entitlement-store";
@@ -28,6 +31,7 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
   const isMirrored = useCanvasStore((state) => state.isMirrored);
   const isGrayscale = useCanvasStore((state) => state.isGrayscale);
   const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
+  const hasGuide = useStore(editor.store, (state) => getVisibleGuide(state.revision) !== null);
 
   function openScreen(screen: "assist" | "timelapse" | "export") {
     router.navigate(`/artwork/${editor.store.getState().artwork.id}/${screen}`);
@@ -61,6 +65,12 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
           label={t("canvas.tools.symmetry")}
           isSelected={hasSymmetry}
           {...getActionProps(() => controller.selectTool("symmetry"), "symmetry")}
+        />
+        <MenuTile
+          icon={Grid}
+          label={t("canvas.tools.guides")}
+          isSelected={hasGuide}
+          {...getActionProps(() => controller.selectTool("guides"))}
         />
       </MenuSection>
       <MenuSection title={t("canvas.menu.view")}>

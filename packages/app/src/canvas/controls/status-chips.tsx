@@ -1,4 +1,6 @@
+import { getVisibleGuide } from "@filbert/engine/guides/guide-commands";
 import type { LucideIcon } from "lucide-react-native";
+import Magnet from "lucide-react-native/icons/magnet";
 import Settings from "lucide-react-native/icons/settings-2";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
@@ -8,6 +10,7 @@ import { useStore } from "zustand";
 
 import { Icon } from "../../components/ui/icon";
 import { Text } from "../../components/ui/text";
+import { commitGuide } from "../../guides/guide-state";
 import { commitSelection } from "../../tools/lasso/selection-actions";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
@@ -57,7 +60,37 @@ export function StatusChips({ controller }: { readonly controller: ToolControlle
           onPress={() => controller.selectTool("symmetry")}
         />
       )}
+      {isBrushTool(toolId) && <GuideChips controller={controller} />}
     </View>
+  );
+}
+
+/** Snapping has its own chip, because an artist alternates between ruled and freehand strokes. */
+function GuideChips({ controller }: { readonly controller: ToolController }) {
+  const { t } = useTranslation();
+  const editor = useArtworkEditor();
+  const guide = useStore(editor.store, (state) => getVisibleGuide(state.revision));
+  if (guide === null) return null;
+
+  const { isSnapping } = guide;
+  return (
+    <>
+      <StatusChip
+        icon={Settings}
+        label={t("canvas.tools.guides")}
+        actionLabel={t("guides.status.edit")}
+        onPress={() => controller.selectTool("guides")}
+      />
+      <StatusChip
+        icon={Magnet}
+        isActive={isSnapping}
+        label={t(isSnapping ? "guides.status.snapOn" : "guides.status.snapOff")}
+        actionLabel={t(isSnapping ? "guides.status.turnOffSnap" : "guides.status.turnOnSnap")}
+        onPress={() =>
+          controller.runAfterCommit(() => commitGuide(editor, { isSnapping: !isSnapping }))
+        }
+      />
+    </>
   );
 }
 
@@ -66,10 +99,11 @@ interface StatusChipProps {
   /** The icon and accessibility label of what a press does. */
   readonly icon: LucideIcon;
   readonly actionLabel: string;
+  readonly isActive?: boolean;
   readonly onPress: () => void;
 }
 
-function StatusChip({ icon, label, actionLabel, onPress }: StatusChipProps) {
+function StatusChip({ icon, label, actionLabel, isActive, onPress }: StatusChipProps) {
   return (
     <PalmGuard>
       <Pressable
@@ -80,7 +114,7 @@ function StatusChip({ icon, label, actionLabel, onPress }: StatusChipProps) {
       >
         <View style={styles.chip}>
           <Text variant="captionLabel">{label}</Text>
-          <Icon icon={icon} tone="muted" size={14} />
+          <Icon icon={icon} tone={isActive ? "accent" : "muted"} size={14} />
         </View>
       </Pressable>
     </PalmGuard>

@@ -8,6 +8,7 @@ import { useDerivedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { GuideLines } from "../../guides/guide-overlay";
 import { launchTheme } from "../../styles/launch-theme";
 import { SelectionOutline } from "../../tools/lasso/selection-outline";
 import { useArtworkEditor } from "../artwork-editor-context";
@@ -57,6 +58,7 @@ export function DrawingSurface({ controller, canvasView, canvasSize }: DrawingSu
               <Picture picture={picture} />
               {/* Blending in a saturation of zero keeps each pixel's luminosity. */}
               {isGrayscale && <Fill color="black" blendMode="saturation" />}
+              <GuideLines editor={editor} canvasSize={canvasSize} view={view} />
               <SymmetryGuides canvasSize={canvasSize} view={view} />
               <SelectionOutline editor={editor} view={view} />
               <Group key={toolId}>{tool.renderOverlay?.(view)}</Group>

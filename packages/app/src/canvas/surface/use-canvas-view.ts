@@ -37,11 +37,11 @@ export function useCanvasView(canvasSize: Size): CanvasView {
     if (viewport !== null) fitToViewport(viewport);
   }
 
-  // Turning the phone could leave a zoomed canvas off the screen.
+  // Turning the phone or resizing the canvas could leave a zoomed canvas off the screen.
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const handleOrientationChange = useEffectEvent(fitToScreen);
-  useEffect(() => handleOrientationChange(), [isLandscape]);
+  const restoreFit = useEffectEvent(fitToScreen);
+  useEffect(() => restoreFit(), [isLandscape, canvasSize.width, canvasSize.height]);
 
   const applyMirroring = useEffectEvent((shouldMirror: boolean) => {
     if (viewport === null || view.get().isMirrored === shouldMirror) return;

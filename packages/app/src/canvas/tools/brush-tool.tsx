@@ -1,5 +1,7 @@
 import { isLayerHidden } from "@filbert/engine/artwork/revision";
 import { EditorStroke } from "@filbert/engine/brush/editor-stroke";
+import { getVisibleGuide } from "@filbert/engine/guides/guide-commands";
+import { StrokeSnapper } from "@filbert/engine/guides/stroke-snapper";
 import { t } from "i18next";
 import { createStore, type StoreApi, useStore } from "zustand";
 
@@ -17,11 +19,27 @@ function ShapeHint({ shapeStore }: { readonly shapeStore: StoreApi<SnappedShape 
   return <HintBar message={t("canvas.shapes.resizeHint", { shape: t(`canvas.shapes.${kind}`) })} />;
 }
 
-/** Paints, erases or smudges, and snaps the stroke to a shape when the pointer holds at its end. */
+/**
+ * Paints, erases or smudges. The stroke follows a drawing guide that has snapping on, and otherwise
+ * snaps to a shape when the pointer holds at its end.
+ */
 export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
   const shapeStore = createStore<SnappedShape | null>(() => null);
   let stroke: EditorStroke | null = null;
+  let guideSnapper: StrokeSnapper | null = null;
   let pointers: ToolPointer[] = [];
+
+  function extendStroke(pointer: ToolPointer): void {
+    pointers.push(pointer);
+    const snapper = guideSnapper;
+    if (snapper?.updateDirection(pointer)) {
+      stroke?.cancel();
+      stroke = new EditorStroke(editor, getStrokeOptions(pointer.viewScale));
+      stroke.addSamples(pointers.map((sample) => snapper.snapSample(sample)));
+    } else {
+      stroke?.addSamples([snapper?.snapSample(pointer) ?? pointer]);
+    }
+  }
 
   function paintShape(): void {
     const shape = shapeStore.getState();
@@ -33,6 +51,7 @@ export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
     repaintTask.cancel();
     shapeStore.setState(null);
     stroke = null;
+    guideSnapper = null;
     pointers = [];
   }
 
@@ -40,24 +59,25 @@ export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
     beginPointer(pointer) {
       const { revision, activeLayerId } = editor.store.getState();
       if (isLayerHidden(revision, activeLayerId)) return;
+      const guide = getVisibleGuide(revision);
+      guideSnapper = guide?.isSnapping
+        ? new StrokeSnapper(guide, pointer, pointer.viewScale)
+        : null;
       stroke = new EditorStroke(editor, getStrokeOptions(pointer.viewScale));
       pointers = [pointer];
       stroke.addSamples([pointer]);
     },
     movePointer(pointer) {
       const shape = shapeStore.getState();
-      if (shape === null) {
-        pointers.push(pointer);
-        stroke?.addSamples([pointer]);
-        return;
-      }
+      if (shape === null) return extendStroke(pointer);
       const draggedShape = dragSnappedShape(shape, pointer);
       if (draggedShape === shape) return;
       shapeStore.setState(draggedShape);
       repaintTask.schedule();
     },
     holdPointer(pointer, hasMoved) {
-      const canSnap = hasMoved && useCanvasPreferences.getState().isShapeSnapEnabled;
+      const canSnap =
+        hasMoved && guideSnapper === null && useCanvasPreferences.getState().isShapeSnapEnabled;
       if (!canSnap || stroke === null || shapeStore.getState() !== null) return;
       const shape = snapShape(pointers, pointer);
       if (shape === null) return;

@@ -1,3 +1,4 @@
+import { createGuideTool } from "../../guides/guide-tool";
 import { createAdjustTool } from "../../tools/adjust/adjust-tool";
 import { createFillTool } from "../../tools/fill/fill-tool";
 import { createLassoTool } from "../../tools/lasso/lasso-tool";
@@ -25,5 +26,7 @@ export function createTool(toolId: ToolId, context: ToolContext): CanvasTool {
       return createEyedropperTool(context);
     case "symmetry":
       return createSymmetryTool(context, createTool("paint", context));
+    case "guides":
+      return createGuideTool(context, createTool("paint", context));
   }
 }

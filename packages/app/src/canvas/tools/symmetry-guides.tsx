@@ -1,13 +1,12 @@
 import type { Symmetry } from "@filbert/engine/brush/symmetry";
+import type { Segment } from "@filbert/engine/geometry/polyline";
 import type { Size } from "@filbert/engine/geometry/rect";
 import type { ViewTransform } from "@filbert/engine/view/view-transform";
-import { Circle, Group, Points, rect } from "@shopify/react-native-skia";
-import { type SharedValue, useDerivedValue } from "react-native-reanimated";
+import { Group, rect } from "@shopify/react-native-skia";
+import type { SharedValue } from "react-native-reanimated";
 
-import { launchTheme } from "../../styles/launch-theme";
 import { useCanvasStore } from "../canvas-store";
-
-const { accentFill: GUIDE_COLOR, onFill: HALO_COLOR } = launchTheme.colors;
+import { OverlayHandle, OverlayLines } from "../surface/overlay-marks";
 
 /** Returns the direction of each ray from the center, in radians clockwise from straight up. */
 function getRayAngles({ mode, segmentCount }: Symmetry): number[] {
@@ -23,50 +22,26 @@ interface ViewProps {
   readonly view: SharedValue<ViewTransform>;
 }
 
-/** The axes. A light halo keeps them visible on dark paint. */
 export function SymmetryGuides({ canvasSize, view }: ViewProps & { readonly canvasSize: Size }) {
   const symmetry = useCanvasStore((state) => state.symmetry);
-  const lineWidth = useDerivedValue(() => 1 / view.get().scale);
-  const haloWidth = useDerivedValue(() => 3 / view.get().scale);
   if (symmetry === null) return null;
 
   const { center } = symmetry;
-  const rayLength = Math.hypot(canvasSize.width, canvasSize.height);
-  const points = getRayAngles(symmetry).flatMap((angle) => [
+  // A crop can leave the center outside the canvas.
+  const rayLength =
+    Math.hypot(center.x, center.y) + Math.hypot(canvasSize.width, canvasSize.height);
+  const rays = getRayAngles(symmetry).map((angle): Segment => [
     center,
     { x: center.x + rayLength * Math.sin(angle), y: center.y - rayLength * Math.cos(angle) },
   ]);
   return (
     <Group clip={rect(0, 0, canvasSize.width, canvasSize.height)}>
-      <Points
-        points={points}
-        mode="lines"
-        color={HALO_COLOR}
-        opacity={0.45}
-        strokeWidth={haloWidth}
-      />
-      <Points
-        points={points}
-        mode="lines"
-        color={GUIDE_COLOR}
-        opacity={0.7}
-        strokeWidth={lineWidth}
-      />
+      <OverlayLines segments={rays} view={view} />
     </Group>
   );
 }
 
 export function SymmetryCenterHandle({ view }: ViewProps) {
   const center = useCanvasStore((state) => state.symmetry?.center);
-  const inverseScale = useDerivedValue(() => [{ scale: 1 / view.get().scale }]);
-  if (center === undefined) return null;
-  return (
-    <Group transform={[{ translateX: center.x }, { translateY: center.y }]}>
-      <Group transform={inverseScale}>
-        <Circle cx={0} cy={0} r={12} color={HALO_COLOR} />
-        <Circle cx={0} cy={0} r={10} color={GUIDE_COLOR} />
-        <Circle cx={0} cy={0} r={3} color={HALO_COLOR} />
-      </Group>
-    </Group>
-  );
+  return center === undefined ? null : <OverlayHandle position={center} view={view} />;
 }

@@ -20,6 +20,7 @@ export const canvasMessages = {
     adjust: "Adjust",
     eyedropper: "Eyedropper",
     symmetry: "Symmetry",
+    guides: "Guides",
   },
   sliders: {
     size: "Size",
