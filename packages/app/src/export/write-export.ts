@@ -69,10 +69,12 @@ async function writeImage(
 }
 
 async function writePsd({ editor, file, task }: ExportJob, options: ExportOptions): Promise<void> {
-  const bytes = await encodePsd(editor.tileCache, editor.store.getState().revision, {
+  const { artwork, revision } = editor.store.getState();
+  const bytes = await encodePsd(editor.tileCache, revision, {
     ...task,
     background: options.isTransparent ? "transparent" : "white",
     backgroundName: t("export.backgroundLayerName"),
+    artworkBackground: artwork.background,
   });
   await file.writeBytes(bytes);
 }

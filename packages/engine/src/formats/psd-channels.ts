@@ -3,6 +3,7 @@
 // No layer is ever uncompressed in memory, and empty or repeated tiles are compressed once.
 import { type LayerRawData, type PixelData, readPsd, writePsd } from "ag-psd";
 
+import type { Size } from "../geometry/rect";
 import { concatenateBytes, countBytes, createDataView } from "./bytes";
 
 /** Alpha, red, green and blue, in the order in which ag-psd writes them. */
@@ -66,4 +67,19 @@ export function joinTileRows(tileRows: readonly TileRow[]): LayerRawData {
     data: joinChannel(tileRows, channelIndex),
   }));
   return { colorMode: RGB_COLOR_MODE, bitsPerChannel: 8, large: false, channels };
+}
+
+/** Returns the channels of an opaque white layer. */
+export function createWhiteChannels({ width, height }: Size): LayerRawData {
+  const data = new Uint8Array(width * CHANNEL_IDS.length).fill(255);
+  const row = { height: 1, tiles: [compressChannels({ width, height: 1, data })] };
+  return joinTileRows(Array.from({ length: height }, () => row));
+}
+
+/** Whether `rawData` is, byte for byte, what createWhiteChannels returns for `size`. */
+export function hasWhiteChannels(rawData: LayerRawData, size: Size): boolean {
+  return createWhiteChannels(size).channels.every(({ id, data: expectedData }) => {
+    const data = rawData.channels.find((channel) => channel.id === id)?.data;
+    return expectedData?.every((byte, index) => data?.[index] === byte);
+  });
 }

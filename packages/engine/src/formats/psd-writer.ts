@@ -12,7 +12,7 @@ import {
   processInSlices,
   type TaskOptions,
 } from "../tasks/task";
-import { type Tile, TILE_SIZE } from "../tiles/tile";
+import { type Bitmap, type Tile, TILE_SIZE } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import {
   getAllTileIndexes,
@@ -24,18 +24,21 @@ import {
 import {
   type CompressedChannels,
   compressChannels,
+  createWhiteChannels,
   joinTileRows,
   type TileRow,
 } from "./psd-channels";
+import { formatPsdMetadata } from "./psd-metadata";
 
 const BYTES_PER_PIXEL = 4;
+const FIRST_LAYER_ID = 1;
 /** RGBA (255, 255, 255, 0) as a little-endian integer. */
 const TRANSPARENT_WHITE = 0x00ffffff;
 /** The reported progress after the layers and after the composite. Serialization follows. */
 const LAYERS_PROGRESS = 0.5;
 const COMPOSITE_PROGRESS = 0.9;
 
-const PSD_BLEND_MODES: Record<LayerBlendMode, BlendMode> = {
+export const PSD_BLEND_MODES: Record<LayerBlendMode, BlendMode> = {
   normal: "normal",
   multiply: "multiply",
   screen: "screen",
@@ -58,46 +61,45 @@ interface PsdOptions extends TaskOptions {
   /** "white" adds a layer named `backgroundName` under the others. */
   readonly background: Background;
   readonly backgroundName: string;
+  /** The background that an import restores when the file has no white layer. */
+  readonly artworkBackground?: Background;
 }
 
-/** What one tile position of a layer holds. */
-type TileContent = Tile | Background;
-
-interface LayerContent {
-  /** Aligned to tiles, except where the canvas ends. */
-  readonly bounds: Rect;
-  getTileContent(tileIndex: number): TileContent;
-}
-
-function readContentPixels(tileCache: TileCache, content: TileContent, size: Size): Uint8Array {
-  if (typeof content === "string") {
-    const channelValue = content === "white" ? 255 : 0;
-    return new Uint8Array(size.width * size.height * BYTES_PER_PIXEL).fill(channelValue);
-  }
+function readTileArea(tileCache: TileCache, tile: Tile | undefined, size: Size): Uint8Array {
+  if (tile === undefined) return new Uint8Array(size.width * size.height * BYTES_PER_PIXEL);
   return renderToSurface(
     tileCache.graphics,
     size,
-    (canvas) => canvas.drawImage(tileCache.getImage(content), 0, 0),
+    (canvas) => canvas.drawImage(tileCache.getImage(tile), 0, 0),
     (surface) => readSurfacePixels(surface, size, AlphaType.Unpremul),
   );
+}
+
+/** Returns the part of the canvas that the bitmap's tiles span, or null when it has none. */
+function getTileBounds(canvasSize: Size, bitmap: Bitmap): Rect | null {
+  if (bitmap.size === 0) return null;
+  const tileRects = [...bitmap.keys()].map((tileIndex) => getTileRect(canvasSize, tileIndex));
+  return intersectRects(tileRects.reduce(unionRects), getCanvasRect(canvasSize));
 }
 
 async function compressLayer(
   tileCache: TileCache,
   canvasSize: Size,
-  { bounds, getTileContent }: LayerContent,
+  bitmap: Bitmap,
   task: TaskOptions,
 ): Promise<PsdLayer> {
+  const bounds = getTileBounds(canvasSize, bitmap);
+  if (bounds === null) return {};
   const passCheckpoint = createCheckpoint(task);
   const compressedTiles = new Map<string, CompressedChannels>();
 
   function compressTile(tileIndex: number): CompressedChannels {
-    const content = getTileContent(tileIndex);
+    const tile = bitmap.get(tileIndex);
     const size = getClippedTileRect(canvasSize, tileIndex);
-    const key = `${typeof content === "string" ? content : content.id} ${size.width}×${size.height}`;
+    const key = `${tile?.id ?? "transparent"} ${size.width}×${size.height}`;
     const channels =
       compressedTiles.get(key) ??
-      compressChannels({ ...size, data: readContentPixels(tileCache, content, size) });
+      compressChannels({ ...size, data: readTileArea(tileCache, tile, size) });
     compressedTiles.set(key, channels);
     return channels;
   }
@@ -115,16 +117,6 @@ async function compressLayer(
     tileRows.push({ height, tiles });
   }
   return { left, top, right: left + bounds.width, bottom, rawData: joinTileRows(tileRows) };
-}
-
-/** Returns the layer cropped to its tiles, or null when it has none. */
-function getLayerContent(canvasSize: Size, { bitmap }: Layer): LayerContent | null {
-  if (bitmap.size === 0) return null;
-  const tileRects = [...bitmap.keys()].map((tileIndex) => getTileRect(canvasSize, tileIndex));
-  const bounds = intersectRects(tileRects.reduce(unionRects), getCanvasRect(canvasSize));
-  return (
-    bounds && { bounds, getTileContent: (tileIndex) => bitmap.get(tileIndex) ?? "transparent" }
-  );
 }
 
 function getLayerProperties(layer: Layer): PsdLayer {
@@ -147,19 +139,15 @@ async function createPsdLayers(
 ): Promise<PsdLayer[]> {
   const psdLayers: PsdLayer[] = [];
   if (options.background === "white") {
-    const content: LayerContent = {
-      bounds: getCanvasRect(revision),
-      getTileContent: () => "white",
-    };
-    const pixels = await compressLayer(tileCache, revision, content, { signal: options.signal });
-    psdLayers.push({ ...pixels, name: options.backgroundName });
+    const bounds = { left: 0, top: 0, right: revision.width, bottom: revision.height };
+    const rawData = createWhiteChannels(revision);
+    psdLayers.push({ ...bounds, rawData, name: options.backgroundName });
   }
   const layerCount = revision.layers.length;
   for (const [index, layer] of revision.layers.entries()) {
     const task = getSubtaskOptions(options, index / layerCount, (index + 1) / layerCount);
-    const content = getLayerContent(revision, layer);
-    const pixels = content && (await compressLayer(tileCache, revision, content, task));
-    psdLayers.push({ ...pixels, ...getLayerProperties(layer) });
+    const pixels = await compressLayer(tileCache, revision, layer.bitmap, task);
+    psdLayers.push({ ...pixels, ...getLayerProperties(layer), id: index + FIRST_LAYER_ID });
   }
   return psdLayers;
 }
@@ -214,10 +202,17 @@ export async function encodePsd(
   const children = await createPsdLayers(tileCache, revision, { ...options, ...layersTask });
   const compositeTask = getSubtaskOptions(options, LAYERS_PROGRESS, COMPOSITE_PROGRESS);
   const imageData = await readComposite(tileCache, revision, { ...options, ...compositeTask });
+  const referenceIndex = revision.layers.findIndex(({ reference }) => reference);
+  const xmpMetadata = formatPsdMetadata({
+    background: options.artworkBackground ?? options.background,
+    hasBackgroundLayer: options.background === "white",
+    referenceLayerId: referenceIndex === -1 ? null : referenceIndex + FIRST_LAYER_ID,
+  });
   return writePsdUint8Array({
     width: revision.width,
     height: revision.height,
     children,
     imageData,
+    imageResources: { xmpMetadata },
   });
 }

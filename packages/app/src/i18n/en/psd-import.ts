@@ -1,1 +1,69 @@
-export const psdImportMessages = {} as const;
+export const psdImportMessages = {
+  opening: "Opening the PSD",
+  title: "This PSD will change",
+  withComposite: "The flattened picture keeps the saved look, on one layer.",
+  withoutComposite: "This file has no saved picture, so flattening has the same changes.",
+  importLayers_one: "Import {{count}} layer",
+  importLayers_other: "Import {{count}} layers",
+  importFlattened: "Import flattened picture",
+  importPicture: "Import",
+  moreNames: "{{names}} and {{count}} more",
+  sizeChange: "{{from.width}} × {{from.height}} px becomes {{to.width}} × {{to.height}} px",
+  proLimits: "Pro keeps up to {{maxLayerCount}} layers and {{maxCanvasSidePx}} px.",
+  layerNames: { unnamed: "Unnamed layer", merged: "Merged layers", flattened: "Picture" },
+  changes: {
+    scaledDown: "It's scaled down to your largest canvas",
+    layerLimit: "The lowest layers are merged to fit your layer limit",
+    adjustment: "Adjustment layers are left out",
+    effects: "Layer effects are left out",
+    missingPixels: "Content that was saved without pixels is left out",
+    hiddenLayer: "Hidden layers are left out of merges",
+    blendMode: "Blend modes change to the closest match",
+    blendingOptions: "Advanced blending options are ignored",
+    groupBlending: "Layers of a group may blend differently",
+    mergedGroup: "Groups are merged into one layer each",
+    artboard: "Artboards lose their frame and background",
+    colorMode: "Colors are converted to RGB",
+    colorProfile: "The color profile is replaced with sRGB, so colors may shift",
+    bitDepth: "Colors are reduced to 8 bits per channel",
+    wideFeather: "Very soft mask edges get sharper",
+    text: "Text becomes pixels",
+    smartObject: "Smart objects become pixels",
+    shape: "Shapes and fills become pixels",
+    mask: "Masks are applied, which erases what they hide",
+    disabledMask: "Masks that are turned off are left out",
+    group: "Groups become plain layers",
+    fillOpacity: "Fill is combined with opacity",
+    cropped: "Paint outside the canvas is cropped",
+    extraChannels: "Saved selections and spot colors are left out",
+    padded: "It's centered on the smallest canvas",
+  },
+  refusals: {
+    damaged: {
+      title: "This PSD can't be read",
+      message: "The file is damaged. Save it again from the app that made it.",
+    },
+    truncated: {
+      title: "This PSD is incomplete",
+      message: "The file ends before the artwork does. Download or save it again.",
+    },
+    fileTooLarge: {
+      title: "This file is too large",
+      message:
+        "Filbert opens PSD files of up to {{maxMegabytes}} MB. Merge some layers and save a copy.",
+    },
+    canvasTooLarge: {
+      title: "This PSD is too large",
+      message: "Filbert opens PSD files of up to {{maxSide}} px a side. Save a smaller copy.",
+    },
+    layerTooLarge: {
+      title: "A layer in this PSD is too large",
+      message:
+        "It reaches too far outside the canvas. Crop the file to its canvas and save a copy.",
+    },
+    unsupportedColorMode: {
+      title: "This PSD's color mode isn't supported",
+      message: "Filbert can't open Lab, duotone or multichannel files. Save a copy in RGB.",
+    },
+  },
+} as const;

@@ -1,0 +1,99 @@
+import {
+  AlphaType,
+  ColorType,
+  type SkCanvas,
+  type SkImage,
+} from "@shopify/react-native-skia/lib/module/skia/types";
+
+import { intersectRects, type Rect, type Size } from "../../geometry/rect";
+import { getReductionFactor, reduceImage } from "../../graphics/downscale";
+import { copyImage, drawImage } from "../../graphics/drawing";
+import type { Graphics } from "../../graphics/graphics";
+import { renderImage } from "../../graphics/images";
+import { runDecoder } from "./psd-error";
+import type { Raster, RowDecoder } from "./rasters";
+import type { RowRange } from "./row-slicer";
+
+/** The reduced pixels beyond a tile's edge that trilinear sampling can read. */
+const FILTER_MARGIN_PX = 4;
+
+/** Draws one part of a layer, a rectangle at a time. */
+export interface Painter {
+  /** `canvas` and `rect` are in document coordinates. */
+  drawRect(canvas: SkCanvas, rect: Rect): void;
+  dispose?(): void;
+}
+
+/** Takes ownership of `image`. Filtering unpremultiplied pixels would fringe their edges. */
+function premultiplyImage(graphics: Graphics, image: SkImage, size: Size): SkImage {
+  const result = renderImage(graphics, size, (canvas) => copyImage(graphics, canvas, image));
+  image.dispose();
+  return result;
+}
+
+function createUnpremultipliedImage({ skia }: Graphics, pixels: Uint8Array, size: Size): SkImage {
+  const data = skia.Data.fromBytes(pixels);
+  const image = skia.Image.MakeImage(
+    { ...size, alphaType: AlphaType.Unpremul, colorType: ColorType.RGBA_8888 },
+    data,
+    pixels.length / size.height,
+  );
+  data.dispose();
+  if (image === null) throw new Error(`Image.MakeImage failed for ${pixels.length} bytes`);
+  return image;
+}
+
+/** Decodes the band of rows under each rectangle, and keeps it for the rest of that tile row. */
+export class RasterPainter implements Painter {
+  private readonly decodeRows: RowDecoder;
+  private readonly reductionFactor: number;
+  private band: (RowRange & { readonly image: SkImage }) | null = null;
+
+  /** `scale` is the number of artwork pixels per document pixel, at most 1. */
+  constructor(
+    private readonly graphics: Graphics,
+    private readonly raster: Raster,
+    private readonly scale: number,
+  ) {
+    this.decodeRows = runDecoder(raster.createDecoder);
+    this.reductionFactor = getReductionFactor(scale);
+  }
+
+  drawRect(canvas: SkCanvas, rect: Rect): void {
+    if (intersectRects(rect, this.raster.rect) === null) return;
+    const range = this.getRowRange(rect);
+    if (this.band?.start !== range.start || this.band.end !== range.end) {
+      this.dispose();
+      this.band = { ...range, image: this.decodeBand(range) };
+    }
+    canvas.save();
+    canvas.translate(this.raster.rect.x, this.raster.rect.y + range.start);
+    canvas.scale(this.reductionFactor, this.reductionFactor);
+    drawImage(this.graphics, canvas, this.band.image, { isSmooth: this.scale < 1 });
+    canvas.restore();
+  }
+
+  dispose(): void {
+    this.band?.image.dispose();
+    this.band = null;
+  }
+
+  /** Scaled bands overlap and start on one grid, so that they filter alike and leave no seam. */
+  private getRowRange({ y, height }: Rect): RowRange {
+    const margin = this.scale < 1 ? FILTER_MARGIN_PX * this.reductionFactor : 0;
+    const alignment = Math.max(1, margin);
+    const top = y - this.raster.rect.y;
+    const start = Math.floor((top - margin) / alignment) * alignment;
+    const end = Math.ceil((top + height + margin) / alignment) * alignment;
+    return { start: Math.max(0, start), end: Math.min(this.raster.rect.height, end) };
+  }
+
+  private decodeBand(range: RowRange): SkImage {
+    const { graphics } = this;
+    const size = { width: this.raster.rect.width, height: range.end - range.start };
+    const pixels = runDecoder(() => this.decodeRows(range));
+    const image = createUnpremultipliedImage(graphics, pixels, size);
+    if (this.scale === 1) return image;
+    return reduceImage(graphics, premultiplyImage(graphics, image, size), this.reductionFactor);
+  }
+}
