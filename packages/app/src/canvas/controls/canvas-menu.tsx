@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import Contrast from "lucide-react-native/icons/contrast";
 import Film from "lucide-react-native/icons/film";
 import Grid from "lucide-react-native/icons/grid-3x3";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
 import Share from "lucide-react-native/icons/share";
@@ -14,6 +15,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Sheet } from "../../components/ui/sheet";
+import { checkLayerLimit } from "../../layers/layer-limit";
 import { useTierLimits } from "../../subscription/entitlement-store";
 import { openPaywall } from "../../subscription/open-paywall";
 import { isFeatureLocked, type ProFeature } from "../../subscription/tier-limits";
@@ -35,6 +37,10 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
 
   function openScreen(screen: "assist" | "timelapse" | "export") {
     router.navigate(`/artwork/${editor.store.getState().artwork.id}/${screen}`);
+  }
+
+  function addImage() {
+    if (checkLayerLimit(editor.store.getState().revision)) controller.openSheet("import");
   }
 
   function getActionProps(action: () => void, feature?: ProFeature) {
@@ -73,6 +79,14 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
           {...getActionProps(() => controller.selectTool("guides"))}
         />
       </MenuSection>
+      <MenuSection title={t("canvas.menu.create")}>
+        <MenuTile icon={ImagePlus} label={t("import.addImage")} {...getActionProps(addImage)} />
+        <MenuTile
+          icon={Sparkles}
+          label={t("canvas.menu.assist")}
+          {...getActionProps(() => openScreen("assist"), "studioAssist")}
+        />
+      </MenuSection>
       <MenuSection title={t("canvas.menu.view")}>
         <MenuTile
           icon={TrianglesCenterline}
@@ -93,11 +107,6 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
         />
       </MenuSection>
       <MenuSection title={t("canvas.menu.artwork")}>
-        <MenuTile
-          icon={Sparkles}
-          label={t("canvas.menu.assist")}
-          {...getActionProps(() => openScreen("assist"), "studioAssist")}
-        />
         <MenuTile
           icon={Film}
           label={t("canvas.menu.timelapse")}

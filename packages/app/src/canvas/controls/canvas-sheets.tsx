@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { ReportSheet } from "../../assist/report-sheet";
 import { BrushSheet } from "../../brushes/brush-sheet";
 import { ColorSheet } from "../../color/color-sheet";
+import { LayerImportSheet } from "../../import/layer-import-sheet";
 import { LayersSheet } from "../../layers/layers-sheet";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { closeSheet, useCanvasStore } from "../canvas-store";
@@ -27,6 +28,7 @@ export function CanvasSheets({ controller }: { readonly controller: ToolControll
         onReportLayer={setReportedJobId}
       />
       <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
+      <LayerImportSheet isOpen={openSheet === "import"} onClose={closeSheet} />
       <CanvasMenu controller={controller} />
       <ReportSheet jobId={reportedJobId} onClose={() => setReportedJobId(null)} />
     </>

@@ -31,6 +31,7 @@ export const canvasMessages = {
   menu: {
     title: "More",
     tools: "Tools",
+    create: "Create",
     view: "View",
     artwork: "Artwork",
     mirrorView: "Mirror view",
