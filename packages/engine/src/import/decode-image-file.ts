@@ -10,13 +10,16 @@ import {
   type ImageHeader,
   parseImageHeader,
   SIGNATURE_BYTE_COUNT,
-} from "./image-headers";
+} from "./headers/image-header";
 import { ImageImportError } from "./image-import-error";
 import { convertToSrgb } from "./srgb-image";
 
 export const MAX_IMAGE_FILE_BYTES = 150_000_000;
 export const MAX_IMAGE_PIXEL_COUNT = 250_000_000;
 export const MAX_IMAGE_SIDE = 32_000;
+
+/** Android reads through the Java heap, which is far smaller than the phone's memory. */
+const MAX_READ_BYTES = 4 * 2 ** 20;
 
 /** The formats that Skia decodes on the phone. The others need the platform's decoder. */
 const SKIA_FORMATS: readonly ImageFormat[] = ["png", "jpeg", "webp", "gif", "bmp"];
@@ -51,6 +54,14 @@ export async function readFileFormat(file: ByteSource): Promise<ImageFormat | "p
   return detectImageFormat(await file.readBytes(0, SIGNATURE_BYTE_COUNT));
 }
 
+async function readAllBytes(file: ByteSource): Promise<Uint8Array> {
+  const bytes = new Uint8Array(file.byteCount);
+  for (let offset = 0; offset < bytes.length; offset += MAX_READ_BYTES) {
+    bytes.set(await file.readBytes(offset, MAX_READ_BYTES), offset);
+  }
+  return bytes;
+}
+
 function checkImageSize({ width, height }: Size): void {
   if (Math.max(width, height) > MAX_IMAGE_SIDE || width * height > MAX_IMAGE_PIXEL_COUNT) {
     throw new ImageImportError("imageTooLarge", `image size ${width}×${height} exceeds the limit`);
@@ -71,7 +82,7 @@ async function readImageFile(
       `byteCount ${file.byteCount} exceeds ${MAX_IMAGE_FILE_BYTES}`,
     );
   }
-  const bytes = await file.readBytes(0, file.byteCount);
+  const bytes = await readAllBytes(file);
   const header = parseImageHeader(bytes, format);
   checkImageSize(header);
   return { bytes, header };
@@ -90,8 +101,7 @@ async function decodeToSrgb(
   bytes: Uint8Array,
   task: TaskOptions,
 ): Promise<SkImage> {
-  // Data.fromBytes reads the whole buffer behind a subarray.
-  const data = graphics.skia.Data.fromBytes(new Uint8Array(bytes));
+  const data = graphics.skia.Data.fromBytes(bytes);
   const encodedImage = graphics.skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (encodedImage === null) {
@@ -111,7 +121,8 @@ export async function decodeImageFile(
   task: TaskOptions = {},
 ): Promise<DecodedImage> {
   const { bytes, header } = await readImageFile(file);
-  const outputFormat = header.format === "jpeg" ? "jpeg" : "png";
+  // A photo is much slower to encode as PNG, and several times larger.
+  const outputFormat = header.isOpaquePhoto ? "jpeg" : "png";
   throwIfCanceled(task);
   const decodableBytes = requiresConversion(header, maxSize)
     ? await imageConverter.convertImage(file, { maxSize, outputFormat })

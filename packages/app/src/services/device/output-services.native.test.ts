@@ -7,6 +7,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { createDeviceOutputServices } from "./output-services";
+import { createCacheFile } from "./testing/cache-file";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), requireNativeModule: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
@@ -23,13 +24,6 @@ jest.mock("expo-image-manipulator", () => ({
 
 const { temporaryFiles, documentPicker, imageEncoder, photoLibrary, shareSheet } =
   createDeviceOutputServices();
-
-function createCacheFile(bytes) {
-  const file = new File(Paths.cache, crypto.randomUUID());
-  file.create();
-  file.writeSync(Uint8Array.from(bytes));
-  return file;
-}
 
 afterEach(() => jest.restoreAllMocks());
 
