@@ -18,6 +18,7 @@ import { Button, ButtonRow } from "../components/ui/button";
 import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
 import { EmptyState, ErrorState, LoadingState } from "../components/ui/status-view";
+import { PsdChangesDialog } from "../import/psd/psd-changes-dialog";
 import { SourceSheet } from "../import/source-sheet";
 import { useArtworkImport } from "../import/use-artwork-import";
 import { useServices } from "../services/services-context";
@@ -147,6 +148,7 @@ export function GalleryScreen() {
       />
       {progressDialog}
       {artworkImport.progressDialog}
+      <PsdChangesDialog />
       {menuEntry && (
         <ArtworkMenu
           key={menuEntry.id}

@@ -1,12 +1,12 @@
 import type { Artwork } from "@filbert/engine/artwork/artwork";
+import { readFileFormat } from "@filbert/engine/import/decode-image-file";
 import { importImageArtwork } from "@filbert/engine/import/import-image";
-import type { TaskOptions } from "@filbert/engine/tasks/task";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { t } from "i18next";
 
 import { showToast } from "../components/ui/toast";
-import { useLongAction } from "../export/use-long-action";
+import { type RunWithProgress, useLongAction } from "../export/use-long-action";
 import { getGalleryQueryOptions } from "../gallery/gallery-query";
 import { createUniqueTitle, getEntryTitle } from "../gallery/gallery-text";
 import type { Services } from "../services/services";
@@ -15,18 +15,24 @@ import { getTierLimits } from "../subscription/entitlement-store";
 import type { ImportFile, ImportSource } from "./import-services";
 import { getImportName } from "./import-text";
 import { processPickedFile } from "./pick-image";
+import { importPsdFile } from "./psd/import-psd-file";
 
 async function importFile(
   services: Services,
   file: ImportFile,
-  options: TaskOptions & { readonly title: string },
+  title: string,
+  runWithProgress: RunWithProgress,
 ): Promise<Artwork | null> {
-  const limits = getTierLimits();
-  const { artwork, isScaledDown } = await importImageArtwork(services, file, {
-    ...options,
+  const format = await readFileFormat(file);
+  if (format === "psd") return importPsdFile(services, file, title, runWithProgress);
+  const options = {
+    title,
     layerName: t("import.defaultName"),
-    maxSide: limits.maxCanvasSidePx,
-  });
+    maxSide: getTierLimits().maxCanvasSidePx,
+  };
+  const { artwork, isScaledDown } = await runWithProgress(t("import.importing"), (task) =>
+    importImageArtwork(services, file, { ...options, ...task }),
+  );
   const { width, height } = artwork;
   if (isScaledDown) showToast({ message: t("import.scaledDown", { width, height }) });
   return artwork;
@@ -45,9 +51,7 @@ export function useArtworkImport() {
         const artwork = await processPickedFile(services, source, async (file) => {
           const entries = await queryClient.ensureQueryData(getGalleryQueryOptions(services));
           const title = createUniqueTitle(getImportName(file.name), entries.map(getEntryTitle));
-          return runWithProgress(t("import.importing"), (task) =>
-            importFile(services, file, { ...task, title }),
-          );
+          return importFile(services, file, title, runWithProgress);
         });
         if (artwork !== null) router.navigate(`/artwork/${artwork.id}`);
       },

@@ -16,8 +16,15 @@ const TAGS = {
 /** Returns the last value of each 16-bit and 32-bit field of the first directory, by tag. */
 function readLastValues(bytes: Uint8Array, view: DataView): Map<number, number> {
   const isLittleEndian = readText(bytes, 0, 2) === "II";
-  const readShort = (offset: number) => view.getUint16(offset, isLittleEndian);
-  const readLong = (offset: number) => view.getUint32(offset, isLittleEndian);
+
+  function readShort(offset: number): number {
+    return view.getUint16(offset, isLittleEndian);
+  }
+
+  function readLong(offset: number): number {
+    return view.getUint32(offset, isLittleEndian);
+  }
+
   const directoryOffset = readLong(4);
   const values = new Map<number, number>();
   for (let index = 0; index < readShort(directoryOffset); index++) {
@@ -36,7 +43,11 @@ function readLastValues(bytes: Uint8Array, view: DataView): Map<number, number> 
 /** In a DNG file, the size can be that of a preview of the raw image. */
 export function parseTiff(bytes: Uint8Array, view: DataView): Size {
   const values = readLastValues(bytes, view);
-  const getValue = (name: keyof typeof TAGS) => values.get(TAGS[name]) ?? 0;
+
+  function getValue(name: keyof typeof TAGS): number {
+    return values.get(TAGS[name]) ?? 0;
+  }
+
   checkLength(bytes, getValue("stripOffsets") + getValue("stripByteCounts"));
   checkLength(bytes, getValue("tileOffsets") + getValue("tileByteCounts"));
   return { width: getValue("width"), height: getValue("height") };
