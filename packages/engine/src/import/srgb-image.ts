@@ -68,3 +68,10 @@ export async function convertToSrgb(
     surface.dispose();
   }
 }
+
+/** Replaces the pixels under `image` with its colors in sRGB. */
+export function drawSrgbImage(graphics: Graphics, canvas: SkCanvas, image: SkImage): void {
+  for (const block of splitIntoBlocks(getImageSize(image))) {
+    drawSrgbBlock(graphics, canvas, image, block);
+  }
+}
