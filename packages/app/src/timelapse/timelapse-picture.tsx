@@ -1,7 +1,8 @@
-import { drawImage, recordPicture } from "@filbert/engine/graphics/drawing";
+import { recordPicture } from "@filbert/engine/graphics/drawing";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import { TaskQueue } from "@filbert/engine/tasks/task-queue";
 import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
+import { drawLetterboxedImage } from "@filbert/engine/timelapse/letterbox";
 import type { Timelapse } from "@filbert/engine/timelapse/timelapse";
 import { Canvas, Group, Picture, type SkPicture } from "@shopify/react-native-skia";
 import { memo, useEffect, useState } from "react";
@@ -22,7 +23,7 @@ async function loadSkiaPicture(
 ): Promise<SkPicture> {
   const image = await timelapse.loadPicture(pictureIndex);
   const picture = recordPicture(graphics, getCanvasRect(timelapse.size), (canvas) =>
-    drawImage(graphics, canvas, image, { isSmooth: true }),
+    drawLetterboxedImage(graphics, canvas, image, timelapse.size),
   );
   image.dispose();
   return picture;

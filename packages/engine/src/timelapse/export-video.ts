@@ -4,6 +4,7 @@ import type { Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import { readSurfacePixels, renderToSurface } from "../graphics/images";
 import { processInSlices, type TaskOptions, throwIfCanceled } from "../tasks/task";
+import { drawLetterboxedImage } from "./letterbox";
 import type { Timelapse } from "./timelapse";
 import { FRAME_RATE, getTimestampsUsByPicture } from "./timeline";
 import type { VideoEncoder } from "./video-encoder";
@@ -22,16 +23,22 @@ function getVideoSide(pictureSide: number): number {
   return Math.max(MIN_VIDEO_SIDE, pictureSide - (pictureSide % 2));
 }
 
-/** Centers `image` on white without scaling it, so an odd side loses one pixel. */
-function readFramePixels(graphics: Graphics, image: SkImage, size: Size): Uint8Array {
-  const x = Math.trunc((size.width - image.width()) / 2);
-  const y = Math.trunc((size.height - image.height()) / 2);
+/** Centers `pictureSize` in `size` on white without scaling it, so an odd side loses one pixel. */
+function readFramePixels(
+  graphics: Graphics,
+  image: SkImage,
+  pictureSize: Size,
+  size: Size,
+): Uint8Array {
+  const x = Math.trunc((size.width - pictureSize.width) / 2);
+  const y = Math.trunc((size.height - pictureSize.height) / 2);
   return renderToSurface(
     graphics,
     size,
     (canvas) => {
       canvas.clear(graphics.skia.Color("white"));
-      canvas.drawImage(image, x, y);
+      canvas.translate(x, y);
+      drawLetterboxedImage(graphics, canvas, image, pictureSize);
     },
     (surface) => readSurfacePixels(surface, size),
   );
@@ -47,7 +54,7 @@ export async function exportVideo(timelapse: Timelapse, options: VideoOptions): 
 
   async function appendPicture([pictureIndex, timestampsUs]: [number, number[]]): Promise<void> {
     const image = await timelapse.loadPicture(pictureIndex);
-    const pixels = readFramePixels(graphics, image, size);
+    const pixels = readFramePixels(graphics, image, timelapse.size, size);
     image.dispose();
     await videoEncoder.appendFrames(pixels, timestampsUs);
   }

@@ -2,6 +2,7 @@ import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { FakeVideoEncoder } from "@filbert/dev/fakes/output/video-encoder";
 import { describe, expect, it, vi } from "vitest";
 
+import { editCanvas } from "../crop/edit-canvas";
 import { deleteArtwork } from "../gallery/gallery";
 import { getImageSize, readImagePixels } from "../graphics/images";
 import { getArtworkPath } from "../storage/artwork-paths";
@@ -14,7 +15,9 @@ import { startTimelapseRecording } from "./recorder";
 import { openTimelapse } from "./timelapse";
 
 const graphics = await loadGraphics();
-const [RED, GREEN, BLUE] = [
+const [BLACK, WHITE, RED, GREEN, BLUE] = [
+  [0, 0, 0],
+  [255, 255, 255],
   [255, 0, 0],
   [0, 255, 0],
   [0, 0, 255],
@@ -75,6 +78,17 @@ describe("recording", () => {
     const image = await (await openTimelapse(editor)).loadPicture(0);
 
     expect(getImageSize(image)).toEqual({ width: 720, height: 100 });
+  });
+
+  it("captures at the new size after a crop", async () => {
+    const editor = await createRecordingEditor();
+    paintStrokes(editor, 10);
+    await editCanvas(editor, { kind: "crop", rect: { x: 0, y: 0, width: 100, height: 64 } });
+    paintStrokes(editor, 10, BLUE);
+
+    const image = await (await openTimelapse(editor)).loadPicture(1);
+
+    expect(getImageSize(image)).toEqual({ width: 100, height: 64 });
   });
 
   it("skips a frame while the disk is full, and resumes afterward", async () => {
@@ -165,6 +179,18 @@ describe("video", () => {
       ...Array(60).fill(GREEN),
       ...Array(180).fill(BLUE),
     ]);
+  });
+
+  it("letterboxes a frame from before a rotation", async () => {
+    const editor = await createRecordingEditor({ width: 128, height: 64 });
+    paintStrokes(editor, 10, RED);
+    await editCanvas(editor, { kind: "rotate" });
+
+    const [{ pixels }] = (await recordVideo(editor)).frames;
+
+    // At half scale, the frame covers rows 48 to 79 of the 64×128 video.
+    const colors = [47, 48, 79, 80].map((row) => getCornerColor(pixels.subarray(row * 64 * 4)));
+    expect(colors).toEqual([BLACK, RED, WHITE, BLACK]);
   });
 
   it("has 60 frames a second", async () => {

@@ -11,6 +11,7 @@ import { listFrames, MAX_FRAME_SIDE, type TimelapseFrame } from "./frames";
 
 /** The captured frames, followed by the current picture. */
 export interface Timelapse {
+  /** The size of the current picture. A frame has the size that the canvas had at its capture. */
   readonly size: Size;
   readonly pictureCount: number;
   /** Returns an opaque image, which the caller disposes. The next picture replaces a damaged one. */
