@@ -1,13 +1,10 @@
 import { t } from "i18next";
-import { makeMutable } from "react-native-reanimated";
-import { createStore, type StoreApi, useStore } from "zustand";
+import { type StoreApi, useStore } from "zustand";
 
-import { selectColor } from "../../color/color-store";
-import type { CanvasTool, ToolContext, ToolPointer } from "../canvas-tool";
+import type { CanvasTool, ToolContext } from "../canvas-tool";
 import { HintBar } from "../controls/hint-bar";
-import { createFrameTask } from "../frame-task";
-import { createSharedPicture } from "../surface/shared-picture";
-import { Magnifier, recordMagnifier } from "./magnifier";
+import { createEyedropperSampler } from "./eyedropper-sampler";
+import { Magnifier } from "./magnifier";
 import { sampleColor } from "./sample-color";
 
 interface ColorHintProps {
@@ -20,43 +17,14 @@ function ColorHint({ colorStore, idleMessage }: ColorHintProps) {
   return message === undefined ? null : <HintBar message={message} />;
 }
 
-/** Shows the magnifier while the pointer is down, and selects the color where it lifts. */
-function createColorSampler({ editor, services }: ToolContext, idleMessage?: string): CanvasTool {
-  const { picture, replacePicture } = createSharedPicture();
-  const screenPoint = makeMutable({ x: 0, y: 0 });
-  const colorStore = createStore<string | null>(() => null);
-  let pointer: ToolPointer | null = null;
-
-  const sampleTask = createFrameTask(() => {
-    if (pointer === null) return;
-    const { color, region } = sampleColor(editor, pointer);
-    colorStore.setState(color);
-    screenPoint.set(pointer.screenPoint);
-    replacePicture(recordMagnifier(services.graphics, region, color));
-    region.dispose();
-  });
-
-  function samplePointer(nextPointer: ToolPointer): void {
-    pointer = nextPointer;
-    sampleTask.schedule();
-  }
-
-  function clearSample(): void {
-    sampleTask.cancel();
-    colorStore.setState(null);
-    replacePicture(null);
-  }
-
+function createSamplingTool({ editor, services }: ToolContext, idleMessage?: string): CanvasTool {
+  const sampler = createEyedropperSampler(services.graphics, (point) => sampleColor(editor, point));
+  const { picture, screenPoint, colorStore } = sampler;
   return {
-    beginPointer: samplePointer,
-    movePointer: samplePointer,
-    endPointer() {
-      sampleTask.flush();
-      const color = colorStore.getState();
-      if (color !== null) selectColor(color);
-      clearSample();
-    },
-    cancelPointer: clearSample,
+    beginPointer: sampler.samplePointer,
+    movePointer: sampler.samplePointer,
+    endPointer: sampler.selectSample,
+    cancelPointer: sampler.clearSample,
     renderBar: () => <ColorHint colorStore={colorStore} idleMessage={idleMessage} />,
     renderOverlay: (view) => <Magnifier picture={picture} screenPoint={screenPoint} view={view} />,
   };
@@ -64,7 +32,7 @@ function createColorSampler({ editor, services }: ToolContext, idleMessage?: str
 
 /** Picks one color, then returns to the previous tool. */
 export function createEyedropperTool(context: ToolContext): CanvasTool {
-  const sampler = createColorSampler(context, t("canvas.eyedropperHint"));
+  const sampler = createSamplingTool(context, t("canvas.eyedropperHint"));
   return {
     ...sampler,
     endPointer() {
@@ -76,7 +44,7 @@ export function createEyedropperTool(context: ToolContext): CanvasTool {
 
 /** Returns `tool`, except that a finger held still from touch-down picks a color instead. */
 export function addEyedropperOnHold(context: ToolContext, tool: CanvasTool): CanvasTool {
-  const sampler = createColorSampler(context);
+  const sampler = createSamplingTool(context);
   let target = tool;
   return {
     ...tool,

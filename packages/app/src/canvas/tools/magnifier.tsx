@@ -20,6 +20,7 @@ import { launchTheme } from "../../styles/launch-theme";
 
 const LENS_RADIUS_PT = 44;
 const RING_RADIUS_PT = 56;
+export const MAGNIFIER_RADIUS_PT = RING_RADIUS_PT + 3;
 /** Distance from the finger to the lens's center, which keeps the lens out from under the hand. */
 const OFFSET_PT = 92;
 /** Above this line, a lens over the finger would be behind the top controls. */
@@ -37,7 +38,7 @@ function drawMagnifier(canvas: SkCanvas, region: SkImage, color: string): void {
     canvas.drawRect(Skia.XYWHRect(-side / 2, -side / 2, side, side), paint);
   }
 
-  drawDisc(RING_RADIUS_PT + 3, "rgba(0, 0, 0, 0.25)");
+  drawDisc(MAGNIFIER_RADIUS_PT, "rgba(0, 0, 0, 0.25)");
   drawDisc(RING_RADIUS_PT + 2, "white");
   drawDisc(RING_RADIUS_PT, color);
   drawDisc(LENS_RADIUS_PT + 1.5, "white");
@@ -72,6 +73,13 @@ export function recordMagnifier(
   return recordPicture(graphics, bounds, (canvas) => drawMagnifier(canvas, region, ringColor));
 }
 
+/** Returns the screen position of the lens for a pointer at the given screen position. */
+export function getLensCenter({ x, y }: Point): Point {
+  "worklet";
+  const sideOffset = x > OFFSET_PT + RING_RADIUS_PT ? -OFFSET_PT : OFFSET_PT;
+  return y < MIN_POINTER_Y_PT ? { x: x + sideOffset, y } : { x, y: y - OFFSET_PT };
+}
+
 interface MagnifierProps {
   readonly picture: SharedValue<SkPicture>;
   /** The pointer's position on the screen. */
@@ -82,10 +90,7 @@ interface MagnifierProps {
 /** Keeps the view's rotation and mirroring, so that the lens matches the artwork around it. */
 export function Magnifier({ picture, screenPoint, view }: MagnifierProps) {
   const transform = useDerivedValue(() => {
-    const { x, y } = screenPoint.get();
-    const sideOffset = x > OFFSET_PT + RING_RADIUS_PT ? -OFFSET_PT : OFFSET_PT;
-    const lensPoint = y < MIN_POINTER_Y_PT ? { x: x + sideOffset, y } : { x, y: y - OFFSET_PT };
-    const center = mapScreenToCanvas(view.get(), lensPoint);
+    const center = mapScreenToCanvas(view.get(), getLensCenter(screenPoint.get()));
     return [{ translateX: center.x }, { translateY: center.y }, { scale: 1 / view.get().scale }];
   });
   return (

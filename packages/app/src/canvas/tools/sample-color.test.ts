@@ -1,9 +1,10 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { renderImage } from "@filbert/engine/graphics/images";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { createTestEditor } from "@filbert/engine/testing/test-editor";
 import { expect, test } from "vitest";
 
-import { sampleColor } from "./sample-color";
+import { sampleColor, sampleImageColor } from "./sample-color";
 
 const graphics = await loadGraphics();
 
@@ -24,3 +25,14 @@ test.each([
     expect(sampleColor(editor, { x, y: 5 }).color).toBe(expectedColor);
   },
 );
+
+test.each([
+  { x: 9.9, expectedColor: "#1c7ed6" },
+  { x: 10, expectedColor: null },
+])("x = $x of a 10 px image samples as $expectedColor", ({ x, expectedColor }) => {
+  const image = renderImage(graphics, { width: 10, height: 10 }, (canvas) =>
+    canvas.clear(graphics.skia.Color("#1c7ed6")),
+  );
+
+  expect(sampleImageColor(graphics, image, { x, y: 5 }).color).toBe(expectedColor);
+});

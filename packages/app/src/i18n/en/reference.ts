@@ -1,1 +1,17 @@
-export const referenceMessages = {} as const;
+export const referenceMessages = {
+  title: "Reference",
+  artwork: "Whole artwork",
+  artworkDescription: "See all of it while you work on a detail.",
+  image: "Reference image",
+  imageDescription: "Kept with this artwork, and never exported.",
+  choosePhoto: "Choose from Photos",
+  chooseFile: "Choose from Files",
+  removeImage: "Remove image",
+  change: "Change reference",
+  close: "Close reference",
+  hint: "In the window, pinch to zoom, or touch and hold to pick a color.",
+  saving: "Adding the reference",
+  saveFailed: "The reference couldn't be added",
+  removeFailed: "The reference couldn't be removed",
+  loadFailed: "The reference image couldn't be read. Choose it again.",
+} as const;
