@@ -10,6 +10,7 @@ import { interceptBackButton } from "../components/ui/back-button";
 import { ModalBackground } from "../components/ui/modal-background";
 import { leaveScreen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
+import { ReferenceWindow } from "../reference/reference-window";
 import { useArtworkEditor, useCanvasSize, useToolController } from "./artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
@@ -54,6 +55,7 @@ export function CanvasScreen() {
       {isFullScreen && isFocused && <SystemBars hidden />}
       <ModalBackground kind="sheet">
         <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
+        <ReferenceWindow bounds={canvasView.viewport} />
         <CanvasControls controller={controller} canvasView={canvasView} />
       </ModalBackground>
       <CanvasSheets controller={controller} />

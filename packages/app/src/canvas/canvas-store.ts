@@ -3,7 +3,7 @@ import type { Symmetry } from "@filbert/engine/brush/symmetry";
 import type { Guide } from "@filbert/engine/guides/guide";
 import { create } from "zustand";
 
-export type CanvasSheet = "brushes" | "color" | "import" | "layers" | "menu";
+export type CanvasSheet = "brushes" | "color" | "import" | "layers" | "menu" | "reference";
 
 interface CanvasState {
   /** The brush tool that was selected last. The sliders and the Brush Library apply to it. */

@@ -16,6 +16,7 @@ export type ToolId =
   | "lasso"
   | "transform"
   | "adjust"
+  | "crop"
   | "eyedropper"
   | "symmetry"
   | "guides";

@@ -72,15 +72,15 @@ function getRectCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
-/** Returns the upright view that centers the whole canvas in `viewport`. */
-export function fitView(canvasSize: Size, viewport: Rect, isMirrored: boolean): ViewTransform {
+/** Returns the upright view that centers `content`, a canvas or a rectangle on it, in `viewport`. */
+export function fitView(content: Size | Rect, viewport: Rect, isMirrored: boolean): ViewTransform {
   const scale = Math.min(
-    viewport.width / canvasSize.width,
-    viewport.height / canvasSize.height,
+    viewport.width / content.width,
+    viewport.height / content.height,
     MAX_SCALE,
   );
-  const canvasCenter = { x: canvasSize.width / 2, y: canvasSize.height / 2 };
-  return anchorView({ ...IDENTITY_VIEW, scale, isMirrored }, canvasCenter, getRectCenter(viewport));
+  const center = getRectCenter({ x: 0, y: 0, ...content });
+  return anchorView({ ...IDENTITY_VIEW, scale, isMirrored }, center, getRectCenter(viewport));
 }
 
 /** Reflects `view` in the vertical center line of `viewport`. */

@@ -1,11 +1,13 @@
 import { getVisibleGuide } from "@filbert/engine/guides/guide-commands";
 import { router } from "expo-router";
 import Contrast from "lucide-react-native/icons/contrast";
+import Crop from "lucide-react-native/icons/crop";
 import Film from "lucide-react-native/icons/film";
 import Grid from "lucide-react-native/icons/grid-3x3";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
+import PictureInPicture from "lucide-react-native/icons/picture-in-picture-2";
 import Share from "lucide-react-native/icons/share";
 import Sliders from "lucide-react-native/icons/sliders-horizontal";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -16,6 +18,7 @@ import { useStore } from "zustand";
 
 import { Sheet } from "../../components/ui/sheet";
 import { checkLayerLimit } from "../../layers/layer-limit";
+import { useReferenceStore } from "../../reference/reference-store";
 import { useTierLimits } from "../../subscription/entitlement-store";
 import { openPaywall } from "../../subscription/open-paywall";
 import { isFeatureLocked, type ProFeature } from "../../subscription/tier-limits";
@@ -34,6 +37,7 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
   const isGrayscale = useCanvasStore((state) => state.isGrayscale);
   const hasSymmetry = useCanvasStore((state) => state.symmetry !== null);
   const hasGuide = useStore(editor.store, (state) => getVisibleGuide(state.revision) !== null);
+  const hasReference = useReferenceStore((state) => state.source !== null);
 
   function openScreen(screen: "assist" | "timelapse" | "export") {
     router.navigate(`/artwork/${editor.store.getState().artwork.id}/${screen}`);
@@ -101,12 +105,23 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
           {...getActionProps(() => toggleCanvasMode("isGrayscale"))}
         />
         <MenuTile
+          icon={PictureInPicture}
+          label={t("reference.title")}
+          isSelected={hasReference}
+          {...getActionProps(() => controller.openSheet("reference"))}
+        />
+        <MenuTile
           icon={Maximize}
           label={t("canvas.menu.fullScreen")}
           {...getActionProps(() => toggleCanvasMode("isFullScreen"))}
         />
       </MenuSection>
       <MenuSection title={t("canvas.menu.artwork")}>
+        <MenuTile
+          icon={Crop}
+          label={t("canvas.tools.crop")}
+          {...getActionProps(() => controller.selectTool("crop"))}
+        />
         <MenuTile
           icon={Film}
           label={t("canvas.menu.timelapse")}

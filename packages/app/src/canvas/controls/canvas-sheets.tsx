@@ -6,6 +6,7 @@ import { BrushSheet } from "../../brushes/brush-sheet";
 import { ColorSheet } from "../../color/color-sheet";
 import { LayerImportSheet } from "../../import/layer-import-sheet";
 import { LayersSheet } from "../../layers/layers-sheet";
+import { ReferenceSheet } from "../../reference/reference-sheet";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { closeSheet, useCanvasStore } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
@@ -30,6 +31,7 @@ export function CanvasSheets({ controller }: { readonly controller: ToolControll
       <ColorSheet isOpen={openSheet === "color"} onClose={closeSheet} />
       <LayerImportSheet isOpen={openSheet === "import"} onClose={closeSheet} />
       <CanvasMenu controller={controller} />
+      <ReferenceSheet isOpen={openSheet === "reference"} onClose={closeSheet} />
       <ReportSheet jobId={reportedJobId} onClose={() => setReportedJobId(null)} />
     </>
   );

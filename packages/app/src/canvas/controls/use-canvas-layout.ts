@@ -15,6 +15,9 @@ export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
 /** The width from which the toolbar fits between the top bar's capsules. */
 const WIDE_MIN_WIDTH_PT = 600;
 export const WIDE_OPTIONS_WIDTH_PT = 344;
+const CROP_BAR_EXTENT_PT = 120;
+/** Leaves room to extend the canvas, and keeps its handles out of the system's edge gestures. */
+const CROP_MARGIN_PT = 36;
 
 interface CanvasLayout {
   /** A wide window is short, so its toolbar is at the top and a tool's options are on the right. */
@@ -47,10 +50,16 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   const viewportInsets = { ...controlInsets };
   if (!isFullScreen) {
     viewportInsets.top += CAPSULE_EXTENT_PT;
-    viewportInsets[sideControlsEdge] += CAPSULE_EXTENT_PT;
+    if (toolId !== "crop") viewportInsets[sideControlsEdge] += CAPSULE_EXTENT_PT;
     if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
   }
   if (hasRightOptions) viewportInsets.right += WIDE_OPTIONS_WIDTH_PT + MARGIN_PT;
+  if (toolId === "crop") {
+    for (const edge of ["top", "right", "bottom", "left"] as const) {
+      viewportInsets[edge] += CROP_MARGIN_PT;
+    }
+    if (!isWide) viewportInsets.bottom += CROP_BAR_EXTENT_PT;
+  }
   // These two sheets change the artwork, so it has to stay visible beside them.
   if (isLayersOpen || toolId === "adjust") {
     if (width > height) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;

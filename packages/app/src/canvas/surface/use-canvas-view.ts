@@ -1,4 +1,5 @@
 import type { Rect, Size } from "@filbert/engine/geometry/rect";
+import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 import {
   fitView,
   IDENTITY_VIEW,
@@ -9,6 +10,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
+import { useCropBounds } from "../../crop/crop-session";
 import { useCanvasStore } from "../canvas-store";
 
 export interface CanvasView {
@@ -27,9 +29,10 @@ export function useCanvasView(canvasSize: Size): CanvasView {
   const isFitted = useSharedValue(true);
   const [viewport, setViewport] = useState<Rect | null>(null);
   const isMirrored = useCanvasStore((state) => state.isMirrored);
+  const bounds = useCropBounds() ?? getCanvasRect(canvasSize);
 
   function fitToViewport(rect: Rect): void {
-    view.set(fitView(canvasSize, rect, isMirrored));
+    view.set(fitView(bounds, rect, isMirrored));
     isFitted.set(true);
   }
 
@@ -41,7 +44,7 @@ export function useCanvasView(canvasSize: Size): CanvasView {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const restoreFit = useEffectEvent(fitToScreen);
-  useEffect(() => restoreFit(), [isLandscape, canvasSize.width, canvasSize.height]);
+  useEffect(() => restoreFit(), [isLandscape, bounds.x, bounds.y, bounds.width, bounds.height]);
 
   const applyMirroring = useEffectEvent((shouldMirror: boolean) => {
     if (viewport === null || view.get().isMirrored === shouldMirror) return;
@@ -53,7 +56,7 @@ export function useCanvasView(canvasSize: Size): CanvasView {
     view,
     isFitted,
     viewport,
-    fitScale: viewport ? fitView(canvasSize, viewport, false).scale : 1,
+    fitScale: viewport ? fitView(bounds, viewport, false).scale : 1,
     changeViewport(nextViewport) {
       // A screen that another one covers can be laid out without an area.
       if (nextViewport.width <= 0 || nextViewport.height <= 0) return;

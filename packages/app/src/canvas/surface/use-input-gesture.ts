@@ -25,6 +25,7 @@ function stopTimer(timer: Timer): void {
 export function useInputGesture(
   canFingerPaint: boolean,
   handleCommand: (command: InputCommand) => void,
+  testID = "canvas-gesture",
 ): PanGesture {
   const adapterState = useSharedValue(INITIAL_ADAPTER_STATE);
   const inputState = useSharedValue(INITIAL_INPUT_STATE);
@@ -45,7 +46,7 @@ export function useInputGesture(
 
   // `maxPointers` is unset, because exceeding it cancels the gesture when a palm lands.
   return usePanGesture({
-    testID: "canvas-gesture",
+    testID,
     minDistance: 0,
     onTouchesDown: (event) =>
       handleCallback({ type: "touchesDown", touches: event.changedTouches }),

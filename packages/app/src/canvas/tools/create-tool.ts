@@ -1,3 +1,4 @@
+import { createCropTool } from "../../crop/crop-tool";
 import { createGuideTool } from "../../guides/guide-tool";
 import { createAdjustTool } from "../../tools/adjust/adjust-tool";
 import { createFillTool } from "../../tools/fill/fill-tool";
@@ -22,6 +23,8 @@ export function createTool(toolId: ToolId, context: ToolContext): CanvasTool {
       return createTransformTool(context);
     case "adjust":
       return createAdjustTool(context);
+    case "crop":
+      return createCropTool(context);
     case "eyedropper":
       return createEyedropperTool(context);
     case "symmetry":

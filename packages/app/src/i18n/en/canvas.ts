@@ -18,6 +18,7 @@ export const canvasMessages = {
     lasso: "Lasso",
     transform: "Transform",
     adjust: "Adjust",
+    crop: "Crop and rotate",
     eyedropper: "Eyedropper",
     symmetry: "Symmetry",
     guides: "Guides",

@@ -1,5 +1,4 @@
 export const cropMessages = {
-  title: "Crop and rotate",
   size: "{{width}} × {{height}} px",
   sizeTitle: "Canvas size",
   sizeMessage: "The canvas is cropped or extended. Your painting is not scaled.",
