@@ -7,13 +7,13 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { getLayer, type Revision } from "../artwork/revision";
-import { createPaint, drawGroup, drawImage, type DrawStyle } from "../graphics/drawing";
+import { createPaint, drawGroup, drawImage } from "../graphics/drawing";
 import type { Graphics } from "../graphics/graphics";
 import { applyPaintInSlices } from "../paint/apply-paint";
 import { inflateRect } from "../selection/bounds";
+import { drawSelectedEdit } from "../selection/draw-selected-edit";
 import type { EditTarget } from "../selection/edit-target";
 import type { TaskOptions } from "../tasks/task";
-import { drawBitmap } from "../tiles/draw-bitmap";
 import type { TileCache } from "../tiles/tile-cache";
 import { getCanvasRect, getTileIndexes, getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
@@ -83,37 +83,18 @@ export function drawAdjustmentPreview(
   adjustments: Adjustments,
 ): void {
   const { graphics } = tileCache;
-  const { revision, layerId, selection, image, bounds } = content;
-  function blendGroup(style: DrawStyle, draw: () => void): void {
-    drawGroup(graphics, canvas, { ...style, bounds: getCanvasRect(revision) }, draw);
-  }
-  function drawOriginal(): void {
-    drawImage(graphics, canvas, image, { origin: bounds, isSmooth: true });
-  }
+  const { revision, layerId, image, bounds } = content;
   function drawUnlocked(): void {
     drawAdjustedImage(graphics, canvas, content, { adjustments, isSmooth: true });
   }
   function drawAlphaLocked(): void {
-    drawOriginal();
-    blendGroup({ blendMode: BlendMode.SrcATop, isOpaque: true }, drawUnlocked);
-  }
-  function drawMask(): void {
-    if (selection === null) return;
-    drawBitmap(tileCache, canvas, { size: revision, bitmap: selection.mask, isSmooth: true });
+    drawImage(graphics, canvas, image, { origin: bounds, isSmooth: true });
+    const style = { blendMode: BlendMode.SrcATop, isOpaque: true, bounds: getCanvasRect(revision) };
+    drawGroup(graphics, canvas, style, drawUnlocked);
   }
 
   const drawAdjusted = getLayer(revision, layerId).alphaLock ? drawAlphaLocked : drawUnlocked;
-  if (selection === null) {
-    drawAdjusted();
-    return;
-  }
-  // original × (1 − mask) + adjusted × mask
-  drawOriginal();
-  blendGroup({ blendMode: BlendMode.DstOut }, drawMask);
-  blendGroup({ blendMode: BlendMode.Plus }, () => {
-    drawAdjusted();
-    blendGroup({ blendMode: BlendMode.DstIn }, drawMask);
-  });
+  drawSelectedEdit(tileCache, canvas, content, drawAdjusted);
 }
 
 /** Returns the content's own revision when the adjustments are neutral. */

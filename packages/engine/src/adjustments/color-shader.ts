@@ -1,6 +1,7 @@
-import type { SkRuntimeEffect, SkShader } from "@shopify/react-native-skia/lib/module/skia/types";
+import type { SkShader } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Graphics } from "../graphics/graphics";
+import { getRuntimeEffect } from "../graphics/runtime-effect";
 import type { Adjustments } from "./adjustments";
 
 // A color matrix cannot rotate hue without changing lightness, so this works in HSL.
@@ -42,17 +43,13 @@ half4 main(float2 position) {
   return half4(color, pixel.a);
 }`;
 
-const compiledEffects = new WeakMap<Graphics, SkRuntimeEffect>();
-
 /** Returns `imageShader` with the color adjustments applied. The caller disposes both shaders. */
 export function createColorShader(
   graphics: Graphics,
   imageShader: SkShader,
   { hue, saturation, brightness, isInverted }: Adjustments,
 ): SkShader {
-  const effect = compiledEffects.get(graphics) ?? graphics.skia.RuntimeEffect.Make(SHADER_SOURCE);
-  if (effect === null) throw new Error("RuntimeEffect.Make rejected the color adjustment shader");
-  compiledEffects.set(graphics, effect);
+  const effect = getRuntimeEffect(graphics, SHADER_SOURCE);
   const uniforms = [hue / 360, saturation / 100, brightness / 100, Number(isInverted)];
   return effect.makeShaderWithChildren(uniforms, [imageShader]);
 }

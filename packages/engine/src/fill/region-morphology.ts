@@ -4,7 +4,7 @@ import { buildRegion, getRegionBottom, getRegionRow, type Region, type RegionRow
 import { combineRegions, SetOperation } from "./region-operations";
 
 /** Returns doubling steps whose subset sums are exactly the integers from 0 to `length`. */
-function getDoublingSteps(length: number): number[] {
+export function getDoublingSteps(length: number): number[] {
   const steps: number[] = [];
   for (let sum = 0; sum < length; sum = 2 * sum + 1) steps.push(Math.min(sum + 1, length - sum));
   return steps;

@@ -2,6 +2,7 @@ import {
   AlphaType,
   ColorType,
   type SkCanvas,
+  type SkImage,
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../geometry/rect";
@@ -51,17 +52,27 @@ export function forEachTileRun(
   }
 }
 
-export function drawTilePixels(
+/** `pixels` are packed and in row-major order. The caller disposes the image. */
+export function createPixelImage(
   { skia }: Graphics,
-  canvas: SkCanvas,
   pixels: Int32Array,
-  { x, y, width, height }: Rect,
-): void {
+  { width, height }: Size,
+): SkImage {
   const info = { width, height, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
   const data = skia.Data.fromBytes(new Uint8Array(pixels.buffer));
   const image = skia.Image.MakeImage(info, data, width * pixels.BYTES_PER_ELEMENT);
-  if (image === null) throw new Error(`Image.MakeImage failed for ${width}×${height} pixels`);
-  canvas.drawImage(image, x, y);
-  image.dispose();
   data.dispose();
+  if (image === null) throw new Error(`Image.MakeImage failed for ${width}×${height} pixels`);
+  return image;
+}
+
+export function drawTilePixels(
+  graphics: Graphics,
+  canvas: SkCanvas,
+  pixels: Int32Array,
+  rect: Rect,
+): void {
+  const image = createPixelImage(graphics, pixels, rect);
+  canvas.drawImage(image, rect.x, rect.y);
+  image.dispose();
 }

@@ -1,0 +1,48 @@
+import { createLayer, getLayer, type Layer, type Revision } from "../artwork/revision";
+import { drawTilePixels } from "../fill/region-tiles";
+import { sampleBitmap } from "../fill/sampling";
+import { insertLayer } from "../layers/layer-commands";
+import { applyPaintInSlices } from "../paint/apply-paint";
+import type { EditTarget } from "../selection/edit-target";
+import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
+import type { TileCache } from "../tiles/tile-cache";
+import { getAllTileIndexes, getTileRect } from "../tiles/tile-grid";
+import type { TileSource } from "../tiles/tile-source";
+import { computeFlats } from "./compute-flats";
+
+interface AutoFlatRequest {
+  readonly newLayer: Pick<Layer, "id" | "name">;
+  /** Widest opening in a line, in pixels, that still separates two regions. */
+  readonly gapSize: number;
+}
+
+/** Adds a layer of flat colors below the target's line layer, within its selection. */
+export async function addFlatsLayer(
+  tileCache: TileCache,
+  { revision, layerId, selection }: EditTarget,
+  { newLayer, gapSize }: AutoFlatRequest,
+  options: TaskOptions = {},
+): Promise<{ readonly revision: Revision; readonly regionCount: number }> {
+  const lines = sampleBitmap(tileCache, revision, getLayer(revision, layerId).bitmap);
+  const flats = await computeFlats(lines, gapSize, getSubtaskOptions(options, 0, 0.65));
+  const source: TileSource = {
+    tileIndexes: new Set(getAllTileIndexes(revision)),
+    drawTile(canvas, tileIndex) {
+      const rect = getTileRect(revision, tileIndex);
+      drawTilePixels(tileCache.graphics, canvas, flats.getTilePixels(tileIndex), rect);
+    },
+  };
+  const flattedRevision = await applyPaintInSlices(
+    tileCache,
+    insertLayer(revision, createLayer(newLayer), { side: "below", layerId }),
+    {
+      layerId: newLayer.id,
+      source,
+      mode: "replace",
+      opacity: 1,
+      selection: selection?.mask ?? null,
+    },
+    getSubtaskOptions(options, 0.65, 1),
+  );
+  return { revision: flattedRevision, regionCount: flats.regionCount };
+}

@@ -1,0 +1,83 @@
+import { type PixelSource, TRANSPARENT_PIXEL } from "../fill/pixel-source";
+import { createRectRegion } from "../fill/region";
+import { subtractRegion } from "../fill/region-operations";
+import { createRowScanner, findMismatches } from "../fill/row-scanner";
+import type { Size } from "../geometry/rect";
+import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
+import { TILE_SIZE } from "../tiles/tile";
+import { getCanvasRect, getClippedTileRect } from "../tiles/tile-grid";
+import { findSeeds } from "./find-seeds";
+import { assignColors } from "./flat-colors";
+import { createLabelMap, getValueIndex, type LabelMap } from "./label-map";
+import { growSeeds } from "./watershed";
+
+/** A pixel whose opacity is over this percentage is part of a line. */
+const LINE_THRESHOLD = 25;
+/** A region is tiny below the area of a square whose side is this fraction of the canvas's. */
+const TINY_SIDE_RATIO = 1 / 200;
+const MIN_TINY_SIDE_PX = 6;
+const DEFAULT_GAP_RATIO = 1 / 100;
+const MIN_DEFAULT_GAP_PX = 4;
+
+/** One opaque color per region, with no antialiasing. It is transparent if there is no region. */
+export interface Flats extends PixelSource {
+  readonly regionCount: number;
+  getTilePixels(tileIndex: number): Int32Array;
+}
+
+function getMeanSide({ width, height }: Size): number {
+  return Math.sqrt(width * height);
+}
+
+export function getDefaultGapSize(size: Size): number {
+  return Math.max(MIN_DEFAULT_GAP_PX, Math.round(getMeanSide(size) * DEFAULT_GAP_RATIO));
+}
+
+function renderTilePixels(map: LabelMap, colors: Int32Array, tileIndex: number): Int32Array {
+  const { x, y, width, height } = getClippedTileRect(map, tileIndex);
+  const { values } = map;
+  const pixels = new Int32Array(TILE_SIZE ** 2);
+  for (let row = 0; row < height; row++) {
+    let index = getValueIndex(map, x, y + row);
+    const rowEnd = index + width;
+    const offset = row * TILE_SIZE - index;
+    while (index < rowEnd) {
+      const start = index;
+      const label = values[start] ?? 0;
+      while (index < rowEnd && values[index] === label) index++;
+      pixels.fill(colors[label] ?? TRANSPARENT_PIXEL, offset + start, offset + index);
+    }
+  }
+  return pixels;
+}
+
+/** Divides the canvas along `lines`, which are on transparency, closing gaps up to `gapSize` px. */
+export async function computeFlats(
+  lines: PixelSource,
+  gapSize: number,
+  options: TaskOptions = {},
+): Promise<Flats> {
+  const canvasArea = createRectRegion(getCanvasRect(lines));
+  const scanRow = createRowScanner(lines, TRANSPARENT_PIXEL, LINE_THRESHOLD);
+  const lineArea = await findMismatches(canvasArea, scanRow, getSubtaskOptions(options, 0, 0.4));
+  const openArea = await subtractRegion(canvasArea, lineArea, options);
+
+  const map = createLabelMap(lines);
+  const minimumArea = Math.max(MIN_TINY_SIDE_PX, getMeanSide(lines) * TINY_SIDE_RATIO) ** 2;
+  const seedOptions = getSubtaskOptions(options, 0.4, 0.7);
+  const seeds = await findSeeds(map, openArea, { gapSize, minimumArea }, seedOptions);
+  const adjacency = await growSeeds(map, seeds, getSubtaskOptions(options, 0.7, 0.95));
+
+  const backgroundLabel = map.values[getValueIndex(map, 0, 0)] ?? 0;
+  const colors = await assignColors(
+    adjacency,
+    backgroundLabel,
+    getSubtaskOptions(options, 0.95, 1),
+  );
+  return {
+    width: lines.width,
+    height: lines.height,
+    regionCount: seeds.length,
+    getTilePixels: (tileIndex) => renderTilePixels(map, colors, tileIndex),
+  };
+}
