@@ -10,14 +10,22 @@ import { showToast } from "../components/ui/toast";
 import { checkLayerVisible } from "../canvas/layer-visibility";
 import type { TaskRunner } from "./task-runner";
 
-interface ContentLoaderOptions<Content> {
-  readonly context: ToolContext;
-  readonly runner: TaskRunner;
+export interface ContentKind<Content> {
+  /** Resolves to null when the target has nothing to work on. */
   loadContent(
     tileCache: TileCache,
     target: EditTarget,
     options: TaskOptions,
   ): Promise<Content | null>;
+  /** For content that holds more than its image. */
+  disposeContent?(content: Content): void;
+  /** Replaces the notice that the layer or the selection is empty. */
+  readonly noContentMessage?: string;
+}
+
+interface ContentLoaderOptions<Content> extends ContentKind<Content> {
+  readonly context: ToolContext;
+  readonly runner: TaskRunner;
   /** Receives null while the content of a changed target is loading. */
   onChange(content: Content | null): void;
 }
@@ -51,7 +59,12 @@ export class ContentLoader<Content extends ContentImage> {
     this.content = null;
     options.onChange(null);
     options.context.editor.clearPreview();
-    void options.runner.runTask(() => content.image.dispose());
+    void options.runner.runTask(() => this.disposeContent(content));
+  }
+
+  private disposeContent(content: Content): void {
+    if (this.options.disposeContent) this.options.disposeContent(content);
+    else content.image.dispose();
   }
 
   private updateTarget(): void {
@@ -74,9 +87,10 @@ export class ContentLoader<Content extends ContentImage> {
     if (target !== this.target || !checkLayerVisible(editor)) return;
     const content = await this.options.loadContent(editor.tileCache, target, taskOptions);
     if (target !== this.target) {
-      content?.image.dispose();
+      if (content !== null) this.disposeContent(content);
     } else if (content === null) {
-      showToast({ message: t(target.selection ? "tools.emptySelection" : "tools.emptyLayer") });
+      const emptyMessage = t(target.selection ? "tools.emptySelection" : "tools.emptyLayer");
+      showToast({ message: this.options.noContentMessage ?? emptyMessage });
     } else {
       this.content = content;
       this.options.onChange(content);

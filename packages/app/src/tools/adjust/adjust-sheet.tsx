@@ -1,5 +1,7 @@
+import type { AdjustableContent } from "@filbert/engine/adjustments/adjust-layer";
 import {
   ADJUSTMENT_RANGES,
+  type Adjustments,
   isNeutral,
   NEUTRAL_ADJUSTMENTS,
 } from "@filbert/engine/adjustments/adjustments";
@@ -18,8 +20,10 @@ import { Sheet } from "../../components/ui/sheet";
 import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
 import { ActionButton } from "../controls/action-button";
 import { InlineSlider } from "../controls/inline-slider";
+import type { PreviewSession } from "../preview-session";
 import type { TaskRunner } from "../task-runner";
-import type { AdjustSession } from "./adjust-session";
+
+type AdjustSession = PreviewSession<AdjustableContent, Adjustments>;
 
 const NEUTRAL_SNAP_DISTANCE = 2;
 const SLIDERS = [
@@ -42,7 +46,7 @@ function AdjustProgress({ runner }: { readonly runner: TaskRunner }) {
 
 export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
   const { t } = useTranslation();
-  const { adjustments, isApplying } = useStore(session.store);
+  const { settings: adjustments, isApplying } = useStore(session.store);
   const targetName = useStore(useArtworkEditor().store, ({ revision, activeLayerId, selection }) =>
     selection === null ? getLayer(revision, activeLayerId).name : t("tools.adjust.selection"),
   );
@@ -61,13 +65,13 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
             icon={Contrast}
             caption={t("tools.adjust.invert")}
             isSelected={adjustments.isInverted}
-            onPress={() => session.updateAdjustments({ isInverted: !adjustments.isInverted })}
+            onPress={() => session.updateSettings({ isInverted: !adjustments.isInverted })}
           />
           <ActionButton
             icon={RotateCcw}
             caption={t("common.reset")}
             isDisabled={isNeutral(adjustments)}
-            onPress={() => session.updateAdjustments(NEUTRAL_ADJUSTMENTS)}
+            onPress={() => session.updateSettings(NEUTRAL_ADJUSTMENTS)}
           />
         </View>
       }
@@ -96,7 +100,7 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
             label={t(`tools.adjust.${name}`)}
             value={adjustments[name]}
             onChange={(value) =>
-              session.updateAdjustments({
+              session.updateSettings({
                 [name]: name === "blurRadius" ? value : snapToNeutral(value),
               })
             }

@@ -16,6 +16,8 @@ interface InlineSliderProps {
   readonly exponent?: number;
   readonly value: number;
   readonly onChange: (value: number) => void;
+  /** Called once when a drag or tap ends. */
+  readonly onCommit?: (value: number) => void;
 }
 
 /** An integer slider on one line with its label and value, so that it hides little of the artwork. */
