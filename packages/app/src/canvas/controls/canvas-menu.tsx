@@ -86,6 +86,11 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
       <MenuSection title={t("canvas.menu.create")}>
         <MenuTile icon={ImagePlus} label={t("import.addImage")} {...getActionProps(addImage)} />
         <MenuTile
+          icon={Crop}
+          label={t("canvas.tools.crop")}
+          {...getActionProps(() => controller.selectTool("crop"))}
+        />
+        <MenuTile
           icon={Sparkles}
           label={t("canvas.menu.assist")}
           {...getActionProps(() => openScreen("assist"), "studioAssist")}
