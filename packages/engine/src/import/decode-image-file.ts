@@ -88,14 +88,6 @@ async function readImageFile(
   return { bytes, header };
 }
 
-/** EXIF orientation can swap the stored sides, so only the longer ones are compared. */
-function requiresConversion({ format, width, height }: ImageHeader, maxSize: Size): boolean {
-  return (
-    !SKIA_FORMATS.includes(format) ||
-    Math.max(width, height) > Math.max(maxSize.width, maxSize.height)
-  );
-}
-
 async function decodeToSrgb(
   graphics: Graphics,
   bytes: Uint8Array,
@@ -121,12 +113,15 @@ export async function decodeImageFile(
   task: TaskOptions = {},
 ): Promise<DecodedImage> {
   const { bytes, header } = await readImageFile(file);
+  // EXIF orientation can swap the stored sides, so only the longer ones are compared.
+  const isScaledDown =
+    Math.max(header.width, header.height) > Math.max(maxSize.width, maxSize.height);
+  const requiresConversion = isScaledDown || !SKIA_FORMATS.includes(header.format);
   // A photo is much slower to encode as PNG, and several times larger.
   const outputFormat = header.isOpaquePhoto ? "jpeg" : "png";
   throwIfCanceled(task);
-  const decodableBytes = requiresConversion(header, maxSize)
+  const decodableBytes = requiresConversion
     ? await imageConverter.convertImage(file, { maxSize, outputFormat })
     : bytes;
-  const image = await decodeToSrgb(graphics, decodableBytes, task);
-  return { image, isScaledDown: image.width() * image.height() < header.width * header.height };
+  return { image: await decodeToSrgb(graphics, decodableBytes, task), isScaledDown };
 }
