@@ -17,6 +17,8 @@ export type ToolId =
   | "transform"
   | "adjust"
   | "crop"
+  | "extractLines"
+  | "autoFlat"
   | "eyedropper"
   | "symmetry"
   | "guides";

@@ -7,7 +7,9 @@ import Grid from "lucide-react-native/icons/grid-3x3";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import Move from "lucide-react-native/icons/move";
+import Palette from "lucide-react-native/icons/palette";
 import PictureInPicture from "lucide-react-native/icons/picture-in-picture-2";
+import ScanLine from "lucide-react-native/icons/scan-line";
 import Share from "lucide-react-native/icons/share";
 import Sliders from "lucide-react-native/icons/sliders-horizontal";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -85,6 +87,16 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
       </MenuSection>
       <MenuSection title={t("canvas.menu.create")}>
         <MenuTile icon={ImagePlus} label={t("import.addImage")} {...getActionProps(addImage)} />
+        <MenuTile
+          icon={ScanLine}
+          label={t("lineArt.extract.title")}
+          {...getActionProps(() => controller.selectTool("extractLines"))}
+        />
+        <MenuTile
+          icon={Palette}
+          label={t("lineArt.flats.title")}
+          {...getActionProps(() => controller.selectTool("autoFlat"))}
+        />
         <MenuTile
           icon={Crop}
           label={t("canvas.tools.crop")}

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Brush from "lucide-react-native/icons/brush";
 import Eraser from "lucide-react-native/icons/eraser";
 import Lasso from "lucide-react-native/icons/lasso";
@@ -17,13 +16,13 @@ import type { ToolId } from "../canvas-tool";
 import { isBrushTool, type ToolController } from "../tool-controller";
 import { PalmGuard } from "./palm-guard";
 
-const TOOLBAR_TOOLS: readonly { readonly toolId: ToolId; readonly icon: LucideIcon }[] = [
+const TOOLBAR_TOOLS = [
   { toolId: "paint", icon: Brush },
   { toolId: "smudge", icon: Pointer },
   { toolId: "erase", icon: Eraser },
   { toolId: "fill", icon: PaintBucket },
   { toolId: "lasso", icon: Lasso },
-];
+] as const;
 
 export function Toolbar({ controller }: { readonly controller: ToolController }) {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
 import { createCropTool } from "../../crop/crop-tool";
 import { createGuideTool } from "../../guides/guide-tool";
+import { createExtractTool } from "../../line-art/extract-tool";
+import { createFlatsTool } from "../../line-art/flats-tool";
 import { createAdjustTool } from "../../tools/adjust/adjust-tool";
 import { createFillTool } from "../../tools/fill/fill-tool";
 import { createLassoTool } from "../../tools/lasso/lasso-tool";
@@ -25,6 +27,10 @@ export function createTool(toolId: ToolId, context: ToolContext): CanvasTool {
       return createAdjustTool(context);
     case "crop":
       return createCropTool(context);
+    case "extractLines":
+      return createExtractTool(context);
+    case "autoFlat":
+      return createFlatsTool(context);
     case "eyedropper":
       return createEyedropperTool(context);
     case "symmetry":
