@@ -50,6 +50,16 @@ test("applying the whole canvas adds no undo step", async () => {
   expect(editor.store.getState().history).toBe(history);
 });
 
+test("applying twice shifts the canvas once", async () => {
+  const { editor, session } = await startCrop();
+  session.setRect({ x: 10, y: 20, width: 128, height: 128 });
+
+  void session.applyCrop();
+  await session.applyCrop();
+
+  expect(readLayerPixel(editor, 0, 0)).toEqual(RED);
+});
+
 test("a canceled crop stays pending in the tool", async () => {
   const { session, exitTool } = await startCrop();
 

@@ -68,6 +68,7 @@ export class CropSession {
       const { rect } = this.store.getState();
       if (this.pendingEditStore.getState()) {
         await editCanvas(this.context.editor, { kind: "crop", rect }, options);
+        this.resetRect();
       }
       this.context.exitTool();
     });

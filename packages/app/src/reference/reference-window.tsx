@@ -6,8 +6,11 @@ import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ViewStyle } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { useToolController } from "../canvas/artwork-editor-context";
@@ -16,10 +19,16 @@ import { Icon } from "../components/ui/icon";
 import { IconButton } from "../components/ui/icon-button";
 import { ContentView } from "./content-view";
 import { FloatingMagnifier } from "./floating-magnifier";
+import { FrameHandle } from "./frame-handle";
 import { useReferenceContent } from "./reference-content";
 import { closeReference, type ReferenceSource, useReferenceStore } from "./reference-store";
-import { useWindowFrame } from "./use-window-frame";
-import { HEADER_HEIGHT_PT } from "./window-frame";
+import {
+  constrainFrame,
+  getInitialFrame,
+  HEADER_HEIGHT_PT,
+  moveFrame,
+  resizeFrame,
+} from "./window-frame";
 
 const FRAME_STYLE: ViewStyle = { position: "absolute" };
 
@@ -40,7 +49,11 @@ function OpenWindow({ source, bounds }: OpenWindowProps) {
   const { t } = useTranslation();
   const controller = useToolController();
   const content = useReferenceContent(source);
-  const { frame, moveGesture, resizeGesture } = useWindowFrame(bounds);
+  // A sheet can narrow `bounds`, and the window returns to this frame when the sheet closes.
+  const preferredFrame = useSharedValue(
+    useReferenceStore.getState().frame ?? getInitialFrame(bounds),
+  );
+  const frame = useDerivedValue(() => constrainFrame(preferredFrame.get(), bounds));
   const frameStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = frame.get();
     return { left: x, top: y, width, height };
@@ -51,11 +64,15 @@ function OpenWindow({ source, bounds }: OpenWindowProps) {
       <Animated.View style={[FRAME_STYLE, frameStyle]}>
         <PalmGuard style={styles.window}>
           <View style={styles.header}>
-            <GestureDetector gesture={moveGesture}>
-              <View testID="reference-move" collapsable={false} style={styles.moveHandle}>
-                <Icon icon={Grip} tone="muted" />
-              </View>
-            </GestureDetector>
+            <FrameHandle
+              label={t("reference.move")}
+              preferredFrame={preferredFrame}
+              bounds={bounds}
+              dragFrame={moveFrame}
+              style={styles.moveHandle}
+            >
+              <Icon icon={Grip} tone="muted" />
+            </FrameHandle>
             <IconButton
               icon={Ellipsis}
               label={t("reference.change")}
@@ -65,13 +82,17 @@ function OpenWindow({ source, bounds }: OpenWindowProps) {
           </View>
           {content && <ContentView content={content} frame={frame} />}
           <View style={styles.corner}>
-            <GestureDetector gesture={resizeGesture}>
-              <View testID="reference-resize" collapsable={false} style={styles.resizeHandle}>
-                <View style={styles.resizeBadge}>
-                  <Icon icon={MoveDiagonal} size={12} />
-                </View>
+            <FrameHandle
+              label={t("reference.resize")}
+              preferredFrame={preferredFrame}
+              bounds={bounds}
+              dragFrame={resizeFrame}
+              style={styles.resizeHandle}
+            >
+              <View style={styles.resizeBadge}>
+                <Icon icon={MoveDiagonal} size={12} />
               </View>
-            </GestureDetector>
+            </FrameHandle>
           </View>
         </PalmGuard>
       </Animated.View>

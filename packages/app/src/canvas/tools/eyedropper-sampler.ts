@@ -11,7 +11,7 @@ import { recordMagnifier } from "./magnifier";
 import type { ColorSample } from "./sample-color";
 
 /** A position in the sampled pixels. */
-export interface SamplerPointer extends Point {
+interface SamplerPointer extends Point {
   readonly screenPoint: Point;
 }
 
