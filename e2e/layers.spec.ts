@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import {
+  BLACK,
   createCanvas,
   drawStroke,
   expectPixel,
@@ -22,7 +23,6 @@ import { dragPointer, sendPointer } from "./support/pointer";
 import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
 
 const FINGER = { kind: "finger" } as const;
-const BLACK = [0, 0, 0];
 const CENTER = { x: 256, y: 256 };
 
 async function addLayers(page: Page, layerCount: number) {
@@ -32,6 +32,10 @@ async function addLayers(page: Page, layerCount: number) {
 async function getRestingBox(locator: Locator) {
   await locator.click({ trial: true });
   return (await locator.boundingBox())!;
+}
+
+async function getHandleY(page: Page, layerName: string) {
+  return (await page.getByTestId(`drag-handle-${layerName}`).boundingBox())!.y;
 }
 
 test("a free artist's fourth layer opens the Paywall and is not added", async ({ page }) => {
@@ -122,16 +126,22 @@ test("dragging a row reorders the layers", async ({ page }) => {
   await createCanvas(page);
   await openLayers(page);
   await addLayers(page, 2);
-  const { x, y, width, height } = await getRestingBox(page.getByTestId("drag-handle-Layer 1"));
-  const topHandle = page.getByTestId("drag-handle-Layer 3");
-  const topY = y - 2 * height;
+  const {
+    x,
+    y: topY,
+    width,
+    height,
+  } = await getRestingBox(page.getByTestId("drag-handle-Layer 3"));
+  const y = topY + 2 * height;
+  // The rows move down only after the added one has been measured.
+  await expect.poll(() => getHandleY(page, "Layer 1")).toBeCloseTo(y, 0);
   const points = Array.from({ length: 25 }, (_, index) => ({
     x: x + width / 2,
     y: y + height / 2 - (index * height) / 10,
   }));
 
   await dragPointer(page, points, FINGER);
-  await expect.poll(async () => (await topHandle.boundingBox())!.y).toBeGreaterThan(topY + 1);
+  await expect.poll(() => getHandleY(page, "Layer 3")).toBeGreaterThan(topY + 1);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
   await closeLayers(page);
   await openLayers(page);
