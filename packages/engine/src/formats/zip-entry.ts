@@ -10,7 +10,7 @@ const DEFLATED_METHOD = 8;
 /** Deflate expands at most 1032 times, so one chunk allocates at most about 16 MiB. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 
-function computeCrc(bytes: Uint8Array): number {
+export function computeCrc(bytes: Uint8Array): number {
   // This stream is the only way that fflate exposes its CRC-32.
   const stream = new ZipPassThrough("");
   stream.ondata = () => {};

@@ -1,11 +1,14 @@
 import type { BlendMode, Layer as PsdLayer, Psd } from "ag-psd";
 
 import { isBlendModeSupported } from "./blend-modes";
+import { getColorProfile } from "./color-profile";
+import { getSourceContent, hasMissingPixels, hasSoftOutline } from "./layer-content";
 import { getMasks, getPaintedMaskData, MAX_FEATHER_PX } from "./masks";
 import { COLOR_MODES } from "./psd-header";
 
 /** What an import can change, in the order of how much each matters to the artist. */
 export const CHANGE_KINDS = [
+  "unreadableLayers",
   "scaledDown",
   "layerLimit",
   "adjustment",
@@ -20,7 +23,8 @@ export const CHANGE_KINDS = [
   "colorMode",
   "colorProfile",
   "bitDepth",
-  "wideFeather",
+  "softMask",
+  "gradient",
   "text",
   "smartObject",
   "shape",
@@ -91,12 +95,18 @@ function extendsPastCanvas({ left = 0, top = 0, right = 0, bottom = 0 }: PsdLaye
 /** Returns the changes that a layer or a group needs wherever it is in the stack. */
 export function detectLayerChanges(layer: PsdLayer, psd: Psd): ChangeKind[] {
   const masks = getMasks(layer);
+  const content = getSourceContent(layer);
+  const isStoredShape = layer.vectorFill !== undefined && content.kind === "raster";
   return selectKinds({
     effects: hasEffects(layer),
     blendMode: !isBlendModeSupported(layer.blendMode),
     blendingOptions: hasBlendingOptions(layer),
     artboard: layer.artboard !== undefined,
-    wideFeather: masks.some(({ featherPx }) => featherPx > MAX_FEATHER_PX),
+    missingPixels: hasMissingPixels(layer),
+    gradient: content.kind === "gradient",
+    softMask:
+      (isStoredShape && hasSoftOutline(layer)) ||
+      masks.some(({ featherPx }) => featherPx > MAX_FEATHER_PX),
     text: layer.text !== undefined,
     smartObject: layer.placedLayer !== undefined,
     shape: layer.vectorFill !== undefined,
@@ -107,12 +117,6 @@ export function detectLayerChanges(layer: PsdLayer, psd: Psd): ChangeKind[] {
   });
 }
 
-/** Looks for the name in the profile's description, which is ASCII or UTF-16. */
-function isSrgbProfile(profile: Uint8Array): boolean {
-  const characters = Array.from(profile, (byte) => (byte === 0 ? "" : String.fromCharCode(byte)));
-  return characters.join("").includes("sRGB");
-}
-
 /** Saved selections and spot colors are named, and so is the composite's transparency. */
 function hasExtraChannels({ imageResources, rawCompositeDataInfo }: Psd): boolean {
   const namedCount = imageResources?.alphaChannelNames?.length ?? 0;
@@ -120,11 +124,9 @@ function hasExtraChannels({ imageResources, rawCompositeDataInfo }: Psd): boolea
 }
 
 export function detectDocumentChanges(psd: Psd): ChangeKind[] {
-  const isRgb = psd.colorMode === COLOR_MODES.rgb;
-  const profile = psd.imageResources?.iccProfile;
   return selectKinds({
-    colorMode: !isRgb,
-    colorProfile: isRgb && profile !== undefined && !isSrgbProfile(profile),
+    colorMode: psd.colorMode !== COLOR_MODES.rgb,
+    colorProfile: getColorProfile(psd) !== null,
     bitDepth: (psd.bitsPerChannel ?? 8) > 8,
     extraChannels: hasExtraChannels(psd),
   });

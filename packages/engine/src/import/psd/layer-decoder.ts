@@ -2,15 +2,16 @@ import { createLayer, type Layer } from "../../artwork/revision";
 import { compositeTile } from "../../compositor/composite-layers";
 import type { Rect } from "../../geometry/rect";
 import { clipCanvas } from "../../graphics/drawing";
-import { createBitmapSource, createColorSource } from "../../paint/tile-sources";
+import { createBitmapSource } from "../../paint/tile-sources";
 import { getSubtaskOptions, type TaskOptions, yieldToEventLoop } from "../../tasks/task";
 import { buildBitmapInSlices } from "../../tiles/build-bitmap";
 import type { Bitmap } from "../../tiles/tile";
 import type { TileCache } from "../../tiles/tile-cache";
 import { getTileIndexes, getTileRect } from "../../tiles/tile-grid";
 import type { TileSource } from "../../tiles/tile-source";
+import { createFillPainter } from "./fills";
 import { createMaskPainter } from "./masks";
-import type { PsdPlacement } from "./plan-import";
+import type { PsdImportPlan } from "./plan-import";
 import type { PlannedGroup, PlannedLayer } from "./planned-layer";
 import { type Painter, RasterPainter } from "./raster-painter";
 
@@ -21,11 +22,11 @@ export class LayerDecoder {
 
   constructor(
     private readonly tileCache: TileCache,
-    private readonly placement: PsdPlacement,
+    private readonly plan: PsdImportPlan,
     private readonly createId: () => string,
   ) {
-    this.scaleX = placement.imageRect.width / placement.documentSize.width;
-    this.scaleY = placement.imageRect.height / placement.documentSize.height;
+    this.scaleX = plan.imageRect.width / plan.documentSize.width;
+    this.scaleY = plan.imageRect.height / plan.documentSize.height;
   }
 
   async decodeLayers(plannedLayers: readonly PlannedLayer[], task: TaskOptions): Promise<Layer[]> {
@@ -40,40 +41,45 @@ export class LayerDecoder {
     return layers;
   }
 
-  private async decodeBitmap(layer: PlannedLayer, task: TaskOptions): Promise<Bitmap> {
-    const { canvasSize } = this.placement;
-    const { content } = layer;
-    switch (content.kind) {
-      case "empty":
-        return new Map();
-      case "raster": {
-        const tileIndexes = getTileIndexes(canvasSize, this.mapToArtwork(content.raster.rect));
-        return this.paintLayer(layer, { tileIndexes: new Set(tileIndexes), drawTile() {} }, task);
-      }
-      case "color": {
-        const channels = [content.color.r, content.color.g, content.color.b].map(Math.round);
-        const source = createColorSource(this.tileCache, canvasSize, `rgb(${channels.join()})`);
-        return this.paintLayer(layer, source, task);
-      }
-      case "merged": {
+  private async decodeBitmap({ content, masks }: PlannedLayer, task: TaskOptions): Promise<Bitmap> {
+    const { graphics } = this.tileCache;
+    const { canvasSize, documentSize, colorProfile } = this.plan;
+    const scale = Math.min(this.scaleX, this.scaleY);
+    if (content.kind === "empty") return new Map();
+    const painters: Painter[] = [];
+    try {
+      for (const mask of masks)
+        painters.push(createMaskPainter(graphics, mask, scale, documentSize));
+      if (content.kind === "merged") {
         const bitmap = await this.mergeGroups(content.groups, task);
-        if (layer.masks.length === 0) return bitmap;
+        if (masks.length === 0) return bitmap;
         const source = createBitmapSource(this.tileCache, canvasSize, bitmap);
-        return this.paintLayer(layer, source, { signal: task.signal });
+        return await this.paintTiles(source, painters, { signal: task.signal });
       }
+      const isRaster = content.kind === "raster";
+      painters.unshift(
+        isRaster
+          ? new RasterPainter(graphics, content.raster, scale, colorProfile)
+          : createFillPainter(graphics, content, documentSize),
+      );
+      const bounds = isRaster ? this.mapToArtwork(content.raster.rect) : this.plan.imageRect;
+      const blankSource = {
+        tileIndexes: new Set(getTileIndexes(canvasSize, bounds)),
+        drawTile() {},
+      };
+      return await this.paintTiles(blankSource, painters, task);
+    } finally {
+      for (const painter of painters) painter.dispose?.();
     }
   }
 
-  /** Draws `backdrop`, then the layer's raster if it has one, and applies the layer's masks. */
-  private async paintLayer(
-    { content, masks }: PlannedLayer,
+  /** Runs `painters` in order over each tile of `backdrop`. */
+  private paintTiles(
     backdrop: TileSource,
+    painters: readonly Painter[],
     task: TaskOptions,
   ): Promise<Bitmap> {
-    const { graphics } = this.tileCache;
-    const { canvasSize, imageRect } = this.placement;
-    const scale = Math.min(this.scaleX, this.scaleY);
-    const painters: Painter[] = [];
+    const { canvasSize, imageRect } = this.plan;
     const source: TileSource = {
       // In row order, each band of a raster is decoded once.
       tileIndexes: new Set([...backdrop.tileIndexes].sort((first, second) => first - second)),
@@ -86,20 +92,12 @@ export class LayerDecoder {
         for (const painter of painters) painter.drawRect(canvas, rect);
       },
     };
-    try {
-      if (content.kind === "raster") {
-        painters.push(new RasterPainter(graphics, content.raster, scale));
-      }
-      for (const mask of masks) painters.push(createMaskPainter(graphics, mask, scale));
-      return await buildBitmapInSlices(this.tileCache, canvasSize, source, task);
-    } finally {
-      for (const painter of painters) painter.dispose?.();
-    }
+    return buildBitmapInSlices(this.tileCache, canvasSize, source, task);
   }
 
   /** Blends one clipping group at a time into the result, so that only that group is decoded. */
   private async mergeGroups(groups: readonly PlannedGroup[], task: TaskOptions): Promise<Bitmap> {
-    const { canvasSize } = this.placement;
+    const { canvasSize } = this.plan;
     const visibleGroups = groups
       .filter(([base]) => base.visible)
       .map((group) => group.filter(({ visible }) => visible));
@@ -123,7 +121,7 @@ export class LayerDecoder {
   }
 
   private mapToArtwork({ x, y, width, height }: Rect): Rect {
-    const { imageRect } = this.placement;
+    const { imageRect } = this.plan;
     return {
       x: imageRect.x + x * this.scaleX,
       y: imageRect.y + y * this.scaleY,
@@ -133,7 +131,7 @@ export class LayerDecoder {
   }
 
   private mapToDocument({ x, y, width, height }: Rect): Rect {
-    const { imageRect } = this.placement;
+    const { imageRect } = this.plan;
     return {
       x: (x - imageRect.x) / this.scaleX,
       y: (y - imageRect.y) / this.scaleY,

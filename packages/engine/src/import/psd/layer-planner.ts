@@ -2,6 +2,7 @@ import type { Layer as PsdLayer, Psd } from "ag-psd";
 
 import { getClosestBlendMode } from "./blend-modes";
 import { type ChangeLog, detectLayerChanges } from "./changes";
+import { getSourceContent } from "./layer-content";
 import { getMasks } from "./masks";
 import {
   createPlannedLayer,
@@ -9,7 +10,6 @@ import {
   type PlannedGroup,
   type PlannedLayer,
 } from "./planned-layer";
-import { getLayerRaster } from "./rasters";
 
 type PsdClippingGroup = [base: PsdLayer, ...clippedLayers: PsdLayer[]];
 
@@ -100,7 +100,7 @@ export class LayerPlanner {
       this.changeLog.addChange(kind, layer.name);
     }
     if (source.children !== undefined) return this.planFolder(source, layer, isSingleLayer);
-    return [[{ ...layer, content: this.planContent(source, layer.name) }]];
+    return [[{ ...layer, content: getSourceContent(source) }]];
   }
 
   /** Keeps a folder's layers apart, unless only merging them keeps the picture. */
@@ -144,16 +144,5 @@ export class LayerPlanner {
       reference: source.id === this.options.referenceLayerId,
       masks: getMasks(source),
     };
-  }
-
-  private planContent(source: PsdLayer, name: string): LayerContent {
-    const raster = getLayerRaster(source);
-    if (raster !== null) return { kind: "raster", raster };
-    const { vectorFill, vectorStroke, text, placedLayer } = source;
-    const color = vectorFill?.type === "color" && "r" in vectorFill.color ? vectorFill.color : null;
-    const isComplete = color ? !vectorStroke?.strokeEnabled : !(vectorFill ?? text ?? placedLayer);
-    if (!isComplete) this.changeLog.addChange("missingPixels", name);
-    const isFilled = color !== null && vectorStroke?.fillEnabled !== false;
-    return isFilled ? { kind: "color", color } : { kind: "empty" };
   }
 }

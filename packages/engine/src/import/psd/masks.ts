@@ -5,10 +5,13 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 import type { Layer as PsdLayer, LayerMaskData, LayerVectorMask } from "ag-psd";
 
-import { createPaint } from "../../graphics/drawing";
+import { areSizesEqual, type Size, unionRects } from "../../geometry/rect";
+import { clipCanvas, createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
+import { getCanvasRect } from "../../tiles/tile-grid";
+import { getSourceContent } from "./layer-content";
 import { type Painter, RasterPainter } from "./raster-painter";
-import { getLayerRaster, getMaskRaster, type Raster } from "./rasters";
+import { getMaskRaster, type Raster } from "./rasters";
 import { drawVectorMask } from "./vector-mask";
 
 /** The cost of blurring one tile grows with the square of the feather. */
@@ -34,11 +37,14 @@ export function getPaintedMaskData({ mask, realMask }: PsdLayer): LayerMaskData 
 function getPaintedMask(layer: PsdLayer): Mask | null {
   const maskData = getPaintedMaskData(layer);
   if (maskData === undefined || maskData.disabled) return null;
+  const defaultCoverage = (maskData.defaultColor ?? 0) / 255;
+  const raster = getMaskRaster(layer);
+  if (raster === null && defaultCoverage === 1) return null;
   return {
     density: layer.mask?.userMaskDensity ?? 1,
     featherPx: layer.mask?.userMaskFeather ?? 0,
-    defaultCoverage: (maskData.defaultColor ?? 0) / 255,
-    raster: getMaskRaster(layer),
+    defaultCoverage,
+    raster,
     outline: null,
   };
 }
@@ -46,7 +52,7 @@ function getPaintedMask(layer: PsdLayer): Mask | null {
 function getVectorMask(layer: PsdLayer): Mask | null {
   if (layer.vectorMask === undefined || layer.vectorMask.disable) return null;
   // The stored pixels of a shape already have its outline, and its stroke extends past that.
-  if (layer.vectorFill !== undefined && getLayerRaster(layer) !== null) return null;
+  if (layer.vectorFill !== undefined && getSourceContent(layer).kind === "raster") return null;
   return {
     density: layer.mask?.vectorMaskDensity ?? 1,
     featherPx: layer.mask?.vectorMaskFeather ?? 0,
@@ -67,26 +73,41 @@ function createMaskPaint(graphics: Graphics, density: number, sigma: number): Sk
   const colorRows = Array.from({ length: 15 }, () => 0);
   const alphaRow = [density, 0, 0, 0, 1 - density];
   const colorFilter = graphics.skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow]);
-  paint.setColorFilter(colorFilter);
-  colorFilter.dispose();
-  if (sigma > 0) {
-    const blurFilter = graphics.skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp);
-    paint.setImageFilter(blurFilter);
+  if (sigma === 0) {
+    paint.setColorFilter(colorFilter);
+  } else {
+    const blurFilter = graphics.skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal);
+    const imageFilter = graphics.skia.ImageFilter.MakeColorFilter(colorFilter, blurFilter);
+    paint.setImageFilter(imageFilter);
+    imageFilter.dispose();
     blurFilter.dispose();
   }
+  colorFilter.dispose();
   return paint;
 }
 
 /** Returns a painter that erases what `mask` hides. */
-export function createMaskPainter(graphics: Graphics, mask: Mask, scale: number): Painter {
+export function createMaskPainter(
+  graphics: Graphics,
+  mask: Mask,
+  scale: number,
+  documentSize: Size,
+): Painter {
   const rasterPainter = mask.raster && new RasterPainter(graphics, mask.raster, scale);
   const sigma = Math.min(mask.featherPx, MAX_FEATHER_PX);
   const margin = Math.ceil(BLUR_EXTENT * sigma);
   const paint = createMaskPaint(graphics, mask.density, sigma);
+  const documentRect = getCanvasRect(documentSize);
+  const rasterRect = mask.raster?.rect;
+  const coversDocument =
+    rasterRect && areSizesEqual(rasterRect, unionRects(rasterRect, documentRect));
   const gray = mask.defaultCoverage;
   return {
     drawRect(canvas, { x, y, width, height }) {
       canvas.saveLayer(paint);
+      // The default coverage must not bleed in from outside the document. The color filter
+      // unpremultiplies, so what stays transparent has no weight in the blur.
+      if (coversDocument) clipCanvas(canvas, rasterRect);
       canvas.drawColor(Float32Array.of(gray, gray, gray, 1));
       if (mask.outline) drawVectorMask(graphics, canvas, mask.outline);
       rasterPainter?.drawRect(canvas, {

@@ -6,10 +6,12 @@ import { parsePsdMetadata } from "../../formats/psd-metadata";
 import { areSizesEqual, type Rect, type Size } from "../../geometry/rect";
 import { getImportLayout } from "../import-layout";
 import { ChangeLog, detectDocumentChanges, detectLayerChanges, type PsdChange } from "./changes";
+import { getColorProfile } from "./color-profile";
 import { LayerPlanner } from "./layer-planner";
 import { createPlannedLayer, type PlannedGroup, type PlannedLayer } from "./planned-layer";
 import { PsdError } from "./psd-error";
 import { getCompositeRaster } from "./rasters";
+import type { PsdDocument } from "./read-psd";
 
 interface PlanOptions {
   readonly maxLayerCount: number;
@@ -18,16 +20,14 @@ interface PlanOptions {
   readonly layerNames: Readonly<Record<"unnamed" | "merged" | "flattened", string>>;
 }
 
-/** Where a PSD's pixels go in the artwork. */
-export interface PsdPlacement {
+/** The two ways to import a PSD, worked out without decoding any pixels. */
+export interface PsdImportPlan {
   readonly documentSize: Size;
   readonly canvasSize: Size;
   /** The document's area in artwork coordinates. */
   readonly imageRect: Rect;
-}
-
-/** The two ways to import a PSD, worked out without decoding any pixels. */
-export interface PsdImportPlan extends PsdPlacement {
+  /** Null when the document's colors are already sRGB. */
+  readonly colorProfile: Uint8Array | null;
   readonly background: Background;
   readonly layers: readonly PlannedLayer[];
   /** How `layers` differ from the file. Those of the whole document also apply when flattened. */
@@ -35,7 +35,7 @@ export interface PsdImportPlan extends PsdPlacement {
   readonly flattenedLayer: PlannedLayer;
   /** Whether `flattenedLayer` is the picture that the file's editor stored, or merges `layers`. */
   readonly hasComposite: boolean;
-  /** False when the file is only a flattened picture, which is then also in `layers`. */
+  /** False when only the flattened picture can be imported, which is then also in `layers`. */
   readonly hasLayers: boolean;
 }
 
@@ -80,7 +80,7 @@ function getBackground(psd: Psd): Background {
   return hasUneditedBackground(psd) ? "white" : "transparent";
 }
 
-export function planPsdImport(psd: Psd, options: PlanOptions): PsdImportPlan {
+export function planPsdImport(psd: PsdDocument, options: PlanOptions): PsdImportPlan {
   const raster = getCompositeRaster(psd);
   if (raster === null && !psd.children?.length) {
     throw new PsdError("damaged", "document has neither layers nor a readable composite");
@@ -90,6 +90,7 @@ export function planPsdImport(psd: Psd, options: PlanOptions): PsdImportPlan {
   const { canvasSize, imageRect } = getImportLayout(documentSize, options.maxCanvasSidePx);
   if (!areSizesEqual(imageRect, documentSize)) changeLog.addChange("scaledDown");
   if (!areSizesEqual(imageRect, canvasSize)) changeLog.addChange("padded");
+  if (psd.hasUnreadableLayers) changeLog.addChange("unreadableLayers");
   for (const kind of detectDocumentChanges(psd)) changeLog.addChange(kind);
 
   const groups = planGroups(psd, changeLog, options);
@@ -97,15 +98,22 @@ export function planPsdImport(psd: Psd, options: PlanOptions): PsdImportPlan {
     options.layerNames.flattened,
     raster === null ? { kind: "merged", groups } : { kind: "raster", raster },
   );
+  const layers = groups.flat();
+  const changes = changeLog.listChanges();
+  const isAllMissing =
+    changes.some(({ kind }) => kind === "missingPixels") &&
+    layers.every(({ content }) => content.kind === "empty");
+  const hasLayers = layers.length > 0 && !isAllMissing;
   return {
     documentSize,
     canvasSize,
     imageRect,
+    colorProfile: getColorProfile(psd),
     background: getBackground(psd),
-    layers: groups.length > 0 ? groups.flat() : [flattenedLayer],
-    changes: changeLog.listChanges(),
+    layers: hasLayers ? layers : [flattenedLayer],
+    changes,
     flattenedLayer,
     hasComposite: raster !== null,
-    hasLayers: groups.length > 0,
+    hasLayers,
   };
 }

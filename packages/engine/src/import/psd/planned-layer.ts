@@ -1,13 +1,9 @@
-import type { RGB } from "ag-psd";
-
 import { createLayer, type Layer } from "../../artwork/revision";
+import type { SourceContent } from "./layer-content";
 import type { Mask } from "./masks";
-import type { Raster } from "./rasters";
 
 export type LayerContent =
-  | { readonly kind: "empty" }
-  | { readonly kind: "raster"; readonly raster: Raster }
-  | { readonly kind: "color"; readonly color: RGB }
+  | SourceContent
   | { readonly kind: "merged"; readonly groups: readonly PlannedGroup[] };
 
 /** A layer of the imported artwork, before its pixels are decoded. */

@@ -24,6 +24,13 @@ interface PsdHeader extends Size {
   readonly colorMode: number;
 }
 
+export interface LayerSection {
+  readonly startOffset: number;
+  readonly endOffset: number;
+  /** The size in bytes of the section's length fields. */
+  readonly lengthSize: number;
+}
+
 function hasPsdSignature(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(0, SIGNATURE.length)) === SIGNATURE;
 }
@@ -71,10 +78,11 @@ async function skipSection(file: ByteSource, offset: number, lengthSize: 4 | 8):
 }
 
 /** Returns the offset at which the composite, the last section of a PSD, should end. */
-async function readEndOffset(file: ByteSource, header: PsdHeader): Promise<number> {
-  const resourcesOffset = await skipSection(file, HEADER_BYTE_COUNT, 4);
-  const layersOffset = await skipSection(file, resourcesOffset, 4);
-  const compositeOffset = await skipSection(file, layersOffset, header.isLarge ? 8 : 4);
+async function readEndOffset(
+  file: ByteSource,
+  header: PsdHeader,
+  compositeOffset: number,
+): Promise<number> {
   const compressionField = await readRange(file, compositeOffset, COMPRESSION_FIELD_SIZE);
   const compression = createDataView(compressionField).getUint16(0);
   const dataOffset = compositeOffset + COMPRESSION_FIELD_SIZE;
@@ -88,12 +96,20 @@ async function readEndOffset(file: ByteSource, header: PsdHeader): Promise<numbe
   return dataOffset + (getRowOffsets(rowLengths, layout).at(-1) ?? 0);
 }
 
-/** Rejects with PsdError when `file` is truncated, over a limit or in an unsupported color mode. */
-export async function validatePsdFile(file: ByteSource): Promise<void> {
+/**
+ * Returns where the file's layers are. Rejects with PsdError when it is truncated, over a limit or
+ * in an unsupported color mode.
+ */
+export async function validatePsdFile(file: ByteSource): Promise<LayerSection> {
   if (file.byteCount > MAX_PSD_BYTE_COUNT) {
     throw new PsdError("fileTooLarge", `byteCount ${file.byteCount} exceeds ${MAX_PSD_BYTE_COUNT}`);
   }
   const header = await readHeader(file);
   validateHeader(header);
-  assertByteCount(file, await readEndOffset(file, header));
+  const resourcesOffset = await skipSection(file, HEADER_BYTE_COUNT, 4);
+  const startOffset = await skipSection(file, resourcesOffset, 4);
+  const lengthSize = header.isLarge ? 8 : 4;
+  const endOffset = await skipSection(file, startOffset, lengthSize);
+  assertByteCount(file, await readEndOffset(file, header, endOffset));
+  return { startOffset, endOffset, lengthSize };
 }

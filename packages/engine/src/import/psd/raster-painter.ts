@@ -10,6 +10,7 @@ import { getReductionFactor, reduceImage } from "../../graphics/downscale";
 import { copyImage, drawImage } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
+import { convertFromProfile } from "./color-profile";
 import { runDecoder } from "./psd-error";
 import type { Raster, RowDecoder } from "./rasters";
 import type { RowRange } from "./row-slicer";
@@ -54,6 +55,7 @@ export class RasterPainter implements Painter {
     private readonly graphics: Graphics,
     private readonly raster: Raster,
     private readonly scale: number,
+    private readonly colorProfile: Uint8Array | null = null,
   ) {
     this.decodeRows = runDecoder(raster.createDecoder);
     this.reductionFactor = getReductionFactor(scale);
@@ -92,7 +94,9 @@ export class RasterPainter implements Painter {
     const { graphics } = this;
     const size = { width: this.raster.rect.width, height: range.end - range.start };
     const pixels = runDecoder(() => this.decodeRows(range));
-    const image = createUnpremultipliedImage(graphics, pixels, size);
+    const image = this.colorProfile
+      ? convertFromProfile(graphics, pixels, size, this.colorProfile)
+      : createUnpremultipliedImage(graphics, pixels, size);
     if (this.scale === 1) return image;
     return reduceImage(graphics, premultiplyImage(graphics, image, size), this.reductionFactor);
   }

@@ -45,7 +45,7 @@ export function getBoundsRect({ left = 0, top = 0, right = 0, bottom = 0 }: Boun
 }
 
 /** The sRGB transfer function. */
-function encodeGamma(value: number): number {
+export function encodeGamma(value: number): number {
   return value <= 0.0031308 ? 12.92 * value : 1.055 * value ** (1 / 2.4) - 0.055;
 }
 
@@ -108,12 +108,16 @@ export function getMaskRaster({ mask, realMask, rawData }: PsdLayer): Raster | n
   );
 }
 
+/** Without "Maximize compatibility", Photoshop stores a blank picture beside the layers. */
+export function hasBlankComposite({ imageResources }: Psd): boolean {
+  return imageResources?.versionInfo?.hasRealMergedData === false;
+}
+
 /** Returns the flattened picture that the file's editor stored, or null when there is none. */
 export function getCompositeRaster(psd: Psd): Raster | null {
   const { width, height, channels: channelCount = 0, bitsPerChannel = 8, rawCompositeData } = psd;
-  // Without "Maximize compatibility", Photoshop stores a blank picture beside the layers.
-  const isBlank = psd.imageResources?.versionInfo?.hasRealMergedData === false;
-  if (rawCompositeData === undefined || (isBlank && psd.children?.length)) return null;
+  if (rawCompositeData === undefined || (hasBlankComposite(psd) && psd.children?.length))
+    return null;
   const compressionField = rawCompositeData.subarray(0, 2);
   const data = rawCompositeData.subarray(compressionField.length);
   const compression = createDataView(compressionField).getUint16(0);

@@ -1,10 +1,10 @@
 import { type Layer as PsdLayer, type Psd, readPsd } from "ag-psd";
 
-import type { ByteSource } from "../../formats/bytes";
+import { type ByteSource, concatenateBytes, createDataView } from "../../formats/bytes";
 import { createCheckpoint, type TaskOptions } from "../../tasks/task";
 import { PsdError, runDecoder } from "./psd-error";
-import { MAX_PSD_SIDE, validatePsdFile } from "./psd-header";
-import { getBoundsRect } from "./rasters";
+import { type LayerSection, MAX_PSD_SIDE, validatePsdFile } from "./psd-header";
+import { getBoundsRect, hasBlankComposite } from "./rasters";
 
 /** Android copies each read through the Java heap, which is smaller than the largest file. */
 const CHUNK_BYTE_COUNT = 4 * 2 ** 20;
@@ -13,6 +13,10 @@ const MAX_PARSER_BYTE_COUNT = 256 * 2 ** 20;
 /** A layer can extend past the canvas, so it has limits of its own. */
 const MAX_LAYER_SIDE = 30_000;
 const MAX_LAYER_PIXEL_COUNT = 2 * MAX_PSD_SIDE ** 2;
+
+export interface PsdDocument extends Psd {
+  readonly hasUnreadableLayers: boolean;
+}
 
 async function readAllBytes(file: ByteSource, task: TaskOptions): Promise<Uint8Array> {
   const passCheckpoint = createCheckpoint(task);
@@ -35,18 +39,48 @@ function validateLayerSizes(layer: PsdLayer): void {
   layer.children?.forEach(validateLayerSizes);
 }
 
-/** Returns the document with its pixels still compressed. Rejects with PsdError. */
-export async function readPsdDocument(file: ByteSource, task: TaskOptions = {}): Promise<Psd> {
-  await validatePsdFile(file);
-  const bytes = await readAllBytes(file, task);
-  const psd = runDecoder(() =>
-    readPsd(bytes, {
-      useRawData: true,
-      skipLinkedFilesData: true,
-      imageResourcesWhitelist: ["iccProfile", "versionInfo", "xmpMetadata"],
-      totalMemoryLimit: MAX_PARSER_BYTE_COUNT,
-    }),
+function parsePsd(bytes: Uint8Array): Psd {
+  return readPsd(bytes, {
+    useRawData: true,
+    skipLinkedFilesData: true,
+    imageResourcesWhitelist: ["iccProfile", "versionInfo", "xmpMetadata"],
+    totalMemoryLimit: MAX_PARSER_BYTE_COUNT,
+  });
+}
+
+function parseWithoutLayers(bytes: Uint8Array, section: LayerSection): Psd {
+  const { startOffset, endOffset, lengthSize } = section;
+  const emptySection = new Uint8Array(lengthSize);
+  const psd = parsePsd(
+    concatenateBytes([bytes.subarray(0, startOffset), emptySection, bytes.subarray(endOffset)]),
   );
+  // The layer count follows two length fields, and is negative when the composite has alpha.
+  const globalAlpha = createDataView(bytes).getInt16(startOffset + 2 * lengthSize) < 0;
+  return {
+    ...psd,
+    rawCompositeDataInfo: { large: false, ...psd.rawCompositeDataInfo, globalAlpha },
+  };
+}
+
+/** ag-psd rejects a whole file for one layer setting that it does not know. The composite remains. */
+function parseDocument(bytes: Uint8Array, layerSection: LayerSection): PsdDocument {
+  try {
+    return { ...parsePsd(bytes), hasUnreadableLayers: false };
+  } catch (error) {
+    const psd = parseWithoutLayers(bytes, layerSection);
+    if (hasBlankComposite(psd)) throw error;
+    return { ...psd, hasUnreadableLayers: true };
+  }
+}
+
+/** Returns the document with its pixels still compressed. Rejects with PsdError. */
+export async function readPsdDocument(
+  file: ByteSource,
+  task: TaskOptions = {},
+): Promise<PsdDocument> {
+  const layerSection = await validatePsdFile(file);
+  const bytes = await readAllBytes(file, task);
+  const psd = runDecoder(() => parseDocument(bytes, layerSection));
   psd.children?.forEach(validateLayerSizes);
   return psd;
 }

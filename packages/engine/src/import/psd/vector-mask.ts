@@ -23,16 +23,17 @@ const OPERATION_FILLS = {
 interface Shape {
   readonly operation: BooleanOperation;
   readonly fillRule: BezierPath["fillRule"];
-  readonly contours: BezierKnot[][];
+  readonly contours: BezierPath[];
 }
 
 /** A path without an operation is another contour of the shape before it. */
 function groupContours(paths: readonly BezierPath[]): Shape[] {
   const shapes: Shape[] = [];
-  for (const { operation, fillRule, knots } of paths) {
+  for (const path of paths) {
+    const { operation, fillRule } = path;
     const shape = shapes.at(-1);
-    if (operation === undefined && shape !== undefined) shape.contours.push(knots);
-    else shapes.push({ operation: operation ?? "combine", fillRule, contours: [knots] });
+    if (operation === undefined && shape !== undefined) shape.contours.push(path);
+    else shapes.push({ operation: operation ?? "combine", fillRule, contours: [path] });
   }
   return shapes;
 }
@@ -42,12 +43,12 @@ function parseKnot({ points }: BezierKnot) {
   return { inX, inY, x, y, outX, outY };
 }
 
-function addContour(builder: SkPathBuilder, contour: readonly BezierKnot[]): void {
-  const knots = contour.map(parseKnot);
+function addContour(builder: SkPathBuilder, contour: BezierPath): void {
+  const knots = contour.knots.map(parseKnot);
   for (const [index, start] of knots.entries()) {
-    const end = knots[(index + 1) % knots.length] ?? start;
     if (index === 0) builder.moveTo(start.x, start.y);
-    builder.cubicTo(start.outX, start.outY, end.inX, end.inY, end.x, end.y);
+    const end = knots[contour.open ? index + 1 : (index + 1) % knots.length];
+    if (end) builder.cubicTo(start.outX, start.outY, end.inX, end.inY, end.x, end.y);
   }
 }
 

@@ -1,0 +1,78 @@
+import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+import type { Psd } from "ag-psd";
+import { strFromU8, strToU8, zlibSync } from "fflate";
+
+import { concatenateBytes, createDataView } from "../../formats/bytes";
+import { computeCrc } from "../../formats/zip-entry";
+import type { Size } from "../../geometry/rect";
+import type { Graphics } from "../../graphics/graphics";
+import { renderImage } from "../../graphics/images";
+import { drawSrgbImage } from "../srgb-image";
+import { COLOR_MODES } from "./psd-header";
+
+const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+/** 8 bits per channel, RGBA, deflate, adaptive filtering and no interlacing. */
+const PNG_RGBA_FORMAT = Uint8Array.of(8, 6, 0, 0, 0);
+/** The profile's null-terminated name, then its compression method. */
+const PNG_PROFILE_PREFIX = strToU8("ICC\0\0", true);
+
+/** Returns the ICC profile of a document whose RGB values are not sRGB, or else null. */
+export function getColorProfile(psd: Psd): Uint8Array | null {
+  const profile = psd.imageResources?.iccProfile;
+  // The profile of a 32-bit file describes linear values, which decoding has already converted.
+  if (profile === undefined || psd.colorMode !== COLOR_MODES.rgb || psd.bitsPerChannel === 32) {
+    return null;
+  }
+  // The description is ASCII in a version 2 profile and UTF-16 in version 4.
+  const text = strFromU8(profile, true).replaceAll("\0", "");
+  return /sRGB[ -](IEC|built-in|elle)/.test(text) ? null : profile;
+}
+
+function encodeInt32(value: number): Uint8Array {
+  const bytes = new Uint8Array(4);
+  createDataView(bytes).setInt32(0, value);
+  return bytes;
+}
+
+function encodeChunk(type: string, ...fields: Uint8Array[]): Uint8Array[] {
+  const body = concatenateBytes([strToU8(type, true), ...fields]);
+  return [encodeInt32(body.length - type.length), body, encodeInt32(computeCrc(body))];
+}
+
+function encodeUncompressedPng(pixels: Uint8Array, size: Size, profile: Uint8Array): Uint8Array {
+  const rowByteCount = pixels.length / size.height;
+  // Each scanline starts with a filter type, and 0 is no filter.
+  const scanlines = new Uint8Array(pixels.length + size.height);
+  for (let rowIndex = 0; rowIndex < size.height; rowIndex++) {
+    const offset = rowIndex * rowByteCount;
+    scanlines.set(pixels.subarray(offset, offset + rowByteCount), offset + rowIndex + 1);
+  }
+  return concatenateBytes([
+    PNG_SIGNATURE,
+    ...encodeChunk("IHDR", encodeInt32(size.width), encodeInt32(size.height), PNG_RGBA_FORMAT),
+    ...encodeChunk("iCCP", PNG_PROFILE_PREFIX, zlibSync(profile, { level: 0 })),
+    ...encodeChunk("IDAT", zlibSync(scanlines, { level: 0 })),
+    ...encodeChunk("IEND"),
+  ]);
+}
+
+/**
+ * Returns unpremultiplied RGBA `pixels`, converted from `profile` to sRGB, as an image that the
+ * caller disposes. The Skia binding accepts a profile only inside an encoded image.
+ */
+export function convertFromProfile(
+  graphics: Graphics,
+  pixels: Uint8Array,
+  size: Size,
+  profile: Uint8Array,
+): SkImage {
+  const data = graphics.skia.Data.fromBytes(encodeUncompressedPng(pixels, size, profile));
+  const taggedImage = graphics.skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (taggedImage === null) throw new Error(`Skia rejected a profile of ${profile.length} bytes`);
+  try {
+    return renderImage(graphics, size, (canvas) => drawSrgbImage(graphics, canvas, taggedImage));
+  } finally {
+    taggedImage.dispose();
+  }
+}
