@@ -24,7 +24,8 @@ const RGB_COLOR_MODE = 3;
 
 /** Keys from the PSD specification, which reveal a feature without a parser. */
 const FEATURE_PATTERNS: readonly (readonly [ChangeKind, RegExp])[] = [
-  ["blendMode", /8BIM(diss|lbrn|dkCl|lddg|lgCl|vLit|lLit|pLit|hMix|fsub|fdiv)/],
+  // A block of effects, which is under 400 bytes long, has blend mode keys of its own.
+  ["blendMode", /8BIM(?<!lrFX[^]{0,400})(diss|lbrn|dkCl|lddg|lgCl|vLit|lLit|pLit|hMix|fsub|fdiv)/],
   [
     "adjustment",
     /8BIM(brit|levl|curv|expA|vibA|hue2|blnc|blwh|phfl|mixr|clrL|nvrt|post|thrs|grdm|selc)/,

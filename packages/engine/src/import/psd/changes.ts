@@ -7,7 +7,7 @@ import { getMasks, getPaintedMaskData, MAX_FEATHER_PX } from "./masks";
 import { COLOR_MODES } from "./psd-header";
 
 /** What an import can change, in the order of how much each matters to the artist. */
-export const CHANGE_KINDS = [
+const CHANGE_KINDS = [
   "unreadableLayers",
   "scaledDown",
   "layerLimit",

@@ -28,13 +28,16 @@ function splitClippingGroups(layers: readonly PsdLayer[]): PsdClippingGroup[] {
   return groups;
 }
 
-/** Moves a folder's visibility, opacity and masks to the base of a clipping group inside it. */
-function applyFolder(folder: PlannedLayer, [base, ...clippedLayers]: PlannedGroup): PlannedGroup {
+/** Moves a layer group's visibility, opacity and masks to the base of a group inside it. */
+function applyLayerGroup(
+  layerGroup: PlannedLayer,
+  [base, ...clippedLayers]: PlannedGroup,
+): PlannedGroup {
   const updatedBase = {
     ...base,
-    visible: base.visible && folder.visible,
-    opacity: base.opacity * folder.opacity,
-    masks: [...base.masks, ...folder.masks],
+    visible: base.visible && layerGroup.visible,
+    opacity: base.opacity * layerGroup.opacity,
+    masks: [...base.masks, ...layerGroup.masks],
   };
   return [updatedBase, ...clippedLayers];
 }
@@ -50,8 +53,8 @@ function blendsWithBackdrop([base]: PlannedGroup): boolean {
 }
 
 /**
- * Turns a PSD's layer tree into a flat stack, and logs what that changes. A Photoshop layer group
- * is called a folder here, as in the PSD specification, to tell it from a clipping group.
+ * Turns a PSD's layer tree into a flat stack, and logs what that changes. A layer group is a
+ * node of that tree. An unqualified group is a clipping group.
  */
 export class LayerPlanner {
   private readonly changeLog: ChangeLog;
@@ -86,10 +89,10 @@ export class LayerPlanner {
       return [[...baseGroup, ...clippedLayers.map((layer) => ({ ...layer, clipped: true }))]];
     }
     // An adjustment layer covers the canvas, so only its masks limit what is clipped to it.
-    return clippedLayers.map((layer) => applyFolder(this.planProperties(base), [layer]));
+    return clippedLayers.map((layer) => applyLayerGroup(this.planProperties(base), [layer]));
   }
 
-  /** With `isSingleLayer`, which clipping needs, a folder becomes exactly one layer. */
+  /** With `isSingleLayer`, which clipping needs, a layer group becomes exactly one layer. */
   private planNode(source: PsdLayer, isSingleLayer: boolean): PlannedGroup[] {
     const layer = this.planProperties(source);
     if (source.adjustment !== undefined) {
@@ -99,14 +102,14 @@ export class LayerPlanner {
     for (const kind of detectLayerChanges(source, this.psd)) {
       this.changeLog.addChange(kind, layer.name);
     }
-    if (source.children !== undefined) return this.planFolder(source, layer, isSingleLayer);
+    if (source.children !== undefined) return this.planLayerGroup(source, layer, isSingleLayer);
     return [[{ ...layer, content: getSourceContent(source) }]];
   }
 
-  /** Keeps a folder's layers apart, unless only merging them keeps the picture. */
-  private planFolder(
+  /** Keeps a layer group's layers apart, unless only merging them keeps the picture. */
+  private planLayerGroup(
     source: PsdLayer,
-    folder: PlannedLayer,
+    layerGroup: PlannedLayer,
     isSingleLayer: boolean,
   ): PlannedGroup[] {
     const groups = this.planStack(source.children ?? []);
@@ -114,22 +117,22 @@ export class LayerPlanner {
     const hasBlending = groups.some(blendsWithBackdrop);
     const needsBackdrop = isPassThrough && hasBlending;
     const canOverlap = groups.length > 1;
-    const blendsAsUnit = hasBlending || folder.blendMode !== "normal" || folder.opacity < 1;
+    const blendsAsUnit = hasBlending || layerGroup.blendMode !== "normal" || layerGroup.opacity < 1;
 
     if (isSingleLayer || (canOverlap && blendsAsUnit && !needsBackdrop)) {
-      this.changeLog.addChange("mergedGroup", folder.name);
-      if (needsBackdrop) this.changeLog.addChange("groupBlending", folder.name);
-      return [[{ ...folder, content: this.mergeGroups(groups) }]];
+      this.changeLog.addChange("mergedGroup", layerGroup.name);
+      if (needsBackdrop) this.changeLog.addChange("groupBlending", layerGroup.name);
+      return [[{ ...layerGroup, content: this.mergeGroups(groups) }]];
     }
 
-    this.changeLog.addChange("group", folder.name);
-    if (canOverlap && (folder.opacity < 1 || folder.masks.length > 0)) {
-      this.changeLog.addChange("groupBlending", folder.name);
+    this.changeLog.addChange("group", layerGroup.name);
+    if (canOverlap && (layerGroup.opacity < 1 || layerGroup.masks.length > 0)) {
+      this.changeLog.addChange("groupBlending", layerGroup.name);
     }
     return groups.map(([base, ...clippedLayers]) => {
-      // Alone in an isolated folder, a layer has no backdrop, so only the folder's mode shows.
-      const { blendMode } = isPassThrough || canOverlap ? base : folder;
-      return applyFolder(folder, [{ ...base, blendMode }, ...clippedLayers]);
+      // Alone in an isolated layer group, a layer has no backdrop, so its own mode has no effect.
+      const { blendMode } = isPassThrough || canOverlap ? base : layerGroup;
+      return applyLayerGroup(layerGroup, [{ ...base, blendMode }, ...clippedLayers]);
     });
   }
 
