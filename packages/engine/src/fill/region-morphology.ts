@@ -68,3 +68,22 @@ export function dilateRegion(region: Region, radius: number, options: TaskOption
 export function erodeRegion(region: Region, radius: number, options: TaskOptions) {
   return applyOctagon(region, SetOperation.intersection, radius, options);
 }
+
+/** Returns, in cell coordinates, the square cells of `cellSize` that lie wholly inside `region`. */
+export function reduceRegion(region: Region, cellSize: number, options: TaskOptions) {
+  function getCellRow(cellY: number): RegionRow {
+    let commonRow = getRegionRow(region, cellY * cellSize);
+    for (let y = cellY * cellSize + 1; y < (cellY + 1) * cellSize; y++) {
+      commonRow = SetOperation.intersection(commonRow, getRegionRow(region, y), 0);
+    }
+    const row: number[] = [];
+    for (let index = 0; index < commonRow.length; index += 2) {
+      const startX = Math.ceil((commonRow[index] ?? 0) / cellSize);
+      const endX = Math.floor((commonRow[index + 1] ?? 0) / cellSize);
+      if (startX < endX) row.push(startX, endX);
+    }
+    return row;
+  }
+  const bottom = Math.floor(getRegionBottom(region) / cellSize);
+  return buildRegion(Math.ceil(region.top / cellSize), bottom, getCellRow, options);
+}

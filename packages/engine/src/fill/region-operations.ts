@@ -9,41 +9,56 @@ import {
   type RegionRow,
 } from "./region";
 
-/** Truth table of a set operation. Bit `isInFirst + 2 * isInSecond` is set for an included pixel. */
-export const SetOperation = { union: 0b1110, intersection: 0b1000, difference: 0b0010 } as const;
-export type SetOperation = (typeof SetOperation)[keyof typeof SetOperation];
-
 const NO_OFFSET: Point = { x: 0, y: 0 };
 /** Greater than every coordinate. Unlike Infinity, it keeps the arithmetic in integers. */
 const END_OF_ROW = 1 << 24;
 
-/** Sweeps over the boundaries of both rows. An odd index means that the sweep is inside a run. */
-function combineRows(
-  first: RegionRow,
-  operation: SetOperation,
-  second: RegionRow,
-  secondOffsetX: number,
-): RegionRow {
+function intersectRows(first: RegionRow, second: RegionRow, secondOffsetX: number): RegionRow {
   const row: number[] = [];
-  // Only a union has pixels outside `first`, so the other operations skip the rest of `second`.
-  const isUnion = operation === SetOperation.union;
+  const firstLength = first.length;
+  const secondLength = second.length;
   let firstIndex = 0;
-  let firstX = first[0] ?? END_OF_ROW;
-  let secondIndex = isUnion ? 0 : countBoundaries(second, firstX - secondOffsetX - 1);
-  let secondX = (second[secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
-  let inclusionBit = 0;
-  for (;;) {
-    const x = firstX < secondX ? firstX : secondX;
-    if ((isUnion ? x : firstX) === END_OF_ROW) return row;
-    if (x === firstX) firstX = first[++firstIndex] ?? END_OF_ROW;
-    if (x === secondX) {
-      secondX = (second[++secondIndex] ?? END_OF_ROW - secondOffsetX) + secondOffsetX;
+  // Skips the runs of a much longer row that end before `first` starts.
+  let secondIndex =
+    secondLength > 2 * firstLength
+      ? countBoundaries(second, (first[0] ?? 0) - secondOffsetX) & ~1
+      : 0;
+  while (firstIndex < firstLength && secondIndex < secondLength) {
+    const firstStartX = first[firstIndex] ?? 0;
+    const firstEndX = first[firstIndex + 1] ?? 0;
+    const secondStartX = (second[secondIndex] ?? 0) + secondOffsetX;
+    const secondEndX = (second[secondIndex + 1] ?? 0) + secondOffsetX;
+    if (firstStartX < secondEndX && secondStartX < firstEndX) {
+      row.push(
+        firstStartX > secondStartX ? firstStartX : secondStartX,
+        firstEndX < secondEndX ? firstEndX : secondEndX,
+      );
     }
-    if (((operation >> ((firstIndex & 1) + 2 * (secondIndex & 1))) & 1) === inclusionBit) continue;
-    inclusionBit ^= 1;
-    row.push(x);
+    if (firstEndX <= secondEndX) firstIndex += 2;
+    if (secondEndX <= firstEndX) secondIndex += 2;
   }
+  return row;
 }
+
+function invertRow(row: RegionRow): RegionRow {
+  return [-END_OF_ROW].concat(row, END_OF_ROW);
+}
+
+function subtractRow(first: RegionRow, second: RegionRow, secondOffsetX: number): RegionRow {
+  return intersectRows(first, invertRow(second), secondOffsetX);
+}
+
+/** De Morgan's law. Dropping the two outermost boundaries inverts the intersection. */
+function uniteRowPair(first: RegionRow, second: RegionRow, secondOffsetX: number): RegionRow {
+  return intersectRows(invertRow(first), invertRow(second), secondOffsetX).slice(1, -1);
+}
+
+export const SetOperation = {
+  union: uniteRowPair,
+  intersection: intersectRows,
+  difference: subtractRow,
+} as const;
+export type SetOperation = (typeof SetOperation)[keyof typeof SetOperation];
 
 /** Applies `operation` to `first` and to `second` translated by `secondOffset`. */
 export function combineRegions(
@@ -60,7 +75,7 @@ export function combineRegions(
   }
   function getRow(y: number): RegionRow {
     const secondRow = getRegionRow(second, y - secondOffset.y);
-    return combineRows(getRegionRow(first, y), operation, secondRow, secondOffset.x);
+    return operation(getRegionRow(first, y), secondRow, secondOffset.x);
   }
   return buildRegion(top, bottom, getRow, options);
 }
@@ -77,12 +92,7 @@ export function subtractRegion(first: Region, second: Region, { signal }: TaskOp
 function unionRows(rows: readonly RegionRow[]): RegionRow {
   if (rows.length < 2) return rows[0] ?? [];
   const middle = rows.length >> 1;
-  return combineRows(
-    unionRows(rows.slice(0, middle)),
-    SetOperation.union,
-    unionRows(rows.slice(middle)),
-    0,
-  );
+  return uniteRowPair(unionRows(rows.slice(0, middle)), unionRows(rows.slice(middle)), 0);
 }
 
 export async function unionRegions(regions: readonly Region[], { signal }: TaskOptions) {

@@ -9,6 +9,9 @@ import type { Rect, Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
+import { getAllTileIndexes, getTileRect } from "../tiles/tile-grid";
+import type { TileSource } from "../tiles/tile-source";
+import type { PixelSource } from "./pixel-source";
 import { forEachRun, type Region } from "./region";
 
 /** Pairs of start and exclusive end indexes into one tile's row-major pixels. */
@@ -75,4 +78,14 @@ export function drawTilePixels(
   const image = createPixelImage(graphics, pixels, rect);
   canvas.drawImage(image, rect.x, rect.y);
   image.dispose();
+}
+
+export function createPixelTileSource(graphics: Graphics, source: PixelSource): TileSource {
+  return {
+    tileIndexes: new Set(getAllTileIndexes(source)),
+    drawTile(canvas, tileIndex) {
+      const pixels = source.getTilePixels(tileIndex);
+      if (pixels !== null) drawTilePixels(graphics, canvas, pixels, getTileRect(source, tileIndex));
+    },
+  };
 }

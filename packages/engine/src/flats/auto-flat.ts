@@ -1,13 +1,11 @@
 import { createLayer, getLayer, type Layer, type Revision } from "../artwork/revision";
-import { drawTilePixels } from "../fill/region-tiles";
+import { createPixelTileSource } from "../fill/region-tiles";
 import { sampleBitmap } from "../fill/sampling";
 import { insertLayer } from "../layers/layer-commands";
 import { applyPaintInSlices } from "../paint/apply-paint";
 import type { EditTarget } from "../selection/edit-target";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
 import type { TileCache } from "../tiles/tile-cache";
-import { getAllTileIndexes, getTileRect } from "../tiles/tile-grid";
-import type { TileSource } from "../tiles/tile-source";
 import { computeFlats } from "./compute-flats";
 
 interface AutoFlatRequest {
@@ -25,13 +23,7 @@ export async function addFlatsLayer(
 ): Promise<{ readonly revision: Revision; readonly regionCount: number }> {
   const lines = sampleBitmap(tileCache, revision, getLayer(revision, layerId).bitmap);
   const flats = await computeFlats(lines, gapSize, getSubtaskOptions(options, 0, 0.65));
-  const source: TileSource = {
-    tileIndexes: new Set(getAllTileIndexes(revision)),
-    drawTile(canvas, tileIndex) {
-      const rect = getTileRect(revision, tileIndex);
-      drawTilePixels(tileCache.graphics, canvas, flats.getTilePixels(tileIndex), rect);
-    },
-  };
+  const source = createPixelTileSource(tileCache.graphics, flats);
   const flattedRevision = await applyPaintInSlices(
     tileCache,
     insertLayer(revision, createLayer(newLayer), { side: "below", layerId }),

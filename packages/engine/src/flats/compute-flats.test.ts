@@ -62,6 +62,7 @@ test.each([
   { openingSize: 1, gapSize: 0, expectedCount: 1 },
   { openingSize: 1, gapSize: 1, expectedCount: 2 },
   { openingSize: 12, gapSize: 12, expectedCount: 2 },
+  { openingSize: 25, gapSize: 25, expectedCount: 2 },
   { openingSize: 16, gapSize: 12, expectedCount: 1 },
 ])(
   "an opening of $openingSize px leaves $expectedCount regions at a gap size of $gapSize",
@@ -116,7 +117,7 @@ test("for any lines, every color is opaque and one fill covers exactly that colo
   });
   const property = fc.asyncProperty(
     fc.array(circle, { minLength: 4, maxLength: 14 }),
-    fc.integer({ min: 0, max: 12 }),
+    fc.integer({ min: 0, max: 30 }),
     async (circles, gapSize) => {
       const flats = await flatLines(
         (x, y) =>
@@ -130,7 +131,7 @@ test("for any lines, every color is opaque and one fill covers exactly that colo
       }
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 15 });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
 });
 
 test("an aborted signal cancels the computation", async () => {

@@ -6,17 +6,16 @@ import type { Size } from "../geometry/rect";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
 import { getCanvasRect, getClippedTileRect } from "../tiles/tile-grid";
-import { findSeeds } from "./find-seeds";
 import { assignColors } from "./flat-colors";
-import { createLabelMap, getValueIndex, type LabelMap } from "./label-map";
-import { growSeeds } from "./watershed";
+import { forEachValueRun, getMapValue, type LabelMap } from "./label-map";
+import { labelRegions } from "./label-regions";
 
 /** A pixel whose opacity is over this percentage is part of a line. */
 const LINE_THRESHOLD = 25;
 /** A region is tiny below the area of a square whose side is this fraction of the canvas's. */
 const TINY_SIDE_RATIO = 1 / 200;
 const MIN_TINY_SIDE_PX = 6;
-const DEFAULT_GAP_RATIO = 1 / 100;
+const DEFAULT_GAP_RATIO = 1 / 80;
 const MIN_DEFAULT_GAP_PX = 4;
 
 /** One opaque color per region, with no antialiasing. It is transparent if there is no region. */
@@ -35,18 +34,12 @@ export function getDefaultGapSize(size: Size): number {
 
 function renderTilePixels(map: LabelMap, colors: Int32Array, tileIndex: number): Int32Array {
   const { x, y, width, height } = getClippedTileRect(map, tileIndex);
-  const { values } = map;
   const pixels = new Int32Array(TILE_SIZE ** 2);
   for (let row = 0; row < height; row++) {
-    let index = getValueIndex(map, x, y + row);
-    const rowEnd = index + width;
-    const offset = row * TILE_SIZE - index;
-    while (index < rowEnd) {
-      const start = index;
-      const label = values[start] ?? 0;
-      while (index < rowEnd && values[index] === label) index++;
-      pixels.fill(colors[label] ?? TRANSPARENT_PIXEL, offset + start, offset + index);
-    }
+    const offset = row * TILE_SIZE - x;
+    forEachValueRun(map, { x, y: y + row, width }, (label, startX, endX) =>
+      pixels.fill(colors[label] ?? TRANSPARENT_PIXEL, offset + startX, offset + endX),
+    );
   }
   return pixels;
 }
@@ -59,16 +52,19 @@ export async function computeFlats(
 ): Promise<Flats> {
   const canvasArea = createRectRegion(getCanvasRect(lines));
   const scanRow = createRowScanner(lines, TRANSPARENT_PIXEL, LINE_THRESHOLD);
-  const lineArea = await findMismatches(canvasArea, scanRow, getSubtaskOptions(options, 0, 0.4));
+  const lineArea = await findMismatches(canvasArea, scanRow, getSubtaskOptions(options, 0, 0.3));
   const openArea = await subtractRegion(canvasArea, lineArea, options);
 
-  const map = createLabelMap(lines);
   const minimumArea = Math.max(MIN_TINY_SIDE_PX, getMeanSide(lines) * TINY_SIDE_RATIO) ** 2;
-  const seedOptions = getSubtaskOptions(options, 0.4, 0.7);
-  const seeds = await findSeeds(map, openArea, { gapSize, minimumArea }, seedOptions);
-  const adjacency = await growSeeds(map, seeds, getSubtaskOptions(options, 0.7, 0.95));
+  const labelOptions = getSubtaskOptions(options, 0.3, 0.95);
+  const { map, adjacency } = await labelRegions(
+    lines,
+    openArea,
+    { gapSize, minimumArea },
+    labelOptions,
+  );
 
-  const backgroundLabel = map.values[getValueIndex(map, 0, 0)] ?? 0;
+  const backgroundLabel = getMapValue(map, { x: 0, y: 0 });
   const colors = await assignColors(
     adjacency,
     backgroundLabel,
@@ -77,7 +73,7 @@ export async function computeFlats(
   return {
     width: lines.width,
     height: lines.height,
-    regionCount: seeds.length,
+    regionCount: adjacency.size,
     getTilePixels: (tileIndex) => renderTilePixels(map, colors, tileIndex),
   };
 }

@@ -2,15 +2,15 @@ import { getRegionArea, type Region } from "../fill/region";
 import { splitRegion } from "../fill/region-components";
 import { erodeRegion } from "../fill/region-morphology";
 import { getSubtaskOptions, processInSlices, type TaskOptions } from "../tasks/task";
-import { fillRegion, getValueIndex, type LabelMap } from "./label-map";
+import { fillRegion, getFirstPixel, getMapValue, type LabelMap, OPEN_LEVEL } from "./label-map";
 
-/** The level of a pixel between lines where no ball fits. */
-const OPEN_LEVEL = 2;
 /** Ball radii relative to the gap size. The smaller balls separate areas that are narrow. */
 const RADIUS_RATIOS = [0, 1 / 8, 1 / 4, 1 / 2];
 export const MAX_LEVEL = OPEN_LEVEL + RADIUS_RATIOS.length - 1;
 /** A core that is thinner than this, relative to its ball's radius, is only a bulge in a strip. */
 const MIN_THICKNESS_RATIO = 0.75;
+/** Rasterization alone makes a strip's width vary by this much. */
+const MIN_THICKNESS = 1;
 
 export interface SeedSettings {
   /** Widest opening in a line, in pixels, that still separates two regions. */
@@ -19,14 +19,10 @@ export interface SeedSettings {
   readonly minimumArea: number;
 }
 
-/** The pixels from which one region grows. */
-export interface Seed {
+/** A connected set of positions of the center of a ball that touches no line. */
+interface Core {
   readonly region: Region;
   readonly level: number;
-}
-
-/** A connected set of positions of the center of a ball that touches no line. */
-interface Core extends Seed {
   readonly radius: number;
   /** The cores of the next larger ball that lie inside this one. */
   readonly children: Core[];
@@ -46,65 +42,64 @@ function isSignificant({ region, radius }: Core, minimumArea: number): boolean {
   const length = getBoundsDiagonal(region);
   const thickness = getRegionArea(region) / length;
   const coveredArea = (length + 2 * radius) * (thickness + 2 * radius);
-  return coveredArea >= minimumArea && thickness >= MIN_THICKNESS_RATIO * radius;
+  return coveredArea >= minimumArea && thickness >= MIN_THICKNESS + MIN_THICKNESS_RATIO * radius;
 }
 
 /** A core is split only if it contains several significant ones. Otherwise all of it is a seed. */
-function selectSeeds(core: Core, minimumArea: number): Seed[] {
+function selectSeeds(core: Core, minimumArea: number): Core[] {
   const innerSeeds = core.children.flatMap((child) => selectSeeds(child, minimumArea));
   if (innerSeeds.length > 1) return innerSeeds;
   return innerSeeds.length === 1 || isSignificant(core, minimumArea) ? [core] : [];
 }
 
+async function writeLevels(map: LabelMap, core: Core, { signal }: TaskOptions): Promise<void> {
+  await fillRegion(map, core.region, -core.level, { signal });
+  await processInSlices(core.children, (child) => writeLevels(map, child, { signal }), { signal });
+}
+
 /**
  * Trapped-ball segmentation of all of `openArea` at once. Returns one seed per region, and leaves
- * the level of each pixel in `map`.
+ * in `map` the level of each pixel outside the seeds.
  */
 export async function findSeeds(
   map: LabelMap,
   openArea: Region,
   { gapSize, minimumArea }: SeedSettings,
   options: TaskOptions,
-): Promise<Seed[]> {
+): Promise<Region[]> {
   const { signal } = options;
   const radii = [...new Set(RADIUS_RATIOS.map((ratio) => Math.ceil(gapSize * ratio)))];
   const cores: Core[] = [];
 
   // While the tree is built, each pixel holds the index of the innermost core that contains it.
   async function addCore(core: Core): Promise<void> {
-    const { top, rows } = core.region;
-    const parentIndex = map.values[getValueIndex(map, rows[0]?.[0] ?? 0, top)] ?? 0;
+    const parentIndex = getMapValue(map, getFirstPixel(core.region));
     if (core.level > OPEN_LEVEL) cores[parentIndex]?.children.push(core);
     await fillRegion(map, core.region, cores.length, options);
     cores.push(core);
   }
 
-  const levelAreas: Region[] = [];
-  let centers = openArea;
   for (const [index, radius] of radii.entries()) {
     const levelOptions = getSubtaskOptions(
       options,
       index / radii.length,
       (index + 1) / radii.length,
     );
-    const radiusStep = radius - (radii[index - 1] ?? 0);
-    if (radiusStep > 0) centers = await erodeRegion(centers, radiusStep, { signal });
-    levelAreas.push(centers);
+    const centers = await erodeRegion(openArea, radius, { signal });
     await processInSlices(
       await splitRegion(centers, options),
       (region) => addCore({ region, radius, level: OPEN_LEVEL + index, children: [] }),
       levelOptions,
     );
   }
-  for (const [index, area] of levelAreas.entries()) {
-    await fillRegion(map, area, -(OPEN_LEVEL + index), options);
-  }
 
-  const seedGroups: Seed[][] = [];
-  await processInSlices(
-    cores.filter(({ level }) => level === OPEN_LEVEL),
-    (core) => void seedGroups.push(selectSeeds(core, minimumArea)),
-    { signal },
-  );
-  return seedGroups.flat();
+  const seedGroups: Core[][] = [];
+  async function addSeeds(root: Core): Promise<void> {
+    const seeds = selectSeeds(root, minimumArea);
+    seedGroups.push(seeds);
+    if (!seeds.includes(root)) await writeLevels(map, root, options);
+  }
+  const roots = cores.filter(({ level }) => level === OPEN_LEVEL);
+  await processInSlices(roots, addSeeds, { signal });
+  return seedGroups.flat().map(({ region }) => region);
 }

@@ -1,14 +1,17 @@
 import { forEachRun, type Region } from "../fill/region";
+import type { Point } from "../geometry/point";
 import type { Size } from "../geometry/rect";
 import type { TaskOptions } from "../tasks/task";
 
-/** The value of the 1 px frame around the canvas, which makes bounds checks unnecessary. */
-export const FRAME_VALUE = 0;
-const LINE_VALUE = -1;
+/** The value of a pixel that never gets a label. */
+export const BLOCKED_VALUE = 0;
+export const LINE_LEVEL = 1;
+/** The level of a pixel between lines. It is one higher for each ball that fits around the pixel. */
+export const OPEN_LEVEL = 2;
 
 /**
- * One value per pixel. A positive value is a region's label. A pixel that has no label yet holds
- * its negated level: 1 under a line, 2 between lines, and one more for each ball that fits there.
+ * One value per pixel: a region's label, which is positive, or the negated level of a pixel that
+ * has no label yet. A frame of blocked pixels makes bounds checks unnecessary.
  */
 export interface LabelMap extends Size {
   readonly values: Int32Array;
@@ -16,18 +19,22 @@ export interface LabelMap extends Size {
   readonly stride: number;
 }
 
+/** Returns a map in which every pixel is blocked. */
+export function createLabelMap({ width, height }: Size): LabelMap {
+  const stride = width + 2;
+  return { width, height, stride, values: new Int32Array(stride * (height + 2)) };
+}
+
 export function getValueIndex({ stride }: LabelMap, x: number, y: number): number {
   return (y + 1) * stride + x + 1;
 }
 
-/** Returns a map in which every pixel is under a line. */
-export function createLabelMap({ width, height }: Size): LabelMap {
-  const stride = width + 2;
-  const map = { width, height, stride, values: new Int32Array(stride * (height + 2)) };
-  for (let y = 0; y < height; y++) {
-    map.values.fill(LINE_VALUE, getValueIndex(map, 0, y), getValueIndex(map, width, y));
-  }
-  return map;
+export function getMapValue(map: LabelMap, { x, y }: Point): number {
+  return map.values[getValueIndex(map, x, y)] ?? BLOCKED_VALUE;
+}
+
+export function getFirstPixel({ top, rows }: Region): Point {
+  return { x: rows[0]?.[0] ?? 0, y: top };
 }
 
 export function fillRegion(map: LabelMap, region: Region, value: number, { signal }: TaskOptions) {
@@ -36,4 +43,21 @@ export function fillRegion(map: LabelMap, region: Region, value: number, { signa
     map.values.fill(value, start, start + endX - startX);
   }
   return forEachRun(region, fillRun, { signal });
+}
+
+/** Visits each run of equal values among the `width` pixels that start at `x` and `y`. */
+export function forEachValueRun(
+  map: LabelMap,
+  { x, y, width }: Point & { readonly width: number },
+  visitRun: (value: number, startX: number, endX: number) => void,
+): void {
+  const { values } = map;
+  const rowStart = getValueIndex(map, 0, y);
+  const limit = rowStart + x + width;
+  for (let index = rowStart + x; index < limit;) {
+    const startX = index - rowStart;
+    const value = values[index] ?? BLOCKED_VALUE;
+    while (index < limit && values[index] === value) index++;
+    visitRun(value, startX, index - rowStart);
+  }
 }

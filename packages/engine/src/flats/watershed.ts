@@ -1,9 +1,7 @@
-import { forEachRun } from "../fill/region";
-import { erodeRegion } from "../fill/region-morphology";
-import { subtractRegion, unionRegions } from "../fill/region-operations";
-import { createCheckpoint, processInSlices, type TaskOptions } from "../tasks/task";
-import { MAX_LEVEL, type Seed } from "./find-seeds";
-import { fillRegion, FRAME_VALUE, getValueIndex, type LabelMap } from "./label-map";
+import { processRows } from "../fill/region";
+import { createCheckpoint, getSubtaskOptions, type TaskOptions } from "../tasks/task";
+import { MAX_LEVEL } from "./find-seeds";
+import { BLOCKED_VALUE, getValueIndex, type LabelMap } from "./label-map";
 
 const PIXELS_PER_BATCH = 8192;
 
@@ -12,100 +10,112 @@ export type Adjacency = Map<number, Set<number>>;
 
 /** Labeled pixels in first-in, first-out order. Those before `readIndex` have been visited. */
 interface PixelQueue {
+  readonly level: number;
   readonly valueIndexes: number[];
   readIndex: number;
 }
 
-/** Returns a queue of the pixels on the outlines of `seeds`. */
-async function createQueue(
-  map: LabelMap,
-  seeds: readonly Seed[],
-  { signal }: TaskOptions,
-): Promise<PixelQueue> {
-  const regions = seeds.map(({ region }) => region);
-  const area = await unionRegions(regions, { signal });
-  const outline = await subtractRegion(area, await erodeRegion(area, 1, { signal }), { signal });
-  const valueIndexes: number[] = [];
-  function enqueueRun(y: number, startX: number, endX: number): void {
-    const rowStart = getValueIndex(map, 0, y);
-    for (let x = startX; x < endX; x++) valueIndexes.push(rowStart + x);
+/**
+ * Queues a labeled neighbor of each unlabeled pixel, at that pixel's level. Returns the number of
+ * unlabeled pixels in the row.
+ */
+function enqueueRow(map: LabelMap, y: number, queues: readonly PixelQueue[]): number {
+  const { values, stride, width } = map;
+  const end = getValueIndex(map, width, y);
+  let unlabeledCount = 0;
+  for (let index = end - width; index < end; index++) {
+    const value = values[index] ?? 0;
+    if (value >= 0) continue;
+    unlabeledCount++;
+    const valueIndexes = queues[-value]?.valueIndexes ?? [];
+    if ((values[index - 1] ?? 0) > 0) valueIndexes.push(index - 1);
+    else if ((values[index + 1] ?? 0) > 0) valueIndexes.push(index + 1);
+    else if ((values[index - stride] ?? 0) > 0) valueIndexes.push(index - stride);
+    else if ((values[index + stride] ?? 0) > 0) valueIndexes.push(index + stride);
   }
-  await forEachRun(outline, enqueueRun, { signal });
-  return { valueIndexes, readIndex: 0 };
+  return unlabeledCount;
 }
 
-function compactQueue(queue: PixelQueue): void {
-  if (queue.readIndex < queue.valueIndexes.length / 2) return;
-  queue.valueIndexes.splice(0, queue.readIndex);
-  queue.readIndex = 0;
+function connectLabels(adjacency: Adjacency, first: number, second: number): void {
+  const neighbors = adjacency.get(first);
+  if (neighbors === undefined || neighbors.has(second)) return;
+  neighbors.add(second);
+  adjacency.get(second)?.add(first);
 }
 
-/** Spreads labels from the queue of the highest level that has any. Returns the level reached. */
+/**
+ * Labels the neighbors of a batch of `queue`, stopping early when one has a higher level. Returns
+ * the number of pixels taken from `queue`.
+ */
 function floodBatch(
   { values, stride }: LabelMap,
+  queue: PixelQueue,
   queues: readonly PixelQueue[],
   adjacency: Adjacency,
 ): number {
-  let level = MAX_LEVEL;
+  const { valueIndexes, level, readIndex: batchStart } = queue;
+  let batchEnd = batchStart + PIXELS_PER_BATCH;
 
   function visitNeighbor(index: number, label: number): void {
-    const value = values[index] ?? FRAME_VALUE;
+    const value = values[index] ?? BLOCKED_VALUE;
     if (value < 0) {
       values[index] = label;
       queues[-value]?.valueIndexes.push(index);
-      if (-value > level) level = -value;
-    } else if (value !== FRAME_VALUE) {
-      adjacency.get(label)?.add(value);
+      if (-value > level) batchEnd = 0;
+    } else if (value !== BLOCKED_VALUE) {
+      connectLabels(adjacency, label, value);
     }
   }
 
-  for (let count = 0; count < PIXELS_PER_BATCH && level > 0; count++) {
-    const queue = queues[level];
-    if (queue === undefined || queue.readIndex === queue.valueIndexes.length) {
-      level--;
-      continue;
-    }
-    const index = queue.valueIndexes[queue.readIndex++] ?? 0;
-    const label = values[index] ?? FRAME_VALUE;
+  let readIndex = batchStart;
+  for (; readIndex < batchEnd; readIndex++) {
+    const index = valueIndexes[readIndex];
+    if (index === undefined) break;
+    const label = values[index] ?? BLOCKED_VALUE;
     // Hermes has no JIT, so a neighbor with the same label costs no call.
     if (values[index - 1] !== label) visitNeighbor(index - 1, label);
     if (values[index + 1] !== label) visitNeighbor(index + 1, label);
     if (values[index - stride] !== label) visitNeighbor(index - stride, label);
     if (values[index + stride] !== label) visitNeighbor(index + stride, label);
   }
-  return level;
+
+  const removedCount = 2 * readIndex >= valueIndexes.length ? readIndex : 0;
+  valueIndexes.splice(0, removedCount);
+  queue.readIndex = readIndex - removedCount;
+  return readIndex - batchStart;
 }
 
 /**
- * Meyer's watershed: labels the seeds from 1, and grows them until every pixel has a label. Wide
- * areas are flooded before narrow ones and lines last, so regions meet in gaps and under lines.
- * An area without a seed is flooded whole by the first region to reach it.
+ * Meyer's watershed: grows the labels from 1 to `labelCount` over every pixel that they can reach.
+ * Higher levels are flooded first, so regions meet in gaps and under lines, and an unlabeled area
+ * behind a line goes whole to the first region to reach it. Returns the labels that met.
  */
-export async function growSeeds(
+export async function growLabels(
   map: LabelMap,
-  seeds: readonly Seed[],
+  labelCount: number,
   options: TaskOptions,
 ): Promise<Adjacency> {
   const adjacency: Adjacency = new Map();
-  function labelSeed({ region }: Seed): Promise<void> {
-    const label = adjacency.size + 1;
-    adjacency.set(label, new Set());
-    return fillRegion(map, region, label, options);
-  }
-  await processInSlices(seeds, labelSeed, { signal: options.signal });
+  for (let label = 1; label <= labelCount; label++) adjacency.set(label, new Set());
+  const queues = Array.from({ length: MAX_LEVEL + 1 }, (_queue, level): PixelQueue => ({
+    level,
+    valueIndexes: [],
+    readIndex: 0,
+  }));
+  let unlabeledCount = 0;
+  await processRows(
+    0,
+    map.height,
+    (y) => (unlabeledCount += enqueueRow(map, y, queues)),
+    getSubtaskOptions(options, 0, 0.4),
+  );
 
-  const queues: PixelQueue[] = [];
-  for (let level = 0; level <= MAX_LEVEL; level++) {
-    const levelSeeds = seeds.filter((seed) => seed.level === level);
-    queues.push(await createQueue(map, levelSeeds, options));
+  const passCheckpoint = createCheckpoint(getSubtaskOptions(options, 0.4, 1));
+  let visitCount = 0;
+  for (;;) {
+    const queue = queues.findLast(({ valueIndexes }) => valueIndexes.length > 0);
+    if (queue === undefined) return adjacency;
+    visitCount += floodBatch(map, queue, queues, adjacency);
+    await passCheckpoint(Math.min(1, visitCount / unlabeledCount));
   }
-
-  const passCheckpoint = createCheckpoint(options);
-  let lowestLevel = MAX_LEVEL;
-  while (lowestLevel > 0) {
-    await passCheckpoint(1 - lowestLevel / MAX_LEVEL);
-    lowestLevel = Math.min(lowestLevel, floodBatch(map, queues, adjacency));
-    queues.forEach(compactQueue);
-  }
-  return adjacency;
 }
