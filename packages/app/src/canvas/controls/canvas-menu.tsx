@@ -98,11 +98,6 @@ export function CanvasMenu({ controller }: { readonly controller: ToolController
           {...getActionProps(() => controller.selectTool("autoFlat"))}
         />
         <MenuTile
-          icon={Crop}
-          label={t("canvas.tools.crop")}
-          {...getActionProps(() => controller.selectTool("crop"))}
-        />
-        <MenuTile
           icon={Sparkles}
           label={t("canvas.menu.assist")}
           {...getActionProps(() => openScreen("assist"), "studioAssist")}

@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "../../components/ui/icon";
 import { ProBadge, useLockableLabel } from "../../components/ui/pro-badge";
 import { Section } from "../../components/ui/section";
 import { Text } from "../../components/ui/text";
+
+/** Above this, a word no longer fits a quarter of a 360 pt screen, so a row has two tiles. */
+const MAX_NARROW_TILE_FONT_SCALE = 1.1;
 
 export function MenuSection({
   title,
@@ -33,6 +36,7 @@ interface MenuTileProps {
 
 export function MenuTile({ icon, label, onPress, isSelected, isLocked = false }: MenuTileProps) {
   const accessibilityLabel = useLockableLabel(label, isLocked);
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       role="button"
@@ -41,6 +45,7 @@ export function MenuTile({ icon, label, onPress, isSelected, isLocked = false }:
       onPress={onPress}
       style={({ pressed }) => [
         styles.tile,
+        fontScale > MAX_NARROW_TILE_FONT_SCALE && styles.wideTile,
         isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
@@ -59,18 +64,20 @@ export function MenuTile({ icon, label, onPress, isSelected, isLocked = false }:
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: "row", gap: theme.space.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: theme.space.sm },
   tile: {
     alignItems: "center",
     backgroundColor: theme.colors.input,
     borderRadius: theme.radius.card,
-    flex: 1,
+    flexBasis: 0,
+    flexGrow: 1,
     gap: 6,
-    justifyContent: "center",
-    minHeight: 72,
-    padding: theme.space.xs,
+    paddingBottom: 10,
+    paddingHorizontal: theme.space.xs,
+    paddingTop: 14,
   },
+  wideTile: { flexBasis: "40%" },
   selected: { backgroundColor: theme.colors.selectedFill },
   pressed: { backgroundColor: theme.colors.secondaryFill },
-  badge: { position: "absolute", right: theme.space.xs, top: theme.space.xs },
+  badge: { position: "absolute", right: -theme.space.xs, top: -6 },
 }));
