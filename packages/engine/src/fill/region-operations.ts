@@ -18,7 +18,7 @@ function intersectRows(first: RegionRow, second: RegionRow, secondOffsetX: numbe
   const firstLength = first.length;
   const secondLength = second.length;
   let firstIndex = 0;
-  // Skips the runs of a much longer row that end before `first` starts.
+  // Skips the runs of a much longer row that end before `first` starts. A run starts at an even index.
   let secondIndex =
     secondLength > 2 * firstLength
       ? countBoundaries(second, (first[0] ?? 0) - secondOffsetX) & ~1

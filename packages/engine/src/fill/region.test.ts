@@ -1,9 +1,10 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { TaskCanceledError } from "../tasks/task";
 import { containsPixel, createRectRegion } from "./region";
 import { splitRegion } from "./region-components";
-import { dilateRegion, erodeRegion } from "./region-morphology";
+import { dilateRegion, erodeRegion, reduceRegion } from "./region-morphology";
 import { intersectRegions, subtractRegion, unionRegions } from "./region-operations";
 import { formatRegion, parseRegion } from "./testing/ascii-region";
 import { getRegionBounds } from "./testing/region-bounds";
@@ -71,4 +72,28 @@ test("erosion moves each side of a rectangle inward by the radius", async () => 
   const eroded = await erodeRegion(region, 7, {});
 
   expect(eroded).toEqual(createRectRegion({ x: 17, y: 27, width: 36, height: 26 }));
+});
+
+test("a reduction keeps the cells that are wholly inside", async () => {
+  const region = parseRegion(["######", "####.#", ".#####", "######", "######"]);
+
+  expect(formatRegion(await reduceRegion(region, 2, {}))).toEqual(["##.", ".##"]);
+});
+
+test.each([
+  ["union", (left, right) => unionRegions([left, right], {}), ["##", "#.", ".#"]],
+  ["intersection", (left, right) => intersectRegions(left, right, {}), ["##"]],
+  ["difference", (left, right) => subtractRegion(left, right, {}), ["#."]],
+])("the %s of any two rows follows its truth table", async (_name, combineRegions, truePairs) => {
+  const row = fc.string({ unit: fc.constantFrom("#", "."), minLength: 12, maxLength: 12 });
+  const property = fc.asyncProperty(row, row, async (left, right) => {
+    const expectedRow = left.replaceAll(/./g, (pixel, x) =>
+      truePairs.includes(pixel + right[x]) ? "#" : ".",
+    );
+
+    const region = await combineRegions(parseRegion([left]), parseRegion([right]));
+
+    expect(region.rows).toEqual(parseRegion([expectedRow]).rows);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

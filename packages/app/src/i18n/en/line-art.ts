@@ -13,6 +13,6 @@ export const lineArtMessages = {
     noAreas: "No enclosed areas. Try closing wider gaps.",
     recolor: "Recolor",
     emptyLayer: "This layer is empty. Choose the layer with your line art.",
-    paperRemoved: "Removed the paper from {{name}} so that the flats show through.",
+    paperRemoved: "Removed the paper from “{{name}}” so that the flats show through.",
   },
 } as const;
