@@ -3,7 +3,7 @@ export const galleryMessages = {
   create: "New",
   emptyTitle: "No artworks yet",
   emptyMessage:
-    "Start a canvas, or bring in a sketch. Everything you paint is saved on this device as you go.",
+    "Start a canvas, or bring in a sketch. Your work is saved on this device as you go.",
   loadFailedTitle: "The gallery couldn't be loaded",
   loadFailedMessage: "Nothing was changed or deleted.",
   untitled: "Untitled",
