@@ -1,7 +1,8 @@
 export const psdImportMessages = {
   opening: "Opening the PSD",
-  title: "This PSD will change",
-  withComposite: "The flattened picture keeps the saved look, on one layer.",
+  title_one: "This PSD needs {{count}} change",
+  title_other: "This PSD needs {{count}} changes",
+  withComposite: "To keep the saved look instead, import the flattened picture.",
   withoutComposite: "This file has no saved picture, so flattening has the same changes.",
   importLayers_one: "Import {{count}} layer",
   importLayers_other: "Import {{count}} layers",

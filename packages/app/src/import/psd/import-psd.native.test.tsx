@@ -28,7 +28,7 @@ test("a PSD that needs no change opens without a question", async () => {
 
 test("declining the changes adds no artwork", async () => {
   const services = await startImport(writeTestPsd(fourLayers));
-  await screen.findByText("This PSD will change");
+  await screen.findByText("This PSD needs 1 change");
 
   await pressButton("Cancel");
 

@@ -15,7 +15,8 @@ import { useModeRequest } from "./mode-request";
 
 const MAX_LISTED_NAME_COUNT = 3;
 /** The title and buttons take about this much, and a long list scrolls so that they stay visible. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 380;
+/** With less room than this, as in landscape, the whole dialog scrolls instead. */
 const MIN_LIST_HEIGHT = 120;
 
 function getChangeDetail(plan: PsdImportPlan, { kind, layerNames }: PsdChange): string | undefined {
@@ -41,10 +42,11 @@ export function PsdChangesDialog() {
   );
   const advice = t(plan.hasComposite ? "psdImport.withComposite" : "psdImport.withoutComposite");
   const layersLabel = t("psdImport.importLayers", { count: plan.layers.length });
+  const listHeight = windowHeight - RESERVED_HEIGHT;
   return (
     <Dialog
       isOpen
-      title={t("psdImport.title")}
+      title={t("psdImport.title", { count: plan.changes.length })}
       message={plan.hasLayers ? advice : undefined}
       isBackdropInert
       onClose={() => onSettle(null)}
@@ -53,7 +55,7 @@ export function PsdChangesDialog() {
         nestedScrollEnabled
         persistentScrollbar
         alwaysBounceVertical={false}
-        style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, windowHeight - RESERVED_HEIGHT) }}
+        style={listHeight >= MIN_LIST_HEIGHT && { maxHeight: listHeight }}
       >
         <Card>
           {plan.changes.map((change) => (
