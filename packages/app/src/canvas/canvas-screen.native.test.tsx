@@ -1,4 +1,5 @@
 import { ScreenComposite } from "@filbert/engine/compositor/screen-composite";
+import { editCanvas } from "@filbert/engine/crop/edit-canvas";
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { readCompositePixel } from "@filbert/engine/testing/pixels";
@@ -16,6 +17,7 @@ import { showFingerNotice } from "./surface/palm-rejection";
 import { createBrushTool } from "./tools/brush-tool";
 
 const STYLUS_POSE = { pressure: 1, altitudeAngle: Math.PI / 2, azimuthAngle: 0 };
+const HALF_SIZE_CROP = { kind: "crop", rect: { x: 0, y: 0, width: 256, height: 256 } };
 const BLACK = [0, 0, 0, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
@@ -149,6 +151,27 @@ test("painting on a hidden layer paints nothing and offers to show it", async ()
 
   expect(editor.store.getState().revision.layers[0].visible).toBe(true);
   expect(readCompositePixel(editor, 200, 100)).toEqual(TRANSPARENT);
+});
+
+test("the view fits a cropped canvas", async () => {
+  const { editor } = await renderCanvas();
+  await act(() => editCanvas(editor, HALF_SIZE_CROP));
+
+  await dragStylus();
+  await liftStylus();
+
+  expect(readCompositePixel(editor, 100, 50)).toEqual(BLACK);
+});
+
+test("the view fits the canvas again when a crop is undone", async () => {
+  const { editor } = await renderCanvas();
+  await act(() => editCanvas(editor, HALF_SIZE_CROP));
+  await pressButton("Undo");
+
+  await dragStylus();
+  await liftStylus();
+
+  expect(readCompositePixel(editor, 200, 100)).toEqual(BLACK);
 });
 
 test("Back closes a sheet that stayed open under the Paywall", async () => {
