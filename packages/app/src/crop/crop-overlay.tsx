@@ -49,7 +49,12 @@ export function CropOverlay({ editor, rect, view }: CropOverlayProps) {
         </Rect>
       </Group>
       <Group clip={rect} invertClip>
-        <Rect rect={canvasRect} color={launchTheme.colors.canvasSurround} opacity={0.75} />
+        <Rect
+          rect={canvasRect}
+          color={launchTheme.colors.canvasSurround}
+          opacity={0.75}
+          antiAlias={false}
+        />
       </Group>
       <OverlayPoints points={outline} mode="polygon" widthPt={1} view={view} />
       <OverlayPoints points={handlePoints} mode="points" widthPt={10} view={view} />

@@ -1,6 +1,8 @@
 import type { Rect } from "@filbert/engine/geometry/rect";
 import { create } from "zustand";
 
+import { INITIAL_FRAME } from "./window-frame";
+
 export type ReferenceSource =
   | { readonly kind: "artwork" }
   | { readonly kind: "image"; readonly path: string };
@@ -9,10 +11,13 @@ interface ReferenceState {
   /** Null while the window is closed. */
   readonly source: ReferenceSource | null;
   /** Where the artist last put the window, in screen points. */
-  readonly frame: Rect | null;
+  readonly frame: Rect;
 }
 
-export const useReferenceStore = create<ReferenceState>(() => ({ source: null, frame: null }));
+export const useReferenceStore = create<ReferenceState>(() => ({
+  source: null,
+  frame: INITIAL_FRAME,
+}));
 
 export function closeReference(): void {
   useReferenceStore.setState({ source: null });

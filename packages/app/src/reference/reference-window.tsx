@@ -12,6 +12,7 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
 
 import { useToolController } from "../canvas/artwork-editor-context";
 import { PalmGuard } from "../canvas/controls/palm-guard";
@@ -22,22 +23,19 @@ import { FloatingMagnifier } from "./floating-magnifier";
 import { FrameHandle } from "./frame-handle";
 import { useReferenceContent } from "./reference-content";
 import { closeReference, type ReferenceSource, useReferenceStore } from "./reference-store";
-import {
-  constrainFrame,
-  getInitialFrame,
-  HEADER_HEIGHT_PT,
-  moveFrame,
-  resizeFrame,
-} from "./window-frame";
+import { constrainFrame, HEADER_HEIGHT_PT, moveFrame, resizeFrame } from "./window-frame";
 
 const FRAME_STYLE: ViewStyle = { position: "absolute" };
 
 /** Floats inside `bounds`, the area that no control covers. Its parent must fill the screen. */
 export function ReferenceWindow({ bounds }: { readonly bounds: Rect | null }) {
   const source = useReferenceStore((state) => state.source);
+  const isCropping = useStore(useToolController().store, ({ toolId }) => toolId === "crop");
   // A source belongs to the open artwork.
   useEffect(() => closeReference, []);
-  return source && bounds && <OpenWindow source={source} bounds={bounds} />;
+  // The window would cover the crop handles.
+  if (source === null || bounds === null || isCropping) return null;
+  return <OpenWindow source={source} bounds={bounds} />;
 }
 
 interface OpenWindowProps {
@@ -50,9 +48,7 @@ function OpenWindow({ source, bounds }: OpenWindowProps) {
   const controller = useToolController();
   const content = useReferenceContent(source);
   // A sheet can narrow `bounds`, and the window returns to this frame when the sheet closes.
-  const preferredFrame = useSharedValue(
-    useReferenceStore.getState().frame ?? getInitialFrame(bounds),
-  );
+  const preferredFrame = useSharedValue(useReferenceStore.getState().frame);
   const frame = useDerivedValue(() => constrainFrame(preferredFrame.get(), bounds));
   const frameStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = frame.get();

@@ -10,16 +10,13 @@ export const MAX_WINDOW_SIDE_PT = 420;
 const MIN_WINDOW_SIDE_PT = 132;
 const INITIAL_WIDTH_PT = 152;
 
-/** Returns a frame with square content in the top right corner of `bounds`. */
-export function getInitialFrame(bounds: Rect): Rect {
-  const width = INITIAL_WIDTH_PT;
-  return {
-    x: bounds.x + bounds.width - width,
-    y: bounds.y,
-    width,
-    height: width + HEADER_HEIGHT_PT,
-  };
-}
+/** Has square content, and is constrained to the top right corner of any bounds. */
+export const INITIAL_FRAME: Rect = {
+  x: Infinity,
+  y: 0,
+  width: INITIAL_WIDTH_PT,
+  height: INITIAL_WIDTH_PT + HEADER_HEIGHT_PT,
+};
 
 function clampSide(length: number, availableLength: number): number {
   "worklet";

@@ -12,7 +12,7 @@ export const referenceMessages = {
   move: "Move reference",
   resize: "Resize reference",
   drag: { left: "Drag left", right: "Drag right", up: "Drag up", down: "Drag down" },
-  hint: "In the window, pinch to zoom, or touch and hold to pick a color.",
+  hint: "Pinch the window to zoom. Hold it to pick a color.",
   saving: "Adding the reference",
   saveFailed: "The reference couldn't be added",
   removeFailed: "The reference couldn't be removed",
