@@ -1,0 +1,93 @@
+import { MemoryImportFile } from "@filbert/dev/fakes/import-services";
+import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { renderImage } from "@filbert/engine/graphics/images";
+import { paintRect } from "@filbert/engine/testing/paint-rect";
+import { createTestArtwork } from "@filbert/engine/testing/test-editor";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { useColorStore } from "../color/color-store";
+import { pressButton } from "../components/ui/testing/press-button";
+import { createTestServices, renderApp } from "../testing/render-app";
+
+/** Opens the Reference sheet of an orange artwork. */
+async function renderReferenceSheet() {
+  const services = createTestServices();
+  const { id } = await createTestArtwork(services, { width: 64, height: 64 });
+  const editor = await openArtworkEditor(services, id);
+  paintRect(editor, { x: 0, y: 0, width: 64, height: 64 }, "#d9480f");
+  await renderApp({ services, url: `/artwork/${id}` });
+  const layout = { x: 64, y: 64, width: 288, height: 512 };
+  await fireEvent(await screen.findByTestId("canvas-viewport"), "layout", {
+    nativeEvent: { layout },
+  });
+  await pressButton("More");
+  await pressButton("Reference");
+  return { services, editor };
+}
+
+async function chooseBluePhoto({ graphics, importPicker }) {
+  const color = graphics.skia.Color("#1c7ed6");
+  const image = renderImage(graphics, { width: 8, height: 8 }, (canvas) => canvas.clear(color));
+  importPicker.pickedFile = new MemoryImportFile("sky.png", await graphics.encodePng(image));
+  await pressButton("Choose from Photos");
+  await screen.findByRole("img", { name: "Reference image" });
+}
+
+async function pickWindowColor() {
+  await pressButton("Eyedropper");
+  const { config } = getByGestureTestId("reference-gesture");
+  const event = { changedTouches: [{ id: 0, x: 70, y: 70 }] };
+  await act(() => {
+    config.onTouchesDown(event);
+    config.onBegin({});
+    config.onTouchesUp(event);
+    config.onFinalize();
+  });
+}
+
+test("the eyedropper picks from the whole artwork", async () => {
+  await renderReferenceSheet();
+  await pressButton("Whole artwork");
+
+  await pickWindowColor();
+
+  await waitFor(() => expect(useColorStore.getState().color).toBe("#d9480f"));
+});
+
+test("the eyedropper picks from a chosen photo", async () => {
+  const { services } = await renderReferenceSheet();
+  await chooseBluePhoto(services);
+
+  await pickWindowColor();
+
+  await waitFor(() => expect(useColorStore.getState().color).toBe("#1c7ed6"));
+});
+
+test("choosing a photo leaves the artwork unchanged", async () => {
+  const { services, editor } = await renderReferenceSheet();
+  const { history } = editor.store.getState();
+
+  await chooseBluePhoto(services);
+
+  expect(editor.store.getState().history).toBe(history);
+});
+
+test("removing the image closes its window", async () => {
+  const { services } = await renderReferenceSheet();
+  await chooseBluePhoto(services);
+
+  await pressButton("Change reference");
+  await pressButton("Remove image");
+
+  expect(screen.queryByLabelText("Move reference", { includeHiddenElements: true })).toBeNull();
+});
+
+test("a file that is not an image is refused with its cause", async () => {
+  const { services } = await renderReferenceSheet();
+  services.importPicker.pickedFile = new MemoryImportFile("notes.png", new Uint8Array(64).fill(65));
+
+  await pressButton("Choose from Files");
+
+  expect(await screen.findByText("This file isn't a supported image")).toBeOnTheScreen();
+});
