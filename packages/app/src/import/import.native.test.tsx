@@ -45,7 +45,9 @@ test("a Pro artist's import is scaled to 4096 px", async () => {
 
   await startImport(services, encodeWidePng(services));
 
-  expect(await screen.findByText("Scaled down to 4096 × 64 px")).toBeOnTheScreen();
+  await screen.findByRole("button", { name: "Layers" });
+  const [{ artwork }] = await listArtworks(services);
+  expect(artwork.width).toBe(4096);
 });
 
 test("an import is numbered when an artwork already has its title", async () => {
