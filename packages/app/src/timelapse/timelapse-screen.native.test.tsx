@@ -3,6 +3,15 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../components/ui/testing/press-button";
 import { pressControl, renderArtworkScreen } from "../export/testing/render-artwork-screen";
 
+/** Gives every animation frame the same time, so that the replay cannot end by itself. */
+function freezeFrameTime() {
+  jest
+    .spyOn(globalThis, "requestAnimationFrame")
+    .mockImplementation((callback) => setTimeout(() => callback(0), 16));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test("the replay stops at its end", async () => {
   await renderArtworkScreen("timelapse");
 
@@ -12,6 +21,7 @@ test("the replay stops at its end", async () => {
 });
 
 test("Pause stops the replay", async () => {
+  freezeFrameTime();
   await renderArtworkScreen("timelapse");
 
   await pressButton("Pause");
