@@ -32,7 +32,12 @@ export function createRowScanner(
     for (let index = start; index !== limit; index += step) {
       if (pixels[index] === previousPixel) continue;
       previousPixel = pixels[index] ?? TRANSPARENT_PIXEL;
-      const isPixelMatch = getColorDistance(previousPixel, seedPixel) <= maximumDistance;
+      // No premultiplied channel exceeds alpha, so alpha is the distance from transparency.
+      const distance =
+        seedPixel === TRANSPARENT_PIXEL
+          ? previousPixel >>> 24
+          : getColorDistance(previousPixel, seedPixel);
+      const isPixelMatch = distance <= maximumDistance;
       if (isPixelMatch !== isMatch) return index;
     }
     return limit;

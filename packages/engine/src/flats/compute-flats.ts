@@ -1,6 +1,5 @@
 import { type PixelSource, TRANSPARENT_PIXEL } from "../fill/pixel-source";
 import { createRectRegion } from "../fill/region";
-import { subtractRegion } from "../fill/region-operations";
 import { createRowScanner, findMismatches } from "../fill/row-scanner";
 import type { Size } from "../geometry/rect";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
@@ -52,8 +51,12 @@ export async function computeFlats(
 ): Promise<Flats> {
   const canvasArea = createRectRegion(getCanvasRect(lines));
   const scanRow = createRowScanner(lines, TRANSPARENT_PIXEL, LINE_THRESHOLD);
-  const lineArea = await findMismatches(canvasArea, scanRow, getSubtaskOptions(options, 0, 0.3));
-  const openArea = await subtractRegion(canvasArea, lineArea, options);
+  // The mismatches of the inverted scanner are the pixels between the lines.
+  const openArea = await findMismatches(
+    canvasArea,
+    (y, startX, limitX, isMatch) => scanRow(y, startX, limitX, !isMatch),
+    getSubtaskOptions(options, 0, 0.3),
+  );
 
   const minimumArea = Math.max(MIN_TINY_SIDE_PX, getMeanSide(lines) * TINY_SIDE_RATIO) ** 2;
   const labelOptions = getSubtaskOptions(options, 0.3, 0.95);

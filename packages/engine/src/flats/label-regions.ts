@@ -35,7 +35,7 @@ interface Segments {
 /** A connected area between lines. */
 interface Component {
   readonly region: Region;
-  readonly index: number;
+  readonly label: number;
   readonly segmentLabels: number[];
 }
 
@@ -104,32 +104,30 @@ export async function labelRegions(
   const map = createLabelMap(size);
   await fillRegion(map, createRectRegion(getCanvasRect(size)), -LINE_LEVEL, options);
 
-  // Until a component is labeled, its pixels hold its index.
-  const components = (await splitRegion(openArea, options)).map((region, index): Component => ({
-    region,
-    index,
-    segmentLabels: [],
-  }));
-  await processInSlices(
-    components,
-    ({ region, index }) => fillRegion(map, region, index, options),
-    { signal },
-  );
+  const components = new Map<number, Component>();
+  function labelComponent(region: Region): Promise<void> {
+    const isTiny = getRegionArea(region) < settings.minimumArea;
+    if (isTiny) return fillRegion(map, region, -OPEN_LEVEL, options);
+    const label = components.size + 1;
+    components.set(label, { region, label, segmentLabels: [] });
+    return fillRegion(map, region, label, options);
+  }
+  const componentOptions = getSubtaskOptions(options, 0.4, 0.5);
+  await processInSlices(await splitRegion(openArea, options), labelComponent, componentOptions);
   for (const [index, point] of segments.points.entries()) {
-    components[getMapValue(map, point)]?.segmentLabels.push(index + 1);
+    components.get(getMapValue(map, point))?.segmentLabels.push(index + 1);
   }
 
   const regionLabels = new Map<number, number>();
-  let labelCount = 0;
-  function labelComponent({ region, segmentLabels }: Component): Promise<void> {
-    const isDivided = segmentLabels.length > 1;
-    if (isDivided) {
-      for (const segmentLabel of segmentLabels) regionLabels.set(segmentLabel, ++labelCount);
+  let labelCount = components.size;
+  async function divideComponent({ region, label, segmentLabels }: Component): Promise<void> {
+    if (segmentLabels.length < 2) return;
+    for (const [index, segmentLabel] of segmentLabels.entries()) {
+      regionLabels.set(segmentLabel, index === 0 ? label : ++labelCount);
     }
-    const isRegion = !isDivided && getRegionArea(region) >= settings.minimumArea;
-    return fillRegion(map, region, isRegion ? ++labelCount : -OPEN_LEVEL, options);
+    await fillRegion(map, region, -OPEN_LEVEL, options);
   }
-  await processInSlices(components, labelComponent, getSubtaskOptions(options, 0.4, 0.5));
+  await processInSlices([...components.values()], divideComponent, { signal });
   await copySegments(map, segments, regionLabels, options);
 
   const adjacency = await growLabels(map, labelCount, getSubtaskOptions(options, 0.5, 1));

@@ -58,7 +58,10 @@ function floodBatch(
 
   function visitNeighbor(index: number, label: number): void {
     const value = values[index] ?? BLOCKED_VALUE;
-    if (value < 0) {
+    if (value === -level) {
+      values[index] = label;
+      valueIndexes.push(index);
+    } else if (value < 0) {
       values[index] = label;
       queues[-value]?.valueIndexes.push(index);
       if (-value > level) batchEnd = 0;
