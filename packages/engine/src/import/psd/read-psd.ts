@@ -1,4 +1,4 @@
-import { type Layer as PsdLayer, type Psd, readPsd } from "ag-psd";
+import { type ImageResources, type Layer as PsdLayer, type Psd, readPsd } from "ag-psd";
 
 import { type ByteSource, concatenateBytes, createDataView } from "../../formats/bytes";
 import { createCheckpoint, type TaskOptions } from "../../tasks/task";
@@ -13,6 +13,21 @@ const MAX_PARSER_BYTE_COUNT = 256 * 2 ** 20;
 /** A layer can extend past the canvas, so it has limits of its own. */
 const MAX_LAYER_SIDE = 30_000;
 const MAX_LAYER_PIXEL_COUNT = 2 * MAX_PSD_SIDE ** 2;
+
+/** The others are skipped, because ag-psd decodes the thumbnail with a DOM canvas. */
+const USED_RESOURCES: (keyof ImageResources)[] = [
+  "animations",
+  "gridAndGuidesInformation",
+  "iccProfile",
+  "layerComps",
+  "pixelAspectRatio",
+  "savedPaths",
+  "slices",
+  "timelineInformation",
+  "versionInfo",
+  "workPath",
+  "xmpMetadata",
+];
 
 export interface PsdDocument extends Psd {
   readonly hasUnreadableLayers: boolean;
@@ -43,7 +58,7 @@ function parsePsd(bytes: Uint8Array): Psd {
   return readPsd(bytes, {
     useRawData: true,
     skipLinkedFilesData: true,
-    imageResourcesWhitelist: ["iccProfile", "versionInfo", "xmpMetadata"],
+    imageResourcesWhitelist: USED_RESOURCES,
     totalMemoryLimit: MAX_PARSER_BYTE_COUNT,
   });
 }
