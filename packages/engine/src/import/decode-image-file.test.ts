@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 
 import { getImageSize, readImagePixels } from "../graphics/images";
+import { TaskCanceledError } from "../tasks/task";
 import { getMaxDifference } from "../testing/pixels";
 import { decodeImageFile } from "./decode-image-file";
 import { createNoiseImage, createSolidImage } from "./testing/test-images";
@@ -101,4 +102,20 @@ test("a file over 150 MB is refused from its signature alone", async () => {
   await expect(decodeFile({ byteCount: 150_000_001, readBytes })).rejects.toMatchObject({
     reason: "fileTooLarge",
   });
+});
+
+test("a canceled import reads no more than the signature", async () => {
+  const readBytes = vi.fn().mockResolvedValue(Buffer.from("ffd8ffe0", "hex"));
+  const file = { byteCount: 10_000_000, readBytes };
+  const task = { signal: AbortSignal.abort() };
+
+  const result = decodeImageFile(
+    { graphics, imageConverter },
+    file,
+    { width: 64, height: 64 },
+    task,
+  );
+
+  await expect(result).rejects.toThrow(TaskCanceledError);
+  expect(readBytes).toHaveBeenCalledOnce();
 });

@@ -12,14 +12,12 @@ import {
   SIGNATURE_BYTE_COUNT,
 } from "./headers/image-header";
 import { ImageImportError } from "./image-import-error";
+import { readAllBytes } from "./read-all-bytes";
 import { convertToSrgb } from "./srgb-image";
 
 export const MAX_IMAGE_FILE_BYTES = 150_000_000;
 export const MAX_IMAGE_PIXEL_COUNT = 250_000_000;
 export const MAX_IMAGE_SIDE = 32_000;
-
-/** Android reads through the Java heap, which is far smaller than the phone's memory. */
-const MAX_READ_BYTES = 4 * 2 ** 20;
 
 /** The formats that Skia decodes on the phone. The others need the platform's decoder. */
 const SKIA_FORMATS: readonly ImageFormat[] = ["png", "jpeg", "webp", "gif", "bmp"];
@@ -54,14 +52,6 @@ export async function readFileFormat(file: ByteSource): Promise<ImageFormat | "p
   return detectImageFormat(await file.readBytes(0, SIGNATURE_BYTE_COUNT));
 }
 
-async function readAllBytes(file: ByteSource): Promise<Uint8Array> {
-  const bytes = new Uint8Array(file.byteCount);
-  for (let offset = 0; offset < bytes.length; offset += MAX_READ_BYTES) {
-    bytes.set(await file.readBytes(offset, MAX_READ_BYTES), offset);
-  }
-  return bytes;
-}
-
 function checkImageSize({ width, height }: Size): void {
   if (Math.max(width, height) > MAX_IMAGE_SIDE || width * height > MAX_IMAGE_PIXEL_COUNT) {
     throw new ImageImportError("imageTooLarge", `image size ${width}×${height} exceeds the limit`);
@@ -71,6 +61,7 @@ function checkImageSize({ width, height }: Size): void {
 /** Reads the whole file only after its signature and byte count are accepted. */
 async function readImageFile(
   file: ByteSource,
+  task: TaskOptions,
 ): Promise<{ bytes: Uint8Array; header: ImageHeader }> {
   if (file.byteCount === 0) throw new ImageImportError("empty", "byteCount is 0");
   const format = await readFileFormat(file);
@@ -82,7 +73,7 @@ async function readImageFile(
       `byteCount ${file.byteCount} exceeds ${MAX_IMAGE_FILE_BYTES}`,
     );
   }
-  const bytes = await readAllBytes(file);
+  const bytes = await readAllBytes(file, task);
   const header = parseImageHeader(bytes, format);
   checkImageSize(header);
   return { bytes, header };
@@ -112,7 +103,7 @@ export async function decodeImageFile(
   maxSize: Size,
   task: TaskOptions = {},
 ): Promise<DecodedImage> {
-  const { bytes, header } = await readImageFile(file);
+  const { bytes, header } = await readImageFile(file, { signal: task.signal });
   // EXIF orientation can swap the stored sides, so only the longer ones are compared.
   const isScaledDown =
     Math.max(header.width, header.height) > Math.max(maxSize.width, maxSize.height);

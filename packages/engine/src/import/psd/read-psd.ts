@@ -1,13 +1,12 @@
 import { type ImageResources, type Layer as PsdLayer, type Psd, readPsd } from "ag-psd";
 
 import { type ByteSource, concatenateBytes, createDataView } from "../../formats/bytes";
-import { createCheckpoint, type TaskOptions } from "../../tasks/task";
+import type { TaskOptions } from "../../tasks/task";
+import { readAllBytes } from "../read-all-bytes";
 import { PsdError, runDecoder } from "./psd-error";
 import { type LayerSection, MAX_PSD_SIDE, validatePsdFile } from "./psd-header";
 import { getBoundsRect, hasBlankComposite } from "./rasters";
 
-/** Android copies each read through the Java heap, which is smaller than the largest file. */
-const CHUNK_BYTE_COUNT = 4 * 2 ** 20;
 /** Bounds what ag-psd allocates while it parses, which is mostly embedded patterns. */
 const MAX_PARSER_BYTE_COUNT = 256 * 2 ** 20;
 /** A layer can extend past the canvas, so it has limits of its own. */
@@ -31,17 +30,6 @@ const USED_RESOURCES: (keyof ImageResources)[] = [
 
 export interface PsdDocument extends Psd {
   readonly hasUnreadableLayers: boolean;
-}
-
-async function readAllBytes(file: ByteSource, task: TaskOptions): Promise<Uint8Array> {
-  const passCheckpoint = createCheckpoint(task);
-  const bytes = new Uint8Array(file.byteCount);
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-    await passCheckpoint(offset / bytes.length);
-    const length = Math.min(CHUNK_BYTE_COUNT, bytes.length - offset);
-    bytes.set(await file.readBytes(offset, length), offset);
-  }
-  return bytes;
 }
 
 function validateLayerSizes(layer: PsdLayer): void {
