@@ -148,12 +148,13 @@ function hasGuidesOrSlices({ gridAndGuidesInformation, slices = [] }: ImageResou
 
 export function detectDocumentChanges(psd: Psd): ChangeKind[] {
   const resources = psd.imageResources ?? {};
+  const isRgb = psd.colorMode === COLOR_MODES.rgb;
   const frameCount = resources.animations?.frames.length ?? 1;
   return selectKinds({
     animation: frameCount > 1 || resources.timelineInformation?.enabled,
     pixelAspectRatio: (resources.pixelAspectRatio?.aspect ?? 1) !== 1,
-    colorMode: psd.colorMode !== COLOR_MODES.rgb,
-    colorProfile: getColorProfile(psd) !== null,
+    colorMode: !isRgb,
+    colorProfile: isRgb && getColorProfile(psd) !== null,
     bitDepth: (psd.bitsPerChannel ?? 8) > 8,
     extraChannels: hasExtraChannels(psd),
     paths: Boolean(resources.savedPaths?.length || resources.workPath?.paths.length),

@@ -11,21 +11,27 @@ import { drawSrgbImage } from "../srgb-image";
 import { COLOR_MODES } from "./psd-header";
 
 const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
-/** 8 bits per channel, RGBA, deflate, adaptive filtering and no interlacing. */
-const PNG_RGBA_FORMAT = Uint8Array.of(8, 6, 0, 0, 0);
+const PNG_COLOR_TYPES = { grayAlpha: 4, rgba: 6 };
 /** The profile's null-terminated name, then its compression method. */
 const PNG_PROFILE_PREFIX = strToU8("ICC\0\0", true);
+/** Krita also has "sRGB-elle" profiles with other tone curves, such as the linear "g10". */
+const SRGB_DESCRIPTION_PATTERN = /sRGB (IEC|built-in)|sRGB-elle-V\d-srgbtrc/;
 
-/** Returns the ICC profile of a document whose RGB values are not sRGB, or else null. */
-export function getColorProfile(psd: Psd): Uint8Array | null {
-  const profile = psd.imageResources?.iccProfile;
+export interface ColorProfile {
+  readonly iccBytes: Uint8Array;
+  readonly isGrayscale: boolean;
+}
+
+/** Returns the profile of an RGB or grayscale document whose values are not sRGB, or else null. */
+export function getColorProfile(psd: Psd): ColorProfile | null {
+  const iccBytes = psd.imageResources?.iccProfile;
+  const isGrayscale = psd.colorMode === COLOR_MODES.grayscale;
+  if (iccBytes === undefined || (!isGrayscale && psd.colorMode !== COLOR_MODES.rgb)) return null;
   // The profile of a 32-bit file describes linear values, which decoding has already converted.
-  if (profile === undefined || psd.colorMode !== COLOR_MODES.rgb || psd.bitsPerChannel === 32) {
-    return null;
-  }
+  if (psd.bitsPerChannel === 32) return null;
   // The description is ASCII in a version 2 profile and UTF-16 in version 4.
-  const text = strFromU8(profile, true).replaceAll("\0", "");
-  return /sRGB[ -](IEC|built-in|elle)/.test(text) ? null : profile;
+  const text = strFromU8(iccBytes, true).replaceAll("\0", "");
+  return SRGB_DESCRIPTION_PATTERN.test(text) ? null : { iccBytes, isGrayscale };
 }
 
 function encodeInt32(value: number): Uint8Array {
@@ -39,7 +45,26 @@ function encodeChunk(type: string, ...fields: Uint8Array[]): Uint8Array[] {
   return [encodeInt32(body.length - type.length), body, encodeInt32(computeCrc(body))];
 }
 
-function encodeUncompressedPng(pixels: Uint8Array, size: Size, profile: Uint8Array): Uint8Array {
+/** The color channels of `rgbaPixels` are equal, so blue stands for gray. */
+function convertToGrayAlpha(rgbaPixels: Uint8Array): Uint8Array {
+  const pixels = new Uint8Array(rgbaPixels.length / 2);
+  for (let offset = 0; offset < pixels.length; offset += 2) {
+    pixels[offset] = rgbaPixels[2 * offset + 2] ?? 0;
+    pixels[offset + 1] = rgbaPixels[2 * offset + 3] ?? 0;
+  }
+  return pixels;
+}
+
+function encodeUncompressedPng(
+  rgbaPixels: Uint8Array,
+  size: Size,
+  { iccBytes, isGrayscale }: ColorProfile,
+): Uint8Array {
+  // A decoder ignores a grayscale profile in an RGBA image.
+  const pixels = isGrayscale ? convertToGrayAlpha(rgbaPixels) : rgbaPixels;
+  const colorType = isGrayscale ? PNG_COLOR_TYPES.grayAlpha : PNG_COLOR_TYPES.rgba;
+  // 8 bits per channel, then deflate, adaptive filtering and no interlacing.
+  const format = Uint8Array.of(8, colorType, 0, 0, 0);
   const rowByteCount = pixels.length / size.height;
   // Each scanline starts with a filter type, and 0 is no filter.
   const scanlines = new Uint8Array(pixels.length + size.height);
@@ -49,8 +74,8 @@ function encodeUncompressedPng(pixels: Uint8Array, size: Size, profile: Uint8Arr
   }
   return concatenateBytes([
     PNG_SIGNATURE,
-    ...encodeChunk("IHDR", encodeInt32(size.width), encodeInt32(size.height), PNG_RGBA_FORMAT),
-    ...encodeChunk("iCCP", PNG_PROFILE_PREFIX, zlibSync(profile, { level: 0 })),
+    ...encodeChunk("IHDR", encodeInt32(size.width), encodeInt32(size.height), format),
+    ...encodeChunk("iCCP", PNG_PROFILE_PREFIX, zlibSync(iccBytes, { level: 0 })),
     ...encodeChunk("IDAT", zlibSync(scanlines, { level: 0 })),
     ...encodeChunk("IEND"),
   ]);
@@ -64,12 +89,13 @@ export function convertFromProfile(
   graphics: Graphics,
   pixels: Uint8Array,
   size: Size,
-  profile: Uint8Array,
+  profile: ColorProfile,
 ): SkImage {
   const data = graphics.skia.Data.fromBytes(encodeUncompressedPng(pixels, size, profile));
   const taggedImage = graphics.skia.Image.MakeImageFromEncoded(data);
   data.dispose();
-  if (taggedImage === null) throw new Error(`Skia rejected a profile of ${profile.length} bytes`);
+  if (taggedImage === null)
+    throw new Error(`Skia rejected a profile of ${profile.iccBytes.length} bytes`);
   try {
     return renderImage(graphics, size, (canvas) => drawSrgbImage(graphics, canvas, taggedImage));
   } finally {

@@ -6,7 +6,7 @@ import { parsePsdMetadata } from "../../formats/psd-metadata";
 import { areSizesEqual, type Rect, type Size } from "../../geometry/rect";
 import { getImportLayout } from "../import-layout";
 import { ChangeLog, detectDocumentChanges, detectLayerChanges, type PsdChange } from "./changes";
-import { getColorProfile } from "./color-profile";
+import { type ColorProfile, getColorProfile } from "./color-profile";
 import { LayerPlanner } from "./layer-planner";
 import { createPlannedLayer, type PlannedGroup, type PlannedLayer } from "./planned-layer";
 import { PsdError } from "./psd-error";
@@ -27,7 +27,7 @@ export interface PsdImportPlan {
   /** The document's area in artwork coordinates. */
   readonly imageRect: Rect;
   /** Null when the document's colors are already sRGB. */
-  readonly colorProfile: Uint8Array | null;
+  readonly colorProfile: ColorProfile | null;
   readonly background: Background;
   readonly layers: readonly PlannedLayer[];
   /** How `layers` differ from the file. Those of the whole document also apply when flattened. */

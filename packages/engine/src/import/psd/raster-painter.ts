@@ -10,7 +10,7 @@ import { getReductionFactor, reduceImage } from "../../graphics/downscale";
 import { copyImage, drawImage } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
-import { convertFromProfile } from "./color-profile";
+import { type ColorProfile, convertFromProfile } from "./color-profile";
 import { runDecoder } from "./psd-error";
 import type { Raster, RowDecoder } from "./rasters";
 import type { RowRange } from "./row-slicer";
@@ -55,7 +55,7 @@ export class RasterPainter implements Painter {
     private readonly graphics: Graphics,
     private readonly raster: Raster,
     private readonly scale: number,
-    private readonly colorProfile: Uint8Array | null = null,
+    private readonly colorProfile: ColorProfile | null = null,
   ) {
     this.decodeRows = runDecoder(raster.createDecoder);
     this.reductionFactor = getReductionFactor(scale);
