@@ -11,6 +11,7 @@ import {
   parseImageHeader,
   SIGNATURE_BYTE_COUNT,
 } from "./headers/image-header";
+import { verifyPngChecksums } from "./headers/png-header";
 import { ImageImportError } from "./image-import-error";
 import { readAllBytes } from "./read-all-bytes";
 import { convertToSrgb } from "./srgb-image";
@@ -76,6 +77,7 @@ async function readImageFile(
   const bytes = await readAllBytes(file, task);
   const header = parseImageHeader(bytes, format);
   checkImageSize(header);
+  if (format === "png") await verifyPngChecksums(bytes, task);
   return { bytes, header };
 }
 
