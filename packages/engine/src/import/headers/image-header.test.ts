@@ -58,6 +58,14 @@ describe.each([
   });
 });
 
+test("an OS/2 BMP declares its size in 16-bit fields", () => {
+  const bytes = encodeTopDownBmp(120, 80);
+  bytes.writeUInt32LE(12, 14);
+  bytes.writeUInt16LE(80, 20);
+
+  expect(parseImageHeader(bytes, "bmp")).toMatchObject({ width: 120, height: 80 });
+});
+
 test("the end marker of an embedded thumbnail does not complete a JPEG", async () => {
   const bytes = await encodeSample("jpeg");
   const thumbnailSegment = Buffer.from("ffe10006ffd8ffd9", "hex");
