@@ -41,6 +41,16 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])("EXIF orientation %i is applied", async (ori
   expect(getMaxDifference(await decodePixels(bytes), expectedPixels)).toBeLessThanOrEqual(3);
 });
 
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  "a PNG's EXIF orientation %i is applied",
+  async (orientation) => {
+    const bytes = await createNoiseImage(25, 16).withMetadata({ orientation }).png().toBuffer();
+    const expectedPixels = await sharp(bytes).autoOrient().ensureAlpha().raw().toBuffer();
+
+    expect(getMaxDifference(await decodePixels(bytes), expectedPixels)).toBeLessThanOrEqual(1);
+  },
+);
+
 test.each(["png", "jpeg", "webp"])("a Display P3 %s is converted to sRGB", async (format) => {
   const bytes = await createSolidImage(1, 1, "rgb(220, 40, 30)")
     .withIccProfile("p3")

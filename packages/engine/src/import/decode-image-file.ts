@@ -11,8 +11,9 @@ import {
   parseImageHeader,
   SIGNATURE_BYTE_COUNT,
 } from "./headers/image-header";
-import { verifyPngChecksums } from "./headers/png-header";
+import { extractPngOrientation, verifyPngChecksums } from "./headers/png-header";
 import { ImageImportError } from "./image-import-error";
+import { applyOrientation } from "./orientation";
 import { readAllBytes } from "./read-all-bytes";
 import { convertToSrgb } from "./srgb-image";
 
@@ -95,6 +96,16 @@ async function decodeToSrgb(
   return convertToSrgb(graphics, encodedImage, task).finally(() => encodedImage.dispose());
 }
 
+/** Skia applies the EXIF orientation of a JPEG or WebP file, but its libpng decoder ignores it. */
+async function decodePng(
+  graphics: Graphics,
+  fileBytes: Uint8Array,
+  task: TaskOptions,
+): Promise<SkImage> {
+  const { bytes, orientation } = extractPngOrientation(fileBytes);
+  return applyOrientation(graphics, await decodeToSrgb(graphics, bytes, task), orientation);
+}
+
 /**
  * Decodes a file that the artist picked. An image with a side over the longer side of `maxSize` is
  * scaled to fit inside it. Rejects with ImageImportError when the file is refused.
@@ -109,12 +120,13 @@ export async function decodeImageFile(
   // EXIF orientation can swap the stored sides, so only the longer ones are compared.
   const isScaledDown =
     Math.max(header.width, header.height) > Math.max(maxSize.width, maxSize.height);
-  const requiresConversion = isScaledDown || !SKIA_FORMATS.includes(header.format);
+  throwIfCanceled(task);
+  if (!isScaledDown && SKIA_FORMATS.includes(header.format)) {
+    const decodeBytes = header.format === "png" ? decodePng : decodeToSrgb;
+    return { image: await decodeBytes(graphics, bytes, task), isScaledDown };
+  }
   // A photo is much slower to encode as PNG, and several times larger.
   const outputFormat = header.isOpaquePhoto ? "jpeg" : "png";
-  throwIfCanceled(task);
-  const decodableBytes = requiresConversion
-    ? await imageConverter.convertImage(file, { maxSize, outputFormat })
-    : bytes;
-  return { image: await decodeToSrgb(graphics, decodableBytes, task), isScaledDown };
+  const convertedBytes = await imageConverter.convertImage(file, { maxSize, outputFormat });
+  return { image: await decodeToSrgb(graphics, convertedBytes, task), isScaledDown };
 }

@@ -1,5 +1,8 @@
+import { createDataView } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
 import { checkLength, readText } from "./header-fields";
+
+export const UPRIGHT_ORIENTATION = 1;
 
 const ENTRY_LENGTH = 12;
 /** The byte length of one value, by field type. */
@@ -8,6 +11,7 @@ const TAGS = {
   width: 256,
   height: 257,
   stripOffsets: 273,
+  orientation: 274,
   stripByteCounts: 279,
   tileOffsets: 324,
   tileByteCounts: 325,
@@ -51,4 +55,15 @@ export function parseTiff(bytes: Uint8Array, view: DataView): Size {
   checkLength(bytes, getValue("stripOffsets") + getValue("stripByteCounts"));
   checkLength(bytes, getValue("tileOffsets") + getValue("tileByteCounts"));
   return { width: getValue("width"), height: getValue("height") };
+}
+
+/** EXIF data is a TIFF file without pixels. Malformed data is no reason to refuse its image. */
+export function readExifOrientation(exifBytes: Uint8Array): number {
+  try {
+    const values = readLastValues(exifBytes, createDataView(exifBytes));
+    return values.get(TAGS.orientation) ?? UPRIGHT_ORIENTATION;
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
+    return UPRIGHT_ORIENTATION;
+  }
 }
