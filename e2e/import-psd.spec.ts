@@ -41,7 +41,9 @@ test.beforeEach(({ page }) => launchApp(page));
 
 test("a PSD over the layer limit names the layers that it then merges", async ({ page }) => {
   await importPsd(page, fourLayerPsd);
-  await expect(page.getByRole("alertdialog")).toContainText("Paper, Flats");
+  await expect(page.getByRole("dialog", { name: "This PSD needs 1 change" })).toContainText(
+    "Paper, Flats",
+  );
 
   await pressButton(page, "Import 3 layers");
 

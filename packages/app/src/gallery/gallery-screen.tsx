@@ -18,7 +18,7 @@ import { Button, ButtonRow } from "../components/ui/button";
 import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
 import { EmptyState, ErrorState, LoadingState } from "../components/ui/status-view";
-import { PsdChangesDialog } from "../import/psd/psd-changes-dialog";
+import { PsdChangesSheet } from "../import/psd/psd-changes-sheet";
 import { SourceSheet } from "../import/source-sheet";
 import { useArtworkImport } from "../import/use-artwork-import";
 import { useServices } from "../services/services-context";
@@ -148,7 +148,7 @@ export function GalleryScreen() {
       />
       {progressDialog}
       {artworkImport.progressDialog}
-      <PsdChangesDialog />
+      <PsdChangesSheet />
       {menuEntry && (
         <ArtworkMenu
           key={menuEntry.id}

@@ -30,7 +30,7 @@ test("declining the changes adds no artwork", async () => {
   const services = await startImport(writeTestPsd(fourLayers));
   await screen.findByText("This PSD needs 1 change");
 
-  await pressButton("Cancel");
+  await pressButton("Close");
 
   await waitFor(() => expect(services.importPicker.pickedFile.isClosed).toBe(true));
   expect(await listArtworks(services)).toEqual([]);

@@ -7,18 +7,22 @@ interface ModeRequest {
   readonly onSettle: (mode: PsdImportMode | null) => void;
 }
 
-export const useModeRequest = create<{ readonly request: ModeRequest | null }>(() => ({
-  request: null,
-}));
+interface ModeRequestState {
+  /** Remains after it is settled, until the sheet has slid out of view. */
+  readonly request: ModeRequest | null;
+  readonly isOpen: boolean;
+}
 
-/** Opens `PsdChangesDialog`, and resolves with the artist's choice, or with null when canceled. */
+export const useModeRequest = create<ModeRequestState>(() => ({ request: null, isOpen: false }));
+
+/** Opens `PsdChangesSheet`, and resolves with the artist's choice, or with null when canceled. */
 export function requestImportMode(plan: PsdImportPlan): Promise<PsdImportMode | null> {
   return new Promise((resolve) => {
     function onSettle(mode: PsdImportMode | null): void {
-      useModeRequest.setState({ request: null });
+      useModeRequest.setState({ isOpen: false });
       resolve(mode);
     }
 
-    useModeRequest.setState({ request: { plan, onSettle } });
+    useModeRequest.setState({ request: { plan, onSettle }, isOpen: true });
   });
 }
