@@ -27,8 +27,17 @@ async function renderStudioAssist() {
 
 function showJob(artworkId, status) {
   const request = { mode: "reference", prompt: "A heron", aspectRatio: 1 };
+  const canvas = { width: 64, height: 64 };
   return act(() =>
-    storeJob({ artworkId, status, request, layerId: "layer", idempotencyKey: "key", jobId: "job" }),
+    storeJob({
+      artworkId,
+      status,
+      request,
+      canvas,
+      layerId: "layer",
+      idempotencyKey: "key",
+      jobId: "job",
+    }),
   );
 }
 

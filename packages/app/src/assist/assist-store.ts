@@ -1,3 +1,5 @@
+import { canvasSideSchema } from "@filbert/engine/artwork/artwork";
+import { canvasBasisSchema } from "@filbert/engine/artwork/canvas-basis";
 import { jobRequestSchema } from "@filbert/protocol/assist";
 import { z } from "zod";
 
@@ -8,6 +10,12 @@ const jobBaseSchema = z.object({
   artworkId: z.string(),
   /** The layer that was active when the job started: the line layer of a colorize job. */
   layerId: z.string(),
+  /** The canvas when the job started. It can be cropped, flipped or rotated while the job runs. */
+  canvas: z.object({
+    width: canvasSideSchema,
+    height: canvasSideSchema,
+    basis: canvasBasisSchema.optional(),
+  }),
   idempotencyKey: z.string(),
   request: jobRequestSchema,
 });

@@ -1,3 +1,4 @@
+import { editCanvas } from "@filbert/engine/crop/edit-canvas";
 import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { readLayerPixel } from "@filbert/engine/testing/pixels";
 import { expect, test, vi } from "vitest";
@@ -40,6 +41,14 @@ function expirePollTimeout() {
   storeJob({ ...getStoredJob(), acceptedAtMs: Date.now() - POLL_TIMEOUT_MS });
 }
 
+/** Expects the active layer to have the fixture's 40 px black square, with its top left at (x, y). */
+function expectSquare(editor, { x, y }) {
+  const brightness = [-3, 3, 37, 43].map((offset) =>
+    Math.max(...readLayerPixel(editor, x + offset, y + offset).slice(0, 3)),
+  );
+  expect(brightness.map((value) => value < 100)).toEqual([false, true, true, false]);
+}
+
 function getLayerNames(editor) {
   return editor.store.getState().revision.layers.map(({ name }) => name);
 }
@@ -61,10 +70,20 @@ test("the result lines up with the canvas", async () => {
 
   await addResultLayer(editor, job, "Result");
 
-  const brightness = [17, 23, 57, 63].map((x) =>
-    Math.max(...readLayerPixel(editor, x, 40).slice(0, 3)),
-  );
-  expect(brightness.map((value) => value < 100)).toEqual([false, true, true, false]);
+  expectSquare(editor, { x: 20, y: 20 });
+});
+
+test.each([
+  { edit: { kind: "flipHorizontal" }, x: 140, y: 20 },
+  { edit: { kind: "rotate" }, x: 40, y: 20 },
+  { edit: { kind: "crop", rect: { x: -300, y: 10, width: 400, height: 80 } }, x: 320, y: 10 },
+])("the result lines up after $edit.kind during the job", async ({ edit, x, y }) => {
+  const { editor, job } = await downloadJob();
+  await editCanvas(editor, edit);
+
+  await addResultLayer(editor, job, "Result");
+
+  expectSquare(editor, { x, y });
 });
 
 test("a result layer keeps its job id for reports", async () => {
@@ -195,6 +214,7 @@ test("an upload that a restart interrupted is canceled", async () => {
     status: "submitting",
     artworkId: "a",
     layerId: "b",
+    canvas: { width: 200, height: 100 },
     idempotencyKey: "key",
     request: colorizeRequest,
   });

@@ -4,15 +4,14 @@ import {
   type Layer,
   type Revision,
 } from "@filbert/engine/artwork/revision";
+import { createMappedImageSource } from "@filbert/engine/crop/map-image";
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { decodeImage } from "@filbert/engine/graphics/images";
 import { insertLayer } from "@filbert/engine/layers/layer-commands";
-import { createImageSource } from "@filbert/engine/paint/tile-sources";
 import { getArtworkPath } from "@filbert/engine/storage/artwork-paths";
 import type { FileStore } from "@filbert/engine/storage/file-store";
 import { writeFile } from "@filbert/engine/storage/write-file";
 import { buildBitmapInSlices } from "@filbert/engine/tiles/build-bitmap";
-import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 
 import {
   type DoneJob,
@@ -56,7 +55,7 @@ function insertResultLayer(revision: Revision, layer: Layer, job: DownloadedJob)
   return insertLayer(revision, layer, { side: "above", layerId: topLayerId });
 }
 
-/** Adds the result, scaled to the canvas, as one undo step. */
+/** Adds the result, aligned with the pixels that the job started from, as one undo step. */
 export async function addResultLayer(
   editor: ArtworkEditor,
   job: DownloadedJob,
@@ -66,7 +65,7 @@ export async function addResultLayer(
   const image = decodeImage(graphics, await fileStore.readFile(getResultPath(job)));
   try {
     await editor.runEdit(async (revision) => {
-      const source = createImageSource(graphics, revision, image, getCanvasRect(revision));
+      const source = createMappedImageSource(graphics, revision, image, job.canvas);
       const bitmap = await buildBitmapInSlices(editor.tileCache, revision, source);
       const layer = createLayer({ id: createId(), name, assistJobId: job.jobId, bitmap });
       return insertResultLayer(revision, layer, job);

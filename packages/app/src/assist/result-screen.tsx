@@ -5,7 +5,6 @@ import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 
 import { fetchEntitlement } from "../backend/entitlement-sync";
 import { useArtworkEditor } from "../canvas/artwork-editor-context";
@@ -26,7 +25,6 @@ export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
   const { backend, fileStore } = useServices();
   const navigation = useNavigation();
   const editor = useArtworkEditor();
-  const revision = useStore(editor.store, (state) => state.revision);
   const remainingCount = useRemainingImageCount();
   const [reportedJobId, setReportedJobId] = useState<string | null>(null);
   useQuery({ queryKey: ["assist-quota", job.jobId], queryFn: () => fetchEntitlement(backend) });
@@ -41,7 +39,7 @@ export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
   });
 
   function addLayer(): void {
-    if (checkLayerLimit(revision)) addition.mutate();
+    if (checkLayerLimit(editor.store.getState().revision)) addition.mutate();
   }
 
   async function confirmDiscard(): Promise<void> {
@@ -58,7 +56,7 @@ export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
     <>
       <Screen title={t("assist.title")} isScrollable={false}>
         <PreviewLayout
-          pictureSize={revision}
+          pictureSize={job.canvas}
           pictureLabel={t("assist.result.preview")}
           renderPicture={() => (
             <Image

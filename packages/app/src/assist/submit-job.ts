@@ -31,11 +31,13 @@ export async function submitJob(
   request: JobRequest,
 ): Promise<void> {
   const state = editor.store.getState();
+  const { width, height, basis } = state.revision;
   const idempotencyKey = services.createId();
   const job: LocalJob = {
     status: "submitting",
     artworkId: state.artwork.id,
     layerId: state.activeLayerId,
+    canvas: { width, height, basis },
     idempotencyKey,
     request,
   };

@@ -1,4 +1,4 @@
-import type { Point } from "../geometry/point";
+import type { Point, PointMapping } from "../geometry/point";
 import type { Rect, Size } from "../geometry/rect";
 
 /** A change to the whole canvas that maps pixels onto pixels. A rotation is 90° clockwise. */
@@ -35,6 +35,22 @@ export function getEditMapping({ width, height }: Size, edit: CanvasEdit): Canva
     case "rotate":
       return { origin: { x: height, y: 0 }, xAxis: DOWN, yAxis: LEFT };
   }
+}
+
+export function createCanvasMapping(pointMapping: PointMapping): CanvasMapping {
+  const origin = pointMapping({ x: 0, y: 0 });
+
+  function mapAxis(axis: Point): Point {
+    const { x, y } = pointMapping(axis);
+    return { x: x - origin.x, y: y - origin.y };
+  }
+
+  return { origin, xAxis: mapAxis(RIGHT), yAxis: mapAxis(DOWN) };
+}
+
+/** Returns `mapPoint` as a row-major 3×3 matrix. */
+export function getMappingMatrix({ origin, xAxis, yAxis }: CanvasMapping): number[] {
+  return [xAxis.x, yAxis.x, origin.x, xAxis.y, yAxis.y, origin.y, 0, 0, 1];
 }
 
 export function mapPoint({ origin, xAxis, yAxis }: CanvasMapping, { x, y }: Point): Point {

@@ -6,7 +6,7 @@ import type { Bitmap, Tile } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getClippedTileRect, getTileIndexes, getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
-import { type CanvasMapping, mapPoint, mapRect } from "./canvas-edit";
+import { type CanvasMapping, getMappingMatrix, mapPoint, mapRect } from "./canvas-edit";
 
 interface BitmapMapping extends CanvasMapping {
   readonly sourceSize: Size;
@@ -48,11 +48,10 @@ function createMappedSource(
   groups: ReadonlyMap<number, SourceTile[]>,
   mapping: BitmapMapping,
 ): TileSource {
-  const { origin, xAxis, yAxis } = mapping;
   return {
     tileIndexes: new Set(groups.keys()),
     drawTile(canvas, tileIndex) {
-      canvas.concat([xAxis.x, yAxis.x, origin.x, xAxis.y, yAxis.y, origin.y, 0, 0, 1]);
+      canvas.concat(getMappingMatrix(mapping));
       for (const { tile, rect } of groups.get(tileIndex) ?? []) {
         copyImage(tileCache.graphics, canvas, tileCache.getImage(tile), rect);
       }
