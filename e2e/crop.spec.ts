@@ -13,6 +13,7 @@ import {
   setSlider,
   WHITE,
 } from "./support/canvas";
+import { pinchFingers } from "./support/pointer";
 
 test("a rotated and cropped canvas reopens, and each edit undoes in one step", async ({ page }) => {
   await launchApp(page);
@@ -44,4 +45,22 @@ test("a rotated and cropped canvas reopens, and each edit undoes in one step", a
   await expectPixel(rotatedCanvas, { x: 196, y: 100 }, BLACK);
   await pressButton(page, "Undo");
   await expectPixel(canvas, { x: 100, y: 60 }, BLACK);
+});
+
+test("cropping fits a zoomed canvas, so that its edges can be dragged", async ({ page }) => {
+  await launchApp(page);
+  const canvas = await createCanvas(page);
+  await pinchFingers(
+    page,
+    [180, 220].map((x) => ({ x, y: 400 })),
+    [120, 280].map((x) => ({ x, y: 400 })),
+  );
+
+  await selectMenuItem(page, "Crop and rotate");
+  await drawStroke(
+    canvas,
+    [512, 400, 300].map((y) => ({ x: 256, y })),
+  );
+
+  await expect(getButton(page, "512 × 300 px")).toBeVisible();
 });

@@ -14,7 +14,7 @@ interface CropState {
   readonly isRatioLocked: boolean;
 }
 
-/** The area that the view fits while cropping: the canvas and its pending extension. */
+/** The area that the view fits while cropping: the canvas and its pending extension. Null otherwise. */
 export const useCropBounds = create<Rect | null>(() => null);
 
 /** A crop is pending until it is applied. A flip or rotation is committed at once. */
@@ -33,6 +33,7 @@ export class CropSession {
       this.store.setState({ canvasSize: getCanvasRect(revision) });
       this.resetRect();
     });
+    useCropBounds.setState(rect);
   }
 
   /** Leaves the view as it is, since refitting it would move the canvas under the pointer. */

@@ -29,7 +29,9 @@ export function useCanvasView(canvasSize: Size): CanvasView {
   const isFitted = useSharedValue(true);
   const [viewport, setViewport] = useState<Rect | null>(null);
   const isMirrored = useCanvasStore((state) => state.isMirrored);
-  const bounds = useCropBounds() ?? getCanvasRect(canvasSize);
+  const cropBounds = useCropBounds();
+  const isCropping = cropBounds !== null;
+  const bounds = cropBounds ?? getCanvasRect(canvasSize);
 
   function fitToViewport(rect: Rect): void {
     view.set(fitView(bounds, rect, isMirrored));
@@ -40,11 +42,15 @@ export function useCanvasView(canvasSize: Size): CanvasView {
     if (viewport !== null) fitToViewport(viewport);
   }
 
-  // Turning the phone or resizing the canvas could leave a zoomed canvas off the screen.
+  // Turning the phone or resizing the canvas could leave a zoomed canvas off the screen, and the
+  // crop handles are on its edges.
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const restoreFit = useEffectEvent(fitToScreen);
-  useEffect(() => restoreFit(), [isLandscape, bounds.x, bounds.y, bounds.width, bounds.height]);
+  useEffect(
+    () => restoreFit(),
+    [isLandscape, isCropping, bounds.x, bounds.y, bounds.width, bounds.height],
+  );
 
   const applyMirroring = useEffectEvent((shouldMirror: boolean) => {
     if (viewport === null || view.get().isMirrored === shouldMirror) return;
