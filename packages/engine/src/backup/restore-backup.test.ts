@@ -6,6 +6,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it, vi } from "vitest";
 import { z } from "zod";
 
+import { editCanvas } from "../crop/edit-canvas";
 import { openArtworkEditor } from "../editor/open-editors";
 import { listArtworks } from "../gallery/gallery";
 import { StorageFullError } from "../storage/file-store";
@@ -200,4 +201,17 @@ describe("an interrupted restore", () => {
     await expect(restoring).rejects.toThrow(TaskCanceledError);
     expect(host.fileStore.files).toEqual(originalHost.fileStore.files);
   });
+});
+
+it("restores an artwork whose canvas was extended", async () => {
+  const sourceHost = copyOriginalHost();
+  const rect = { x: -240, y: 10, width: 300, height: 70 };
+  await editCanvas(await openArtworkEditor(sourceHost, harborId), { kind: "crop", rect });
+  const backup = await createBackup(sourceHost, { preferences: { edge: "right" } });
+  const host = createTestHost(graphics);
+
+  await restoreArchive(backup.archive, host);
+
+  expect(await findArtwork(host, "Harbor")).toMatchObject({ width: 300, height: 70 });
+  expect(await readLayers(host, "Harbor")).toEqual(await readLayers(sourceHost, "Harbor"));
 });
