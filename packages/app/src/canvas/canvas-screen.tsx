@@ -55,7 +55,7 @@ export function CanvasScreen() {
       {isFullScreen && isFocused && <SystemBars hidden />}
       <ModalBackground kind="sheet">
         <DrawingSurface controller={controller} canvasView={canvasView} canvasSize={canvasSize} />
-        <ReferenceWindow bounds={canvasView.viewport} />
+        <ReferenceWindow />
         <CanvasControls controller={controller} canvasView={canvasView} />
       </ModalBackground>
       <CanvasSheets controller={controller} />

@@ -1,8 +1,6 @@
 import type { Rect } from "@filbert/engine/geometry/rect";
 import { create } from "zustand";
 
-import { INITIAL_FRAME } from "./window-frame";
-
 export type ReferenceSource =
   | { readonly kind: "artwork" }
   | { readonly kind: "image"; readonly path: string };
@@ -10,13 +8,13 @@ export type ReferenceSource =
 interface ReferenceState {
   /** Null while the window is closed. */
   readonly source: ReferenceSource | null;
-  /** Where the artist last put the window, in screen points. */
-  readonly frame: Rect;
+  /** Where the artist last put the window, in screen points. Null until it is first moved. */
+  readonly frame: Rect | null;
 }
 
 export const useReferenceStore = create<ReferenceState>(() => ({
   source: null,
-  frame: INITIAL_FRAME,
+  frame: null,
 }));
 
 export function closeReference(): void {

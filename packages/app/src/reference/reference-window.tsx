@@ -1,4 +1,3 @@
-import type { Rect } from "@filbert/engine/geometry/rect";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Grip from "lucide-react-native/icons/grip-horizontal";
 import MoveDiagonal from "lucide-react-native/icons/move-diagonal";
@@ -12,7 +11,6 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
-import { useStore } from "zustand";
 
 import { useToolController } from "../canvas/artwork-editor-context";
 import { PalmGuard } from "../canvas/controls/palm-guard";
@@ -23,32 +21,36 @@ import { FloatingMagnifier } from "./floating-magnifier";
 import { FrameHandle } from "./frame-handle";
 import { useReferenceContent } from "./reference-content";
 import { closeReference, type ReferenceSource, useReferenceStore } from "./reference-store";
-import { constrainFrame, HEADER_HEIGHT_PT, moveFrame, resizeFrame } from "./window-frame";
+import { useWindowLayout } from "./use-window-layout";
+import {
+  constrainFrame,
+  createInitialFrame,
+  HEADER_HEIGHT_PT,
+  moveFrame,
+  resizeFrame,
+} from "./window-frame";
 
 const FRAME_STYLE: ViewStyle = { position: "absolute" };
+/** A hidden window stays mounted, so that it keeps its decoded image and zoom. */
+const HIDDEN_STYLE: ViewStyle = { transform: [{ scale: 0 }] };
 
-/** Floats inside `bounds`, the area that no control covers. Its parent must fill the screen. */
-export function ReferenceWindow({ bounds }: { readonly bounds: Rect | null }) {
+/** Its parent must fill the screen. */
+export function ReferenceWindow() {
   const source = useReferenceStore((state) => state.source);
-  const isCropping = useStore(useToolController().store, ({ toolId }) => toolId === "crop");
   // A source belongs to the open artwork.
   useEffect(() => closeReference, []);
-  // The window would cover the crop handles.
-  if (source === null || bounds === null || isCropping) return null;
-  return <OpenWindow source={source} bounds={bounds} />;
+  return source && <OpenWindow source={source} />;
 }
 
-interface OpenWindowProps {
-  readonly source: ReferenceSource;
-  readonly bounds: Rect;
-}
-
-function OpenWindow({ source, bounds }: OpenWindowProps) {
+function OpenWindow({ source }: { readonly source: ReferenceSource }) {
   const { t } = useTranslation();
   const controller = useToolController();
+  const { bounds, isHidden } = useWindowLayout();
   const content = useReferenceContent(source);
-  // A sheet can narrow `bounds`, and the window returns to this frame when the sheet closes.
-  const preferredFrame = useSharedValue(useReferenceStore.getState().frame);
+  // Turning the phone changes `bounds`, and turning it back restores this frame.
+  const preferredFrame = useSharedValue(
+    useReferenceStore.getState().frame ?? createInitialFrame(bounds),
+  );
   const frame = useDerivedValue(() => constrainFrame(preferredFrame.get(), bounds));
   const frameStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = frame.get();
@@ -57,7 +59,11 @@ function OpenWindow({ source, bounds }: OpenWindowProps) {
 
   return (
     <>
-      <Animated.View style={[FRAME_STYLE, frameStyle]}>
+      <Animated.View
+        aria-hidden={isHidden}
+        pointerEvents={isHidden ? "none" : "auto"}
+        style={[FRAME_STYLE, frameStyle, isHidden && HIDDEN_STYLE]}
+      >
         <PalmGuard style={styles.window}>
           <View style={styles.header}>
             <FrameHandle

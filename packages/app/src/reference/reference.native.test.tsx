@@ -3,7 +3,7 @@ import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { renderImage } from "@filbert/engine/graphics/images";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { useColorStore } from "../color/color-store";
@@ -17,10 +17,6 @@ async function renderReferenceSheet() {
   const editor = await openArtworkEditor(services, id);
   paintRect(editor, { x: 0, y: 0, width: 64, height: 64 }, "#d9480f");
   await renderApp({ services, url: `/artwork/${id}` });
-  const layout = { x: 64, y: 64, width: 288, height: 512 };
-  await fireEvent(await screen.findByTestId("canvas-viewport"), "layout", {
-    nativeEvent: { layout },
-  });
   await pressButton("More");
   await pressButton("Reference");
   return { services, editor };
@@ -81,6 +77,16 @@ test("removing the image closes its window", async () => {
   await pressButton("Remove image");
 
   expect(screen.queryByLabelText("Move reference", { includeHiddenElements: true })).toBeNull();
+});
+
+test("the window hides while Layers is open", async () => {
+  await renderReferenceSheet();
+  await pressButton("Whole artwork");
+  const content = await screen.findByRole("img", { name: "Whole artwork" });
+
+  await pressButton("Layers");
+
+  await waitFor(() => expect(content).not.toBeVisible());
 });
 
 test("a file that is not an image is refused with its cause", async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { constrainFrame, INITIAL_FRAME, moveFrame, resizeFrame } from "./window-frame";
+import { constrainFrame, createInitialFrame, moveFrame, resizeFrame } from "./window-frame";
 
 const BOUNDS = { x: 60, y: 60, width: 300, height: 600 };
 const FRAME = { x: 200, y: 100, width: 150, height: 200 };
@@ -39,8 +39,12 @@ test.each([
   expect(resizeFrame(FRAME, distance, BOUNDS)).toEqual({ ...FRAME, ...expectedFrame });
 });
 
-test("the window starts in the top right corner", () => {
-  expect(constrainFrame(INITIAL_FRAME, BOUNDS)).toMatchObject({ x: 208, y: 60, width: 152 });
+test("the window starts at the right edge, below the 44 pt row of status chips", () => {
+  expect(constrainFrame(createInitialFrame(BOUNDS), BOUNDS)).toMatchObject({
+    x: 208,
+    y: 104,
+    width: 152,
+  });
 });
 
 test("the header stays inside bounds that are too small for the window", () => {

@@ -9,14 +9,18 @@ export const MAX_WINDOW_SIDE_PT = 420;
 /** The header's three touch targets fit this width. */
 const MIN_WINDOW_SIDE_PT = 132;
 const INITIAL_WIDTH_PT = 152;
+/** The row of status chips at the top of the bounds would cover the header. */
+const INITIAL_TOP_MARGIN_PT = 44;
 
-/** Has square content, and is constrained to the top right corner of any bounds. */
-export const INITIAL_FRAME: Rect = {
-  x: Infinity,
-  y: 0,
-  width: INITIAL_WIDTH_PT,
-  height: INITIAL_WIDTH_PT + HEADER_HEIGHT_PT,
-};
+/** Has square content, and is constrained to the right edge of any bounds. */
+export function createInitialFrame(bounds: Rect): Rect {
+  return {
+    x: Infinity,
+    y: bounds.y + INITIAL_TOP_MARGIN_PT,
+    width: INITIAL_WIDTH_PT,
+    height: INITIAL_WIDTH_PT + HEADER_HEIGHT_PT,
+  };
+}
 
 function clampSide(length: number, availableLength: number): number {
   "worklet";
