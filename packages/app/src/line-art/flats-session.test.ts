@@ -88,3 +88,14 @@ test("the flats show through a sketch that was on paper", async () => {
   expect(flatsLayer.name).toBe("Flats");
   expect(readCompositePixel(editor, 64, 64)).toEqual(readLayerPixel(editor, 64, 64, flatsLayer.id));
 });
+
+test("a second run, on the flats themselves, leaves the artwork unchanged", async () => {
+  const { context, editor, session } = await startSession();
+  await session.applyGapSize(12);
+  session.dispose();
+  const flattedRevision = editor.store.getState().revision;
+
+  await new FlatsSession(context).runner.waitUntilIdle();
+
+  expect(editor.store.getState().revision).toBe(flattedRevision);
+});

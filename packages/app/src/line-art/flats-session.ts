@@ -84,6 +84,10 @@ export class FlatsSession {
     const { tileCache } = context.editor;
     const paperOptions = getSubtaskOptions(options, 0, PAPER_PROGRESS_FRACTION);
     this.lineRevision ??= await removePaper(tileCache, target, paperOptions);
+    if (this.lineRevision === null) {
+      showToast({ message: t("lineArt.flats.paintedLayer") });
+      return;
+    }
     const isPaperRemoved =
       this.store.getState().result === null && this.lineRevision !== target.revision;
 

@@ -78,6 +78,12 @@ test.each(Object.keys(LIGHTINGS))("only the lines remain of a photo in %s", asyn
   expect([...readRowAlphas(editor, 30)]).toEqual(expectedAlphas);
 });
 
+test.each(Object.keys(LIGHTINGS))("a photo in %s is not taken for a painting", async (name) => {
+  const editor = await createSketchEditor({ getLight: LIGHTINGS[name] });
+
+  expect(await removePaper(editor.tileCache, getEditTarget(editor))).not.toBeNull();
+});
+
 test("a photo smaller than the canvas leaves no frame", async () => {
   const rect = { x: 13, y: 9, width: 275, height: 41 };
   const editor = await createSketchEditor({ getLight: LIGHTINGS["a gradient"], rect });

@@ -13,11 +13,14 @@ import type { TileSource } from "../tiles/tile-source";
 import { renderContentImage } from "../transform/content-image";
 import { drawLines, type Sketch } from "./line-shader";
 import { createPaperImage, estimatePaper } from "./paper-map";
-import { hasPaper, measureLevels, sampleSketch } from "./sketch-levels";
+import { hasPaintedAreas, hasPaper, measureLevels, sampleSketch } from "./sketch-levels";
 
 export const DEFAULT_LINE_STRENGTH = 50;
 
-export interface SketchContent extends EditTarget, Sketch {}
+export interface SketchContent extends EditTarget, Sketch {
+  /** Whether the layer has areas of color, which extraction removes like paper. */
+  readonly isPainted: boolean;
+}
 
 /** Returns null for a layer without paper. The caller passes the result to `disposeSketch`. */
 export async function loadSketch(
@@ -39,7 +42,7 @@ export async function loadSketch(
   const content = await renderContentImage(tileCache, request, getSubtaskOptions(options, 0.8, 1));
   if (content === null) return null;
   const paperImage = createPaperImage(tileCache.graphics, paper);
-  return { ...target, ...content, paper, paperImage, levels };
+  return { ...target, ...content, paper, paperImage, levels, isPainted: hasPaintedAreas(samples) };
 }
 
 export function disposeSketch({ image, paperImage }: Sketch): void {
@@ -83,15 +86,19 @@ export async function extractLines(
   return updateLayer(extractedRevision, layerId, { alphaLock });
 }
 
-/** Extracts lines at the default strength. Returns the target's own revision if it has no paper. */
+/**
+ * Extracts lines at the default strength. Returns the target's own revision if it has no paper, and
+ * null if that would erase paint.
+ */
 export async function removePaper(
   tileCache: TileCache,
   target: EditTarget,
   options: TaskOptions = {},
-): Promise<Revision> {
+): Promise<Revision | null> {
   const sketch = await loadSketch(tileCache, target, getSubtaskOptions(options, 0, 0.3));
   if (sketch === null) return target.revision;
   try {
+    if (sketch.isPainted) return null;
     const extractOptions = getSubtaskOptions(options, 0.3, 1);
     return await extractLines(tileCache, sketch, DEFAULT_LINE_STRENGTH, extractOptions);
   } finally {

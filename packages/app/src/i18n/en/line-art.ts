@@ -13,6 +13,8 @@ export const lineArtMessages = {
     noAreas: "No enclosed areas. Try closing wider gaps.",
     recolor: "Recolor",
     emptyLayer: "This layer is empty. Choose the layer with your line art.",
+    paintedLayer:
+      "This layer has areas of color. Choose your line layer, or use Extract line art first.",
     paperRemoved: "Removed the paper from “{{name}}” so that the flats show through.",
   },
 } as const;
