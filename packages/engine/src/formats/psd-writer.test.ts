@@ -6,7 +6,7 @@ import { BLEND_MODES } from "../artwork/revision";
 import { TaskCanceledError } from "../tasks/task";
 import { paintRect } from "../testing/paint-rect";
 import { getMaxDifference, readCompositePixels, readLayerPixels } from "../testing/pixels";
-import { createTestEditor } from "../testing/test-editor";
+import { createTestEditor, reopenEditor } from "../testing/test-editor";
 import { addLayer } from "../testing/test-layers";
 import { encodePsd } from "./psd-writer";
 
@@ -126,4 +126,15 @@ it("stops when canceled", async () => {
   await expect(exportPsd(editor, { signal: AbortSignal.abort() })).rejects.toThrow(
     TaskCanceledError,
   );
+});
+
+it("does not keep the tiles that it read in memory", async () => {
+  const paintedEditor = await createTestEditor(graphics, canvasSize);
+  paintRect(paintedEditor, cornerRect, "red");
+  const editor = await reopenEditor(paintedEditor);
+  const initialByteCount = editor.tileCache.byteCount;
+
+  await exportPsd(editor);
+
+  expect(editor.tileCache.byteCount).toBe(initialByteCount);
 });

@@ -147,6 +147,7 @@ async function createPsdLayers(
   for (const [index, layer] of revision.layers.entries()) {
     const task = getSubtaskOptions(options, index / layerCount, (index + 1) / layerCount);
     const pixels = await compressLayer(tileCache, revision, layer.bitmap, task);
+    tileCache.evictStoredTiles();
     psdLayers.push({ ...pixels, ...getLayerProperties(layer), id: index + FIRST_LAYER_ID });
   }
   return psdLayers;
@@ -180,6 +181,7 @@ async function readComposite(
     });
     const pixels = readImagePixels(tileCache.graphics, image, AlphaType.Unpremul);
     image.dispose();
+    tileCache.evictStoredTiles();
     if (options.background === "transparent") matteTransparentPixels(pixels);
     const rowByteCount = rect.width * BYTES_PER_PIXEL;
     for (let rowIndex = 0; rowIndex < rect.height; rowIndex++) {
@@ -192,7 +194,10 @@ async function readComposite(
   return { width, height, data };
 }
 
-/** Returns a PSD with each layer of `revision` and with the composite, which viewers show. */
+/**
+ * Returns a PSD with each layer of `revision` and with the composite, which viewers show. Tiles are
+ * evicted once they are read, so that a full cache and the file are never in memory together.
+ */
 export async function encodePsd(
   tileCache: TileCache,
   revision: Revision,
