@@ -34,6 +34,12 @@ it("a crop keeps the center on the same part of the artwork", () => {
   expect(getSymmetry()).toEqual({ ...SYMMETRY, center: { x: 10.5, y: 100 } });
 });
 
+it("an axis that is cropped away moves to the middle of the canvas", () => {
+  cropLeftEdge(60);
+
+  expect(getSymmetry().center).toEqual({ x: 34, y: 100 });
+});
+
 it("undo restores a center that was cropped away", () => {
   cropLeftEdge(60);
 

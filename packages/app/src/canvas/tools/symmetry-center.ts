@@ -28,17 +28,30 @@ const TRANSPOSED_MODES = {
   radial: "radial",
 } as const;
 
+/** An axis at or beyond an edge of the canvas would mirror every stroke out of view. */
+function recenterAxis(position: number, canvasLength: number): number {
+  return position > 0 && position < canvasLength ? position : canvasLength / 2;
+}
+
 /**
  * Keeps the axes on the same part of the artwork through a crop, flip or rotation and its undo,
- * until the returned function is called.
+ * until the returned function is called. An axis that is cropped away moves to the canvas's center.
  */
 export function startSymmetryTracking(editor: ArtworkEditor): () => void {
+  // The position of each center before recentering, which an undo of the crop maps back.
+  const artworkPositions = new WeakMap<Point, Point>();
   return editor.store.subscribe(({ revision }, { revision: previousRevision }) => {
     const { symmetry } = useCanvasStore.getState();
     if (symmetry === null || revision.basis === previousRevision.basis) return;
     const mapPoint = createRevisionMapping(previousRevision, revision);
+    const position = mapPoint(artworkPositions.get(symmetry.center) ?? symmetry.center);
+    const center = {
+      x: recenterAxis(position.x, revision.width),
+      y: recenterAxis(position.y, revision.height),
+    };
+    artworkPositions.set(center, position);
     updateSymmetry({
-      center: mapPoint(symmetry.center),
+      center,
       mode: areAxesSwapped(mapPoint) ? TRANSPOSED_MODES[symmetry.mode] : symmetry.mode,
     });
   });
