@@ -20,7 +20,7 @@ import { ModeBar, ModeBarSlider } from "../canvas/controls/mode-bar";
 import { SegmentedControl } from "../components/ui/segmented-control";
 import { ActionButton } from "../tools/controls/action-button";
 import { OptionsRow } from "../tools/controls/options-bar";
-import { commitGuide, previewGuide, useDisplayedGuide } from "./guide-state";
+import { commitGuide, previewGuide, useDisplayedGuide, useIsGuideSnapEnabled } from "./guide-state";
 
 export function GuideBar() {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export function GuideBar() {
   const controller = useToolController();
   const canvasSize = useCanvasSize();
   const guide = useDisplayedGuide(editor);
+  const isSnapping = useIsGuideSnapEnabled(editor);
   if (guide === null) return null;
 
   function applyChanges(changes: Partial<Guide>) {
@@ -68,8 +69,8 @@ export function GuideBar() {
           icon={Magnet}
           caption={t("guides.snap")}
           label={t("guides.snapStrokes")}
-          isSelected={guide.isSnapping}
-          onPress={() => applyChanges({ isSnapping: !guide.isSnapping })}
+          isSelected={isSnapping}
+          onPress={() => editor.setGuideSnap(!isSnapping)}
         />
         <ActionButton
           icon={Check}

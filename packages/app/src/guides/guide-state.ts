@@ -20,3 +20,7 @@ export function useDisplayedGuide(editor: ArtworkEditor): Guide | null {
   const savedGuide = useStore(editor.store, (state) => getVisibleGuide(state.revision));
   return useCanvasStore((state) => state.guidePreview) ?? savedGuide;
 }
+
+export function useIsGuideSnapEnabled(editor: ArtworkEditor): boolean {
+  return useStore(editor.store, (state) => state.artwork.isGuideSnapEnabled ?? false);
+}

@@ -48,5 +48,5 @@ test("the chip turns snapping on after the options are closed", async () => {
 
   await pressButton("Turn on snapping");
 
-  await expectGuide({ isSnapping: true });
+  expect(editor.store.getState().artwork.isGuideSnapEnabled).toBe(true);
 });

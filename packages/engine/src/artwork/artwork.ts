@@ -26,6 +26,8 @@ export const artworkSchema = z.object({
   strokeCount: z.int().nonnegative(),
   /** Like the size, a copy from the current revision, for duplicates and backups. */
   guide: guideSchema.optional(),
+  /** Not part of the revision, because switching it is not an undo step. */
+  isGuideSnapEnabled: z.boolean().optional(),
 });
 
 export type Artwork = Readonly<z.infer<typeof artworkSchema>>;

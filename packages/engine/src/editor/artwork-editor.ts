@@ -166,6 +166,11 @@ export class ArtworkEditor {
     this.autosave.requestSave();
   }
 
+  setGuideSnap(isGuideSnapEnabled: boolean): void {
+    this.store.setState(({ artwork }) => ({ artwork: { ...artwork, isGuideSnapEnabled } }));
+    this.autosave.requestSave();
+  }
+
   /** Shows `operation` after its source changed in `dirtyRect`. A new source starts a new preview. */
   previewPaint(operation: PaintOperation, dirtyRect: Rect): void {
     this.screen.showPaint(this.revision, operation, dirtyRect);

@@ -12,7 +12,7 @@ import { paintRect } from "../testing/paint-rect";
 import { createTestEditor, createTestHost, reopenEditor } from "../testing/test-editor";
 import { getVisibleGuide, updateGuide } from "./guide-commands";
 
-const SETTINGS = { kind: "onePoint", isSnapping: true, vanishingPoint: { x: -300, y: 40 } };
+const SETTINGS = { kind: "onePoint", vanishingPoint: { x: -300, y: 40 } };
 
 const graphics = await loadGraphics();
 let editor;
@@ -96,4 +96,26 @@ it("the thumbnail is the same with and without a guide", async () => {
 
 it("settings that could not be stored are refused", () => {
   expect(() => commitGuide({ spacing: 0 })).toThrow("spacing");
+});
+
+describe("snapping", () => {
+  it("stays on through an undo", () => {
+    editor.setGuideSnap(true);
+
+    editor.undo();
+
+    expect(editor.store.getState()).toMatchObject({
+      canUndo: false,
+      artwork: { isGuideSnapEnabled: true },
+    });
+  });
+
+  it("is saved with the artwork", async () => {
+    await editor.flush();
+    editor.setGuideSnap(true);
+
+    const { store } = await reopenEditor(editor);
+
+    expect(store.getState().artwork.isGuideSnapEnabled).toBe(true);
+  });
 });

@@ -14,7 +14,6 @@ it("a reset changes only the geometry of the current kind", () => {
   const guide = {
     ...createGuide(canvasSize),
     kind: "onePoint",
-    isSnapping: true,
     spacing: 10,
     vanishingPoint: { x: -70, y: 3000 },
   };

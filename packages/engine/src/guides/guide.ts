@@ -19,7 +19,6 @@ const guidePointSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 export const guideSchema = z.object({
   kind: z.enum(GUIDE_KINDS),
   isVisible: z.boolean(),
-  isSnapping: z.boolean(),
   /** The distance between parallel lines of `grid` and `isometric`. */
   spacing: z.int().min(MIN_SPACING_PX),
   /** A point where the lines of `grid` and `isometric` intersect. */
@@ -66,7 +65,6 @@ export function createGuide(canvasSize: Size): Guide {
   return {
     kind: "grid",
     isVisible: true,
-    isSnapping: false,
     spacing: getCellSpacing(canvasSize, CELL_COUNT.initial),
     origin: getPoint(0.5, 0.5),
     vanishingPoint: getPoint(0.5, 0.4),

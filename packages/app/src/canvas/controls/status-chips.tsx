@@ -10,7 +10,7 @@ import { useStore } from "zustand";
 
 import { Icon } from "../../components/ui/icon";
 import { Text } from "../../components/ui/text";
-import { commitGuide } from "../../guides/guide-state";
+import { useIsGuideSnapEnabled } from "../../guides/guide-state";
 import { commitSelection } from "../../tools/lasso/selection-actions";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
@@ -70,9 +70,9 @@ function GuideChips({ controller }: { readonly controller: ToolController }) {
   const { t } = useTranslation();
   const editor = useArtworkEditor();
   const guide = useStore(editor.store, (state) => getVisibleGuide(state.revision));
+  const isSnapping = useIsGuideSnapEnabled(editor);
   if (guide === null) return null;
 
-  const { isSnapping } = guide;
   return (
     <>
       <StatusChip
@@ -86,9 +86,7 @@ function GuideChips({ controller }: { readonly controller: ToolController }) {
         isActive={isSnapping}
         label={t(isSnapping ? "guides.status.snapOn" : "guides.status.snapOff")}
         actionLabel={t(isSnapping ? "guides.status.turnOffSnap" : "guides.status.turnOnSnap")}
-        onPress={() =>
-          controller.runAfterCommit(() => commitGuide(editor, { isSnapping: !isSnapping }))
-        }
+        onPress={() => editor.setGuideSnap(!isSnapping)}
       />
     </>
   );

@@ -57,12 +57,13 @@ export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
 
   return {
     beginPointer(pointer) {
-      const { revision, activeLayerId } = editor.store.getState();
+      const { artwork, revision, activeLayerId } = editor.store.getState();
       if (isLayerHidden(revision, activeLayerId)) return;
       const guide = getVisibleGuide(revision);
-      guideSnapper = guide?.isSnapping
-        ? new StrokeSnapper(guide, pointer, pointer.viewScale)
-        : null;
+      guideSnapper =
+        guide !== null && artwork.isGuideSnapEnabled
+          ? new StrokeSnapper(guide, pointer, pointer.viewScale)
+          : null;
       stroke = new EditorStroke(editor, getStrokeOptions(pointer.viewScale));
       pointers = [pointer];
       stroke.addSamples([pointer]);
