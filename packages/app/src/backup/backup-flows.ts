@@ -82,11 +82,14 @@ async function restoreFile(
   }
 }
 
-function reportRestore({ artworkCount, damagedTitles, damagedFrameCount }: RestoreResult): void {
+function reportRestore(result: RestoreResult): void {
+  const { artworkCount, damagedTitles, damagedFrameCount, damagedReferenceCount } = result;
   const title = t("backup.restored", { count: artworkCount });
   const omissions = describeDamagedArtworks(damagedTitles);
   if (damagedFrameCount > 0)
     omissions.push(t("backup.damagedFrames", { count: damagedFrameCount }));
+  if (damagedReferenceCount > 0)
+    omissions.push(t("backup.damagedReferences", { count: damagedReferenceCount }));
   if (omissions.length === 0) showToast({ message: title });
   else void showMessage({ title, message: omissions.join("\n\n") });
 }

@@ -18,7 +18,7 @@ import {
 } from "../canvas/tools/eyedropper-sampler";
 import { sampleColor, sampleImageColor } from "../canvas/tools/sample-color";
 import { showToast } from "../components/ui/toast";
-import { loadReferenceImage } from "./reference-files";
+import { loadReferenceImage } from "@filbert/engine/gallery/reference-image";
 import { closeReference, type ReferenceSource } from "./reference-store";
 
 /** The window follows a stroke at a lower rate than the canvas, to leave it the frame time. */

@@ -19,7 +19,7 @@ import {
   findReferenceImagePath,
   MAX_REFERENCE_SIDE,
   saveReferenceImage,
-} from "./reference-files";
+} from "@filbert/engine/gallery/reference-image";
 import { closeReference, type ReferenceSource, useReferenceStore } from "./reference-store";
 
 const MAX_IMAGE_SIZE = { width: MAX_REFERENCE_SIDE, height: MAX_REFERENCE_SIDE };

@@ -3,10 +3,10 @@ import type { z } from "zod";
 import type { ByteSource } from "../formats/bytes";
 import { readZipDirectory, type ZipEntry, ZipFormatError } from "../formats/zip-directory";
 import { readZipEntry } from "../formats/zip-entry";
+import { MAX_FILE_BYTE_COUNT } from "../storage/artwork-snapshot";
 import { BACKUP_MANIFEST_NAME, BackupCorruptError } from "./backup-format";
 
 const MAX_MANIFEST_BYTES = 64 * 1024 * 1024;
-const MAX_FILE_BYTES = 8 * 1024 * 1024;
 
 function rethrowZipError(error: unknown): never {
   throw error instanceof ZipFormatError ? new BackupCorruptError(error.message) : error;
@@ -46,7 +46,7 @@ export class BackupArchive {
   async readFile(path: string): Promise<Uint8Array> {
     const entry = this.entriesByName.get(this.rootPrefix + path);
     if (entry === undefined) throw new BackupCorruptError(`${path} is missing`);
-    const maxByteCount = path === BACKUP_MANIFEST_NAME ? MAX_MANIFEST_BYTES : MAX_FILE_BYTES;
+    const maxByteCount = path === BACKUP_MANIFEST_NAME ? MAX_MANIFEST_BYTES : MAX_FILE_BYTE_COUNT;
     return readZipEntry(this.source, entry, maxByteCount).catch(rethrowZipError);
   }
 

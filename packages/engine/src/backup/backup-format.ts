@@ -22,7 +22,7 @@ export const backupManifestSchema = z.object({
 
 export type BackupManifest = z.infer<typeof backupManifestSchema>;
 
-/** An artwork is kept without a time-lapse frame, and the editor renders a missing thumbnail again. */
+/** An artwork is kept without a time-lapse frame, its reference image or its thumbnail. */
 export function isOptionalFile({ path }: { readonly path: string }): boolean {
   return !path.startsWith("tiles/");
 }

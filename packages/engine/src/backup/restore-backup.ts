@@ -6,6 +6,7 @@ import type { ByteSource } from "../formats/bytes";
 import { getArtworkPath } from "../storage/artwork-paths";
 import { type ArtworkSnapshot, artworkSnapshotSchema } from "../storage/artwork-snapshot";
 import { bitmapRecordSchema, type LayerRecord, revisionRecordSchema } from "../storage/records";
+import { REFERENCE_DIRECTORY } from "../storage/reference-files";
 import { discardArtwork, publishArtwork, stageArtwork } from "../storage/staging";
 import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions, throwIfCanceled } from "../tasks/task";
@@ -31,6 +32,8 @@ export interface RestoreResult {
   readonly damagedTitles: readonly string[];
   /** The time-lapse frames that were left out of restored artworks. */
   readonly damagedFrameCount: number;
+  /** The reference images that were left out of restored artworks. */
+  readonly damagedReferenceCount: number;
 }
 
 /** The state of one restore. */
@@ -41,6 +44,7 @@ interface RestoreContext {
   readonly stagedIds: string[];
   readonly damagedTitles: string[];
   damagedFrameCount: number;
+  damagedReferenceCount: number;
 }
 
 const versionSchema = z.object({ version: z.int() });
@@ -90,7 +94,8 @@ async function stageArchivedArtwork(
       await host.fileStore.createFile(getArtworkPath(id, path), await readFile(path));
     } catch (error) {
       if (!(error instanceof BackupCorruptError)) throw error;
-      if (path !== artwork.thumbnailPath) context.damagedFrameCount++;
+      if (path.startsWith(artwork.timelapsePath)) context.damagedFrameCount++;
+      if (path.startsWith(REFERENCE_DIRECTORY)) context.damagedReferenceCount++;
     }
   }
 }
@@ -139,6 +144,7 @@ export async function restoreBackup<Preferences>(
     stagedIds,
     damagedTitles: [],
     damagedFrameCount: 0,
+    damagedReferenceCount: 0,
   };
   try {
     await stageArtworks(context, artworks, options);
@@ -147,6 +153,12 @@ export async function restoreBackup<Preferences>(
     for (const artworkId of stagedIds) await discardArtwork(host.fileStore, artworkId);
     throw error;
   }
-  const { damagedTitles, damagedFrameCount } = context;
-  return { artworkCount: stagedIds.length, damagedTitles, damagedFrameCount, preferences };
+  const { damagedTitles, damagedFrameCount, damagedReferenceCount } = context;
+  return {
+    artworkCount: stagedIds.length,
+    damagedTitles,
+    damagedFrameCount,
+    damagedReferenceCount,
+    preferences,
+  };
 }

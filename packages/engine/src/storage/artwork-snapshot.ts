@@ -7,12 +7,13 @@ import { getArtworkPath, getTilePath } from "./artwork-paths";
 import { ArtworkReader } from "./artwork-reader";
 import type { FileStore } from "./file-store";
 import { bitmapRecordSchema, layerRecordSchema } from "./records";
+import { listReferenceFiles } from "./reference-files";
 
-/** Several times the largest tile, thumbnail or time-lapse frame that the app writes. */
-const MAX_FILE_BYTE_COUNT = 8 * 2 ** 20;
+/** The largest file that the app writes is an incompressible reference image, just over 16 MiB. */
+export const MAX_FILE_BYTE_COUNT = 20 * 2 ** 20;
 
 const snapshotFileSchema = z.object({
-  path: z.string().regex(/^(tiles|thumbnails|timelapse)\/[\w-]{1,100}\.\w{1,8}$/),
+  path: z.string().regex(/^(tiles|thumbnails|timelapse|reference)\/[\w-]{1,100}\.\w{1,8}$/),
   byteCount: z.int().nonnegative().max(MAX_FILE_BYTE_COUNT),
 });
 
@@ -60,5 +61,9 @@ export async function readStoredSnapshot(
   const frameFiles = entries
     .map(({ name, byteCount }) => ({ path: `${artwork.timelapsePath}/${name}`, byteCount }))
     .filter((file) => snapshotFileSchema.safeParse(file).success);
-  return { artwork, layers: revision.layers, files: [...imageFiles, ...frameFiles] };
+  const referenceFiles = (await listReferenceFiles(fileStore, artworkId))
+    .slice(0, 1)
+    .map(({ path, byteCount }) => ({ path, byteCount }));
+  const files = [...imageFiles, ...frameFiles, ...referenceFiles];
+  return { artwork, layers: revision.layers, files };
 }

@@ -25,4 +25,6 @@ export const backupMessages = {
   unreadableArtworks_other: "{{count}} artworks that can't be opened were left out.",
   damagedFrames_one: "{{count}} damaged time-lapse frame was left out.",
   damagedFrames_other: "{{count}} damaged time-lapse frames were left out.",
+  damagedReferences_one: "{{count}} damaged reference image was left out.",
+  damagedReferences_other: "{{count}} damaged reference images were left out.",
 } as const;

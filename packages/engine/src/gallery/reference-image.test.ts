@@ -1,15 +1,21 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
-import { readImagePixels, renderImage } from "@filbert/engine/graphics/images";
-import { StorageFullError } from "@filbert/engine/storage/file-store";
-import { createTestEditor } from "@filbert/engine/testing/test-editor";
+import { readImagePixels, renderImage } from "../graphics/images";
+import { StorageFullError } from "../storage/file-store";
+import { createTestEditor, createTestHost } from "../testing/test-editor";
+import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
+import { unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
+import { z } from "zod";
+import { restoreBackup } from "../backup/restore-backup";
+import { createBackup } from "../backup/testing/test-gallery";
+import { duplicateArtwork, listArtworks } from "./gallery";
 
 import {
   deleteReferenceImage,
   findReferenceImagePath,
   loadReferenceImage,
   saveReferenceImage,
-} from "./reference-files";
+} from "./reference-image";
 
 const graphics = await loadGraphics();
 
@@ -28,6 +34,10 @@ async function createArtworkWithReference() {
 async function readReferencePixel(host, artworkId) {
   const path = await findReferenceImagePath(host.fileStore, artworkId);
   return [...readImagePixels(graphics, await loadReferenceImage(host, path))];
+}
+
+function restoreArchive(host, archive) {
+  return restoreBackup(host, new MemoryPickedFile(archive), { preferencesSchema: z.object({}) });
 }
 
 test("the image survives closing the artwork", async () => {
@@ -70,4 +80,31 @@ test("a deleted image is not found", async () => {
   await deleteReferenceImage(host.fileStore, id);
 
   expect(await findReferenceImagePath(host.fileStore, id)).toBeNull();
+});
+
+test("a duplicate keeps the image", async () => {
+  const { host, id } = await createArtworkWithReference();
+
+  const copy = await duplicateArtwork(host, id, "Copy");
+
+  expect(await readReferencePixel(host, copy.id)).toEqual([255, 0, 0, 255]);
+});
+
+test("a backup keeps the image", async () => {
+  const { archive } = await createBackup((await createArtworkWithReference()).host);
+  const host = createTestHost(graphics);
+
+  await restoreArchive(host, archive);
+
+  const [{ id }] = await listArtworks(host);
+  expect(await readReferencePixel(host, id)).toEqual([255, 0, 0, 255]);
+});
+
+test("a restore counts an image that is missing from the backup", async () => {
+  const { archive } = await createBackup((await createArtworkWithReference()).host);
+  const entries = unzipSync(archive, { filter: ({ name }) => !name.includes("/reference/") });
+
+  const result = await restoreArchive(createTestHost(graphics), zipSync(entries));
+
+  expect(result).toMatchObject({ artworkCount: 1, damagedFrameCount: 0, damagedReferenceCount: 1 });
 });
