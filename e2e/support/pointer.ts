@@ -13,8 +13,12 @@ export interface PointerOptions {
   pressure?: number;
 }
 
-const MOUSE_EVENT_TYPES = { down: "mousePressed", move: "mouseMoved", up: "mouseReleased" };
-const TOUCH_EVENT_TYPES = { down: "touchStart", move: "touchMove", up: "touchEnd" };
+const MOUSE_EVENT_TYPES = {
+  down: "mousePressed",
+  move: "mouseMoved",
+  up: "mouseReleased",
+} as const;
+const TOUCH_EVENT_TYPES = { down: "touchStart", move: "touchMove", up: "touchEnd" } as const;
 
 const sessions = new WeakMap<Page, Promise<CDPSession>>();
 
@@ -24,7 +28,7 @@ function getSession(page: Page) {
 }
 
 /** Sends one event for all of `points`, whose indexes are the touch ids. */
-async function sendTouches(page: Page, phase: "down" | "move" | "up", points: Point[]) {
+export async function sendTouches(page: Page, phase: "down" | "move" | "up", points: Point[]) {
   const session = await getSession(page);
   await session.send("Input.dispatchTouchEvent", {
     type: TOUCH_EVENT_TYPES[phase],
