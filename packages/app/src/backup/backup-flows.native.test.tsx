@@ -68,7 +68,7 @@ test("a free artist restores a Pro artwork whole", async () => {
 });
 
 test("a backup of a newer version asks for an update", async () => {
-  await startRestore(createTestServices(), { version: 2 });
+  await startRestore(createTestServices(), { format: "filbert-backup", version: 2 });
 
   expect(await screen.findByText(/^Update the app/)).toBeOnTheScreen();
 });

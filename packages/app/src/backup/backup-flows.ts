@@ -8,6 +8,7 @@ import { confirmAction, showMessage } from "../components/ui/dialog-requests";
 import { showToast } from "../components/ui/toast";
 import { deliverFile } from "../export/deliver-file";
 import type { RunWithProgress } from "../export/use-long-action";
+import { quoteNames } from "../gallery/gallery-text";
 import type { Services } from "../services/services";
 import {
   backupPreferencesSchema,
@@ -34,7 +35,7 @@ function describeDamagedArtworks(damagedTitles: readonly (string | null)[]): str
   const unreadableCount = damagedTitles.length - knownTitles.length;
   const sentences: string[] = [];
   if (knownTitles.length > 0) {
-    const titles = knownTitles.map((title) => t("backup.quotedTitle", { title })).join(", ");
+    const titles = quoteNames(knownTitles);
     sentences.push(t("backup.damagedArtworks", { count: knownTitles.length, titles }));
   }
   if (unreadableCount > 0)

@@ -1,4 +1,3 @@
-import { ArtworkVersionError } from "@filbert/engine/storage/storage-errors";
 import { startTimelapseRecording } from "@filbert/engine/timelapse/recorder";
 import { Stack, useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
@@ -6,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { AppState, Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Screen } from "../components/ui/screen";
-import { ErrorState, LoadingState } from "../components/ui/status-view";
+import { LoadingState } from "../components/ui/status-view";
 import { launchTheme } from "../styles/launch-theme";
 import { type OpenArtwork, OpenArtworkContext } from "./artwork-editor-context";
+import { OpenFailureScreen } from "./open-failure-screen";
 import { useOpenArtwork } from "./use-open-artwork";
 
 const SCREEN_OPTIONS = {
@@ -47,16 +46,7 @@ function ArtworkLoader({ artworkId, onRetry }: ArtworkLoaderProps) {
     );
   }
   if (result.status === "failed") {
-    const isNewerVersion = result.error instanceof ArtworkVersionError;
-    return (
-      <Screen title={t("canvas.surface")} isScrollable={false}>
-        <ErrorState
-          title={t("canvas.open.failedTitle")}
-          message={t(isNewerVersion ? "canvas.open.newerVersion" : "canvas.open.damaged")}
-          onRetry={isNewerVersion ? undefined : onRetry}
-        />
-      </Screen>
-    );
+    return <OpenFailureScreen artworkId={artworkId} error={result.error} onRetry={onRetry} />;
   }
   return <ArtworkStack artwork={result.artwork} />;
 }

@@ -1,20 +1,18 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useLayoutEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { StyleSheet } from "react-native-unistyles";
-import { useStore } from "zustand";
 
 import { interceptBackButton } from "../components/ui/back-button";
 import { ModalBackground } from "../components/ui/modal-background";
 import { leaveScreen } from "../components/ui/screen";
-import { showToast } from "../components/ui/toast";
 import { ReferenceWindow } from "../reference/reference-window";
 import { useArtworkEditor, useCanvasSize, useToolController } from "./artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "./canvas-store";
 import { CanvasControls } from "./controls/canvas-controls";
 import { CanvasSheets } from "./controls/canvas-sheets";
+import { DamageNotice } from "./damage-notice";
 import { DrawingSurface } from "./surface/drawing-surface";
 import { useCanvasView } from "./surface/use-canvas-view";
 import { isBrushTool, type ToolController } from "./tool-controller";
@@ -29,10 +27,8 @@ function handleBackButton(controller: ToolController): void {
 }
 
 export function CanvasScreen() {
-  const { t } = useTranslation();
   const editor = useArtworkEditor();
   const canvasSize = useCanvasSize();
-  const hasDamagedTiles = useStore(editor.store, (state) => state.hasDamagedTiles);
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const isFocused = useIsFocused();
   const controller = useToolController();
@@ -46,10 +42,6 @@ export function CanvasScreen() {
     [controller, isFocused],
   );
 
-  useEffect(() => {
-    if (hasDamagedTiles) showToast({ message: t("canvas.notices.damagedTiles"), isError: true });
-  }, [hasDamagedTiles, t]);
-
   return (
     <View style={styles.screen}>
       {isFullScreen && isFocused && <SystemBars hidden />}
@@ -59,6 +51,7 @@ export function CanvasScreen() {
         <CanvasControls controller={controller} canvasView={canvasView} />
       </ModalBackground>
       <CanvasSheets controller={controller} />
+      <DamageNotice />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { closeArtworkEditor, openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useEffect, useState } from "react";
@@ -20,6 +21,10 @@ type OpenResult =
   | { readonly status: "failed"; readonly error: unknown };
 
 function reportToolError(error: unknown): void {
+  if (error instanceof StorageFullError) {
+    showToast({ message: t("tools.storageFull"), isError: true });
+    return;
+  }
   console.error("canvas tool failed", error);
   showToast({ message: t("canvas.notices.editFailed"), isError: true });
 }

@@ -1,5 +1,6 @@
 import type { GalleryEntry } from "@filbert/engine/gallery/gallery";
 import Copy from "lucide-react-native/icons/copy";
+import FileHeart from "lucide-react-native/icons/file-heart";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { Sheet } from "../components/ui/sheet";
 import { Text } from "../components/ui/text";
 import { getEntryTitle } from "./gallery-text";
 import { useArtworkActions } from "./use-artwork-actions";
+import { useArtworkRecovery } from "./use-artwork-recovery";
 
 interface ArtworkMenuProps {
   readonly entry: GalleryEntry;
@@ -19,6 +21,7 @@ interface ArtworkMenuProps {
 export function ArtworkMenu({ entry, isOpen, onClose }: ArtworkMenuProps) {
   const { t } = useTranslation();
   const { requestRename, requestDuplicate, requestDeletion } = useArtworkActions(entry);
+  const { startRecovery, progressDialog } = useArtworkRecovery(entry.id);
 
   function selectAction(requestAction: () => unknown) {
     onClose();
@@ -26,32 +29,46 @@ export function ArtworkMenu({ entry, isOpen, onClose }: ArtworkMenuProps) {
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={getEntryTitle(entry)}
-      detail={entry.status === "ready" ? t("gallery.size", entry.artwork) : undefined}
-      layout="rows"
-    >
-      {entry.status === "ready" ? (
-        <>
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={getEntryTitle(entry)}
+        detail={entry.status === "ready" ? t("gallery.size", entry.artwork) : undefined}
+        layout="rows"
+      >
+        {entry.status === "ready" ? (
+          <>
+            <Row
+              icon={TextCursorInput}
+              label={t("common.rename")}
+              onPress={() => selectAction(requestRename)}
+            />
+            <Row
+              icon={Copy}
+              label={t("common.duplicate")}
+              onPress={() => selectAction(requestDuplicate)}
+            />
+          </>
+        ) : (
+          <RowContainer>
+            <Text tone="muted">{t(`gallery.${entry.status}.explanation`)}</Text>
+          </RowContainer>
+        )}
+        {entry.status === "damaged" && (
           <Row
-            icon={TextCursorInput}
-            label={t("common.rename")}
-            onPress={() => selectAction(requestRename)}
+            icon={FileHeart}
+            label={t("gallery.recovery.action")}
+            onPress={() => selectAction(startRecovery)}
           />
-          <Row
-            icon={Copy}
-            label={t("common.duplicate")}
-            onPress={() => selectAction(requestDuplicate)}
-          />
-        </>
-      ) : (
-        <RowContainer>
-          <Text tone="muted">{t(`gallery.${entry.status}.explanation`)}</Text>
-        </RowContainer>
-      )}
-      <Row icon={Trash} label={t("common.delete")} onPress={() => selectAction(requestDeletion)} />
-    </Sheet>
+        )}
+        <Row
+          icon={Trash}
+          label={t("common.delete")}
+          onPress={() => selectAction(requestDeletion)}
+        />
+      </Sheet>
+      {progressDialog}
+    </>
   );
 }

@@ -38,6 +38,25 @@ test("a damaged artwork is listed beside an intact one", async () => {
   expect(screen.getByRole("button", { name: "Open Harbor" })).toBeOnTheScreen();
 });
 
+test.each([
+  { directory: "manifests", title: "Damaged artwork", expectedTitle: "Recovered Untitled" },
+  { directory: "bitmaps", title: "Harbor", expectedTitle: "Recovered Harbor" },
+])(
+  "an artwork without $directory is recovered as a copy",
+  async ({ directory, title, expectedTitle }) => {
+    const services = createTestServices();
+    const { id } = await createTestArtwork(services, { title: "Harbor", width: 64, height: 64 });
+    await services.fileStore.deletePath(getArtworkPath(id, directory));
+    await renderApp({ services });
+
+    await pressButton(`Open ${title}`);
+    await pressButton("Recover a copy");
+    await pressButton("OK");
+
+    expect(await screen.findByRole("button", { name: `Open ${expectedTitle}` })).toBeOnTheScreen();
+  },
+);
+
 test("canceling the confirmation keeps the artwork", async () => {
   const services = await renderWithArtwork();
 

@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from "@filbert/engine/artwork/artwork";
 import type { GalleryEntry } from "@filbert/engine/gallery/gallery";
 import { StorageFullError } from "@filbert/engine/storage/file-store";
+import { ArtworkDamagedError } from "@filbert/engine/storage/storage-errors";
 import { t } from "i18next";
 
 /** Leaves room for a space and a five-digit number. */
@@ -8,6 +9,10 @@ const MAX_BASE_TITLE_LENGTH = MAX_TITLE_LENGTH - 6;
 
 export function getEntryTitle(entry: GalleryEntry): string {
   return entry.status === "ready" ? entry.artwork.title : t(`gallery.${entry.status}.title`);
+}
+
+export function quoteNames(names: readonly string[]): string {
+  return names.map((name) => t("gallery.quotedName", { name })).join(", ");
 }
 
 /** Returns `baseTitle`, shortened to fit and numbered if one of `usedTitles` equals it. */
@@ -40,5 +45,7 @@ export function getFailureMessage(
   error: Error,
   action: "create" | "rename" | "duplicate" | "delete",
 ): string {
-  return t(`gallery.failed.${error instanceof StorageFullError ? "storageFull" : action}`);
+  if (error instanceof StorageFullError) return t("gallery.failed.storageFull");
+  if (error instanceof ArtworkDamagedError) return t("gallery.failed.damaged");
+  return t(`gallery.failed.${action}`);
 }

@@ -40,6 +40,17 @@ test("an invalid field does not reset the other fields", async () => {
   expect(store.getState()).toEqual({ edge: "left", size: 9 });
 });
 
+test("an invalid item does not reset the other items of a list", async () => {
+  const keyValueStore = new MemoryKeyValueStore();
+  await keyValueStore.setItem("list", '{"formatVersion":1,"state":{"sizes":[1,"two",3]}}');
+  const schema = z.object({ sizes: z.array(z.number()) });
+  const store = createPersistedStore({ key: "list", schema, initialState: { sizes: [] } });
+
+  await store.loadState(keyValueStore);
+
+  expect(store.getState()).toEqual({ sizes: [1, 3] });
+});
+
 test("truncated text loads as the initial state", async () => {
   vi.spyOn(console, "warn").mockImplementation(() => {});
   const keyValueStore = new MemoryKeyValueStore();

@@ -32,11 +32,22 @@ function parseStoredFields(key: string, text: string | null): Record<string, unk
   }
 }
 
-/** A field that is missing or invalid takes its initial value, and does not affect the others. */
+/** An invalid field keeps its initial value, and an invalid list item is left out. */
 function parseState<State>(text: string | null, options: PersistedStoreOptions<State>): State {
   let state = options.initialState;
+
+  function applyField(name: string, value: unknown): State | undefined {
+    return options.schema.safeParse({ ...state, [name]: value }).data;
+  }
+
+  function applyValidItems(name: string, value: unknown): State | undefined {
+    if (!Array.isArray(value)) return undefined;
+    const validItems = value.filter((item) => applyField(name, [item]) !== undefined);
+    return applyField(name, validItems);
+  }
+
   for (const [name, value] of Object.entries(parseStoredFields(options.key, text))) {
-    state = options.schema.safeParse({ ...state, [name]: value }).data ?? state;
+    state = applyField(name, value) ?? applyValidItems(name, value) ?? state;
   }
   return state;
 }

@@ -58,6 +58,10 @@ function editManifest(pattern, replacement) {
   return editEntryText("manifest.json", (text) => text.replaceAll(pattern, replacement));
 }
 
+function replaceManifest(manifest) {
+  return editEntryText("manifest.json", () => JSON.stringify(manifest));
+}
+
 function omitEntries(pathPart) {
   return zipSync(unzipSync(archive, { filter: ({ name }) => !name.includes(pathPart) }));
 }
@@ -120,6 +124,7 @@ describe("a damaged backup", () => {
     ["is truncated", () => archive.slice(0, -30)],
     ["has no manifest", () => omitEntries("manifest.json")],
     ["has a manifest that is not JSON", () => editManifest("{", "")],
+    ["has another app's manifest", () => replaceManifest({ version: 3 })],
     ["has a canvas over the size limit", () => editManifest('"width":64', '"width":5000')],
     ["has a path as an artwork id", () => editManifest(harborId, "../other")],
     ["has invalid preferences", () => editManifest('"right"', "1")],
@@ -129,7 +134,7 @@ describe("a damaged backup", () => {
   });
 
   it("is told apart from a backup of a newer version", async () => {
-    const newerArchive = editEntryText("manifest.json", () => '{"version":2}');
+    const newerArchive = replaceManifest({ format: "filbert-backup", version: 2 });
 
     await expect(restoreArchive(newerArchive)).rejects.toThrow(BackupVersionError);
   });

@@ -12,6 +12,7 @@ import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions, throwIfCanceled } from "../tasks/task";
 import { BackupArchive, parseBackupValue } from "./backup-archive";
 import {
+  BACKUP_FORMAT,
   BACKUP_MANIFEST_NAME,
   BACKUP_VERSION,
   BackupCorruptError,
@@ -47,7 +48,7 @@ interface RestoreContext {
   damagedReferenceCount: number;
 }
 
-const versionSchema = z.object({ version: z.int() });
+const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 
 async function readSnapshot(context: RestoreContext, artwork: Artwork): Promise<ArtworkSnapshot> {
   const { archive } = context;

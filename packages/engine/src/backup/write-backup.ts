@@ -8,6 +8,7 @@ import { StorageFullError } from "../storage/file-store";
 import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions } from "../tasks/task";
 import {
+  BACKUP_FORMAT,
   BACKUP_MANIFEST_NAME,
   BACKUP_VERSION,
   type BackupManifest,
@@ -68,7 +69,12 @@ export async function writeBackup(
   options: BackupOptions,
 ): Promise<BackupResult> {
   const zip = new ZipWriter(sink);
-  const manifest: BackupManifest = { version: BACKUP_VERSION, artworks: [], layers: [] };
+  const manifest: BackupManifest = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    artworks: [],
+    layers: [],
+  };
   const damagedTitles: (string | null)[] = [];
   const passCheckpoint = createCheckpoint(options);
   const entries = await listArtworks(host);

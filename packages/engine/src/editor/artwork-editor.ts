@@ -11,7 +11,7 @@ import { LayerThumbnails } from "../layers/layer-thumbnails";
 import { applyPaint } from "../paint/apply-paint";
 import type { PaintOperation } from "../paint/paint-operation";
 import type { Selection } from "../selection/selection";
-import { type ArtworkState, ArtworkStorage } from "../storage/artwork-storage";
+import { ArtworkStorage, type LoadedState } from "../storage/artwork-storage";
 import { TaskQueue } from "../tasks/task-queue";
 import { TileCache } from "../tiles/tile-cache";
 import { Autosave } from "./autosave";
@@ -46,12 +46,13 @@ export class ArtworkEditor {
     readonly host: EngineHost,
     readonly tileCache: TileCache,
     storage: ArtworkStorage,
-    { artwork, activeLayerId, isThumbnailCurrent, history }: ArtworkState,
+    { artwork, activeLayerId, isThumbnailCurrent, isEarlierVersion, history }: LoadedState,
   ) {
     this.store = createStore<EditorState>(() => ({
       artwork,
       activeLayerId,
       isThumbnailCurrent,
+      isEarlierVersion,
       ...getHistoryState(history),
       selection: null,
       isBusy: false,

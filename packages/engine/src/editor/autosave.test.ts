@@ -3,6 +3,7 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { decodeImage, readImagePixels } from "../graphics/images";
 import { getArtworkPath } from "../storage/artwork-paths";
+import { StorageFullError } from "../storage/file-store";
 import { collectGarbage } from "../testing/collect-garbage";
 import { paintRect } from "../testing/paint-rect";
 import { readCompositePixel, readScreenPixels } from "../testing/pixels";
@@ -48,6 +49,13 @@ async function createEditorWithFullDisk() {
   editor.host.fileStore.isFull = true;
   await paintAndFlush(editor, "blue");
   return editor;
+}
+
+async function openEditorWithFullDisk({ budgetTileCount }) {
+  const host = createTestHost(graphics);
+  const { id } = await createTestArtwork(host, CANVAS_RECT);
+  host.fileStore.isFull = true;
+  return ArtworkEditor.loadArtwork(host, id, budgetTileCount * TILE_BYTE_COUNT);
 }
 
 function installFakeClock() {
@@ -164,17 +172,34 @@ describe("a full disk", () => {
     expect([...readScreenPixels(reopened).subarray(0, 4)]).toEqual(BLUE);
   });
 
-  it("shortens the undo history instead of exceeding the tile budget", async () => {
-    const host = createTestHost(graphics);
-    const { id } = await createTestArtwork(host, CANVAS_RECT);
-    const editor = await ArtworkEditor.loadArtwork(host, id, 8 * TILE_BYTE_COUNT);
-    host.fileStore.isFull = true;
+  it("shortens the undo history to keep accepting strokes", async () => {
+    const editor = await openEditorWithFullDisk({ budgetTileCount: 8 });
 
-    for (let index = 0; index < 12; index++) await paintAndFlush(editor, "blue");
-    await collectGarbage();
+    for (let index = 0; index < 6; index++) {
+      await paintAndFlush(editor, "blue");
+      await collectGarbage();
+      await editor.flush();
+    }
+
+    expect(editor.store.getState().history.undoStack).toHaveLength(2);
+  });
+
+  it("refuses a stroke once unsaved tiles take half of the tile budget", async () => {
+    const editor = await openEditorWithFullDisk({ budgetTileCount: 2 });
+    await paintAndFlush(editor, "blue");
+
+    expect(() => paintRect(editor, CANVAS_RECT, "red")).toThrow(StorageFullError);
+  });
+
+  it("accepts strokes again once there is room", async () => {
+    const editor = await openEditorWithFullDisk({ budgetTileCount: 2 });
+    await paintAndFlush(editor, "blue");
+    editor.host.fileStore.isFull = false;
     await editor.flush();
 
-    expect(editor.tileCache.byteCount).toBeLessThanOrEqual(editor.tileCache.budgetBytes);
+    await paintAndFlush(editor, "red");
+
+    expect(await readStoredPixel(editor)).toEqual(RED);
   });
 
   it("saves and frees a closed artwork once there is room", async () => {

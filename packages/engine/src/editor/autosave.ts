@@ -16,7 +16,7 @@ const CLEANUP_INTERVAL_MS = 60_000;
 const MAX_STORED_HISTORY_BYTES = 64 * 2 ** 20;
 
 /** The share of the tile budget that undo steps may pin in memory while saves fail. */
-const MAX_UNSTORED_HISTORY_FRACTION = 1 / 2;
+const MAX_UNSTORED_HISTORY_FRACTION = 1 / 4;
 
 /** Keeps an artwork's files, thumbnail included, in step with its editor's store. */
 export class Autosave {
@@ -152,8 +152,10 @@ export class Autosave {
 
   private async trimStoredHistory(): Promise<void> {
     const { history } = this.store.getState();
-    const trimmed = trimHistory(history, MAX_STORED_HISTORY_BYTES, (tile) =>
-      this.tileCache.getFileSize(tile),
+    const trimmed = trimHistory(
+      history,
+      MAX_STORED_HISTORY_BYTES,
+      (tile) => this.tileCache.getFile(tile).byteCount,
     );
     if (trimmed === history) return;
     this.store.setState(getHistoryState(trimmed));

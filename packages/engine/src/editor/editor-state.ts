@@ -3,11 +3,11 @@ import type { StoreApi } from "zustand/vanilla";
 import { getLayer, type Layer, type Revision } from "../artwork/revision";
 import type { History } from "../history/history";
 import type { Selection } from "../selection/selection";
-import type { ArtworkState } from "../storage/artwork-storage";
+import type { LoadedState } from "../storage/artwork-storage";
 
 type SaveStatus = "saved" | "saving" | "storageFull" | "failed";
 
-export interface EditorState extends ArtworkState {
+export interface EditorState extends LoadedState {
   /** The current entry of `history`. A preview does not change it. */
   readonly revision: Revision;
   readonly canUndo: boolean;
@@ -16,7 +16,7 @@ export interface EditorState extends ArtworkState {
   /** Whether a long edit is running. */
   readonly isBusy: boolean;
   readonly saveStatus: SaveStatus;
-  /** Whether a tile's file could not be read or decoded, so that the screen lacks it. */
+  /** Whether a tile's file could not be read or is corrupt, so that the screen lacks it. */
   readonly hasDamagedTiles: boolean;
 }
 

@@ -9,13 +9,14 @@ import {
   getArtworkPath,
   getBitmapPath,
   getThumbnailPath,
+  TIMELAPSE_DIRECTORY,
 } from "../storage/artwork-paths";
 import { ArtworkReader } from "../storage/artwork-reader";
 import { type ArtworkSnapshot, readStoredSnapshot } from "../storage/artwork-snapshot";
 import { type FileStore, StorageFullError } from "../storage/file-store";
-import { listManifestSequences, readManifest, writeManifest } from "../storage/manifests";
+import { readNewestManifest, writeManifest } from "../storage/manifests";
 import { listPublishedIds, publishArtwork, stageArtwork } from "../storage/staging";
-import { ArtworkDamagedError, ArtworkVersionError } from "../storage/storage-errors";
+import { ArtworkVersionError } from "../storage/storage-errors";
 import { processInSlices } from "../tasks/task";
 
 export type GalleryEntry =
@@ -32,19 +33,12 @@ interface NewArtwork extends Pick<Artwork, "title" | "width" | "height" | "backg
 }
 
 /** Reads only manifests, so that listing does not slow down with the number of tiles. */
-async function readArtwork(fileStore: FileStore, artworkId: string): Promise<Artwork> {
-  for (const sequence of await listManifestSequences(fileStore, artworkId)) {
-    const manifest = await readManifest(fileStore, artworkId, sequence);
-    if (manifest !== null) return manifest.artwork;
-  }
-  throw new ArtworkDamagedError(artworkId, "no manifest is readable");
-}
-
 async function readGalleryEntry(fileStore: FileStore, id: string): Promise<GalleryEntry> {
   try {
     const artwork = await lockArtwork(fileStore, id, async ({ editor }) => {
-      await editor?.flush();
-      return editor?.store.getState().artwork ?? readArtwork(fileStore, id);
+      if (editor === null) return (await readNewestManifest(fileStore, id)).artwork;
+      await editor.flush();
+      return editor.store.getState().artwork;
     });
     const thumbnailUri = fileStore.getUri(getArtworkPath(id, artwork.thumbnailPath));
     return { status: "ready", id, artwork, thumbnailUri };
@@ -83,7 +77,7 @@ export async function stageBlankArtwork(host: EngineHost, options: NewArtwork): 
     id: host.createId(),
     thumbnailPath: getThumbnailPath(host.createId()),
     layerOrder: [layer.id],
-    timelapsePath: "timelapse",
+    timelapsePath: TIMELAPSE_DIRECTORY,
     strokeCount: 0,
   });
   const thumbnail = await encodeBlankThumbnail(host.graphics, artwork, artwork.background);

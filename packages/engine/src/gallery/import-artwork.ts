@@ -3,6 +3,7 @@ import type { Layer } from "../artwork/revision";
 import type { EngineHost } from "../editor/engine-host";
 import { ThumbnailWriter } from "../editor/thumbnail";
 import { createHistory } from "../history/history";
+import { getArtworkPath, getManifestPath } from "../storage/artwork-paths";
 import { ArtworkStorage } from "../storage/artwork-storage";
 import { discardArtwork, publishArtwork } from "../storage/staging";
 import {
@@ -38,6 +39,8 @@ async function saveLayers(
     isThumbnailCurrent: true,
     history: createHistory(revision),
   });
+  // Opening must never fall back to the blank version.
+  await host.fileStore.deletePath(getArtworkPath(artwork.id, getManifestPath(1)));
   return artwork;
 }
 

@@ -1,8 +1,10 @@
 export const ARTWORKS_DIRECTORY = "artworks";
 export const MANIFESTS_DIRECTORY = "manifests";
+export const REVISIONS_DIRECTORY = "revisions";
+export const TIMELAPSE_DIRECTORY = "timelapse";
 
 /** The directories whose files are reachable from a manifest. */
-export const CONTENT_DIRECTORIES = ["revisions", "bitmaps", "tiles", "thumbnails"];
+export const CONTENT_DIRECTORIES = [REVISIONS_DIRECTORY, "bitmaps", "tiles", "thumbnails"];
 
 export function getArtworkDirectory(artworkId: string): string {
   return `${ARTWORKS_DIRECTORY}/${artworkId}`;
@@ -18,7 +20,7 @@ export function getManifestPath(sequence: number): string {
 }
 
 export function getRevisionPath(revisionId: string): string {
-  return `revisions/${revisionId}.json`;
+  return `${REVISIONS_DIRECTORY}/${revisionId}.json`;
 }
 
 export function getBitmapPath(bitmapId: string): string {

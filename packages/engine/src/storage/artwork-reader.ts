@@ -7,6 +7,7 @@ import { listManifestSequences, readManifest } from "./manifests";
 import {
   type BitmapRecord,
   bitmapRecordSchema,
+  isBitmapOnCanvas,
   type LayerRecord,
   type Manifest,
   type RevisionRecord,
@@ -24,6 +25,15 @@ export interface StoredVersion {
   readonly sequence: number;
   readonly manifest: Manifest;
   readonly revision: StoredRevision;
+}
+
+/** The revision decides the fields that a manifest repeats or refers to. */
+function alignManifest(manifest: Manifest, revision: RevisionRecord): Manifest {
+  const { width, height, guide } = revision;
+  const layerOrder = revision.layers.map(({ id }) => id);
+  const artwork = { ...manifest.artwork, width, height, guide, layerOrder };
+  if (layerOrder.includes(manifest.activeLayerId)) return { ...manifest, artwork };
+  return { ...manifest, artwork, activeLayerId: layerOrder.at(-1) ?? "" };
 }
 
 /** Reads an artwork's records, and checks them against one listing of its files. */
@@ -70,7 +80,8 @@ export class ArtworkReader {
   async readVersion(sequence: number): Promise<StoredVersion | null> {
     const manifest = await readManifest(this.fileStore, this.artworkId, sequence);
     const revision = manifest && (await this.readRevision(manifest.history.current));
-    return manifest && revision && { sequence, manifest, revision };
+    if (manifest === null || revision === null) return null;
+    return { sequence, manifest: alignManifest(manifest, revision), revision };
   }
 
   /** Returns the revisions above the topmost incomplete one in an undo or redo stack. */
@@ -89,7 +100,7 @@ export class ArtworkReader {
     const layers: StoredRevision["layers"] = [];
     for (const layer of record.layers) {
       const bitmap = await this.readBitmap(layer.bitmapPath);
-      if (bitmap === null) return null;
+      if (bitmap === null || !isBitmapOnCanvas(bitmap, record)) return null;
       layers.push({ ...layer, ...bitmap });
     }
     return { ...record, path, layers };

@@ -2,11 +2,15 @@ import { z } from "zod";
 
 import { artworkSchema } from "../artwork/artwork";
 import { MAX_LAYER_COUNT } from "../artwork/revision";
-import { getAllTileIndexes } from "../tiles/tile-grid";
-import { getArtworkPath, getTilePath } from "./artwork-paths";
+import { getArtworkPath, getTilePath, TIMELAPSE_DIRECTORY } from "./artwork-paths";
 import { ArtworkReader } from "./artwork-reader";
 import type { FileStore } from "./file-store";
-import { bitmapRecordSchema, layerRecordSchema } from "./records";
+import {
+  areValuesUnique,
+  bitmapRecordSchema,
+  isBitmapOnCanvas,
+  layerRecordSchema,
+} from "./records";
 import { listReferenceFiles } from "./reference-files";
 
 /** The largest file that the app writes is an incompressible reference image, just over 16 MiB. */
@@ -27,22 +31,37 @@ const snapshotFieldsSchema = z.object({
 export type ArtworkSnapshot = z.infer<typeof snapshotFieldsSchema>;
 
 function isSnapshotConsistent({ artwork, layers, files }: ArtworkSnapshot): boolean {
-  const tileCount = getAllTileIndexes(artwork).length;
   const fileSizes = new Map(files.map(({ path, byteCount }) => [path, byteCount]));
-  const layerIds = new Set(layers.map(({ id }) => id));
-  if (fileSizes.size !== files.length || layerIds.size !== layers.length) return false;
-  return layers
+  const hasEveryTileFile = layers
     .flatMap(({ tiles }) => tiles)
-    .every(
-      ([tileIndex, tileId, byteCount]) =>
-        tileIndex < tileCount && fileSizes.get(getTilePath(tileId)) === byteCount,
-    );
+    .every(([, tileId, byteCount]) => fileSizes.get(getTilePath(tileId)) === byteCount);
+  return (
+    hasEveryTileFile &&
+    fileSizes.size === files.length &&
+    areValuesUnique(layers.map(({ id }) => id)) &&
+    layers.every((layer) => isBitmapOnCanvas(layer, artwork))
+  );
 }
 
 export const artworkSnapshotSchema = snapshotFieldsSchema.refine(isSnapshotConsistent, {
   error: "layer ids and file paths must be unique, and each tile must be on the canvas with a file",
   when: ({ issues }) => issues.length === 0,
 });
+
+/** Lists the files that no record refers to: the time-lapse frames and the reference image. */
+export async function listOptionalFiles(
+  fileStore: FileStore,
+  artworkId: string,
+): Promise<ArtworkSnapshot["files"]> {
+  const entries = await fileStore.listDirectory(getArtworkPath(artworkId, TIMELAPSE_DIRECTORY));
+  const frameFiles = entries
+    .map(({ name, byteCount }) => ({ path: `${TIMELAPSE_DIRECTORY}/${name}`, byteCount }))
+    .filter((file) => snapshotFileSchema.safeParse(file).success);
+  const referenceFiles = (await listReferenceFiles(fileStore, artworkId))
+    .slice(0, 1)
+    .map(({ path, byteCount }) => ({ path, byteCount }));
+  return [...frameFiles, ...referenceFiles];
+}
 
 export async function readStoredSnapshot(
   fileStore: FileStore,
@@ -56,14 +75,6 @@ export async function readStoredSnapshot(
   const imageFiles = [...reader.fileSizes]
     .filter(([path]) => imagePaths.has(path))
     .map(([path, byteCount]) => ({ path, byteCount }));
-
-  const entries = await fileStore.listDirectory(getArtworkPath(artworkId, artwork.timelapsePath));
-  const frameFiles = entries
-    .map(({ name, byteCount }) => ({ path: `${artwork.timelapsePath}/${name}`, byteCount }))
-    .filter((file) => snapshotFileSchema.safeParse(file).success);
-  const referenceFiles = (await listReferenceFiles(fileStore, artworkId))
-    .slice(0, 1)
-    .map(({ path, byteCount }) => ({ path, byteCount }));
-  const files = [...imageFiles, ...frameFiles, ...referenceFiles];
+  const files = [...imageFiles, ...(await listOptionalFiles(fileStore, artworkId))];
   return { artwork, layers: revision.layers, files };
 }

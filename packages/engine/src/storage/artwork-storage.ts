@@ -9,7 +9,7 @@ import { getArtworkPath, getBitmapPath, getRevisionPath } from "./artwork-paths"
 import { ArtworkReader, type StoredRevision } from "./artwork-reader";
 import { findUnreachablePaths } from "./cleanup";
 import { writeJsonFile } from "./json-file";
-import { writeManifest } from "./manifests";
+import { readNewestManifest, writeManifest } from "./manifests";
 import {
   type BitmapRecord,
   type RevisionRecord,
@@ -23,6 +23,11 @@ export interface ArtworkState {
   readonly activeLayerId: string;
   readonly isThumbnailCurrent: boolean;
   readonly history: History<Revision>;
+}
+
+export interface LoadedState extends ArtworkState {
+  /** Whether a later edit was saved, but has lost a file since. */
+  readonly isEarlierVersion: boolean;
 }
 
 /** Maps one artwork's in-memory revisions to files. Its methods must not run concurrently. */
@@ -41,7 +46,7 @@ export class ArtworkStorage {
   ) {}
 
   /** Reads the newest complete version. Tile files are not read until they are drawn. */
-  async loadState(): Promise<ArtworkState> {
+  async loadState(): Promise<LoadedState> {
     const reader = await ArtworkReader.openDirectory(this.host.fileStore, this.artworkId);
     const { manifest, revision } = await reader.readLatestVersion();
     const storedHistory = {
@@ -51,13 +56,16 @@ export class ArtworkStorage {
     };
     this.nextManifestSequence = reader.nextManifestSequence;
     const history = mapHistory(storedHistory, (stored) => this.restoreRevision(stored));
-    return { ...manifest, history };
+    const newestManifest = await readNewestManifest(this.host.fileStore, this.artworkId);
+    const isEarlierVersion = newestManifest.history.current !== manifest.history.current;
+    return { ...manifest, history, isEarlierVersion };
   }
 
   /** Writes the files that do not exist yet, and then the manifest. */
   async saveState(state: ArtworkState): Promise<void> {
     const { undoStack, current, redoStack } = state.history;
-    for (const revision of [current, ...undoStack, ...redoStack]) {
+    // Oldest first, so that `savedAt` follows the order of the edits.
+    for (const revision of [...undoStack, ...redoStack, current]) {
       await this.writeRevision(revision);
     }
     const paths = mapHistory(state.history, ({ layers }) => this.getPath(layers, getRevisionPath));
@@ -76,7 +84,8 @@ export class ArtworkStorage {
     });
   }
 
-  private restoreRevision({ path, layers, ...canvas }: StoredRevision): Revision {
+  private restoreRevision(stored: StoredRevision): Revision {
+    const { path, savedAt: _savedAt, layers, ...canvas } = stored;
     const revision = { ...canvas, layers: layers.map((layer) => this.restoreLayer(layer)) };
     this.paths.set(revision.layers, path);
     this.writtenPaths.add(path);
@@ -88,9 +97,9 @@ export class ArtworkStorage {
     const bitmap =
       this.restoredBitmaps.get(tiles) ??
       new Map(
-        tiles.map(([tileIndex, tileId, byteCount]) => [
+        tiles.map(([tileIndex, tileId, byteCount, checksum]) => [
           tileIndex,
-          this.tileCache.addStoredTile(tileId, byteCount),
+          this.tileCache.addStoredTile(tileId, { byteCount, checksum }),
         ]),
       );
     this.restoredBitmaps.set(tiles, bitmap);
@@ -107,8 +116,9 @@ export class ArtworkStorage {
       const bitmapPath = await this.writeBitmap(bitmap);
       layers.push({ ...properties, artworkId: this.artworkId, bitmapPath, index });
     }
+    const savedAt = new Date().toISOString();
     // A record that could not be read back must fail the save rather than the next load.
-    await this.writeRecord(path, revisionRecordSchema.parse({ ...revision, layers }));
+    await this.writeRecord(path, revisionRecordSchema.parse({ ...revision, savedAt, layers }));
   }
 
   private async writeBitmap(bitmap: Bitmap): Promise<string> {
@@ -116,11 +126,10 @@ export class ArtworkStorage {
     if (this.writtenPaths.has(path)) return path;
     const unstoredTiles = [...bitmap.values()].filter((tile) => !this.tileCache.isStored(tile));
     await processInSlices(unstoredTiles, (tile) => this.tileCache.storeTile(tile));
-    const tiles = [...bitmap].map(([tileIndex, tile]): TileRecord => [
-      tileIndex,
-      tile.id,
-      this.tileCache.getFileSize(tile),
-    ]);
+    const tiles = [...bitmap].map(([tileIndex, tile]): TileRecord => {
+      const { byteCount, checksum } = this.tileCache.getFile(tile);
+      return [tileIndex, tile.id, byteCount, checksum];
+    });
     await this.writeRecord(path, { tiles });
     return path;
   }

@@ -123,6 +123,15 @@ describe("a save", () => {
 });
 
 describe("opening", () => {
+  it("reports that it fell back from a version that lost a tile", async () => {
+    const { editor, writtenPaths } = await saveTwoVersions();
+    editor.host.fileStore.files.delete(writtenPaths[0]);
+
+    const reopened = await openFileCopy(editor);
+
+    expect(reopened.store.getState().isEarlierVersion).toBe(true);
+  });
+
   it("only shortens the history when an undo file is missing", async () => {
     const { editor } = await saveTwoVersions();
     const { fileStore } = editor.host;

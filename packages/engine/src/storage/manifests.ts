@@ -4,7 +4,7 @@ import { getArtworkPath, getManifestPath, MANIFESTS_DIRECTORY } from "./artwork-
 import type { FileStore } from "./file-store";
 import { readJsonFile, writeJsonFile } from "./json-file";
 import { FORMAT_VERSION, type Manifest, manifestSchema } from "./records";
-import { ArtworkVersionError } from "./storage-errors";
+import { ArtworkDamagedError, ArtworkVersionError } from "./storage-errors";
 
 const newerManifestSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
@@ -15,7 +15,7 @@ export async function listManifestSequences(
 ): Promise<number[]> {
   const entries = await fileStore.listDirectory(getArtworkPath(artworkId, MANIFESTS_DIRECTORY));
   return entries
-    .filter(({ name }) => /^[1-9]\d*\.json$/.test(name))
+    .filter(({ name }) => /^[1-9]\d{0,14}\.json$/.test(name))
     .map(({ name }) => Number.parseInt(name, 10))
     .sort((first, second) => second - first);
 }
@@ -31,6 +31,18 @@ export async function readManifest(
   if (newerManifest) throw new ArtworkVersionError(artworkId, newerManifest.formatVersion);
   const manifest = manifestSchema.safeParse(json).data;
   return manifest?.artwork.id === artworkId ? manifest : null;
+}
+
+/** Returns the newest manifest that parses, whether or not the files that it refers to exist. */
+export async function readNewestManifest(
+  fileStore: FileStore,
+  artworkId: string,
+): Promise<Manifest> {
+  for (const sequence of await listManifestSequences(fileStore, artworkId)) {
+    const manifest = await readManifest(fileStore, artworkId, sequence);
+    if (manifest !== null) return manifest;
+  }
+  throw new ArtworkDamagedError(artworkId, "no manifest is readable");
 }
 
 /** A manifest commits a save, so every file that it refers to is written before it. */

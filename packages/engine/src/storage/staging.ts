@@ -50,6 +50,7 @@ async function writeRecords(
   const { width, height, guide } = snapshot.artwork;
   const revisionPath = getRevisionPath(createId());
   await writeJsonFile(fileStore, getArtworkPath(artworkId, revisionPath), {
+    savedAt: new Date().toISOString(),
     width,
     height,
     layers,

@@ -66,6 +66,7 @@ export function buildBitmap(
   source: TileSource,
   base?: Bitmap,
 ): Bitmap {
+  tileCache.assertCapacity(source.tileIndexes.size);
   const builder = new BitmapBuilder(tileCache, size, source, base);
   for (const tileIndex of source.tileIndexes) builder.buildTile(tileIndex);
   return builder.bitmap;

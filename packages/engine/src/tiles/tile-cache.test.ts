@@ -104,17 +104,22 @@ describe("paging", () => {
     expect(readFirstPixel(cache, firstTile)).toEqual([255, 0, 0, 255]);
   });
 
-  it("reports a tile whose file has a damaged end", async () => {
-    const { cache, fileStore } = createCache(4);
-    const tile = await storeColorTile(cache, "red");
-    fileStore.files.get(getArtworkPath(ARTWORK_ID, getTilePath(tile.id))).fill(0, -20);
-    cache.evictStoredTiles();
-    cache.onTileDamaged = vi.fn();
+  it.each([0, 100, -1])(
+    "reports a tile whose file has one wrong bit at byte %i",
+    async (offset) => {
+      const { cache, fileStore } = createCache(4);
+      const tile = await storeColorTile(cache, "red");
+      const path = getArtworkPath(ARTWORK_ID, getTilePath(tile.id));
+      const bytes = fileStore.readFileSync(path);
+      fileStore.files.set(path, bytes.with(offset, bytes.at(offset) ^ 1));
+      cache.evictStoredTiles();
+      cache.onTileDamaged = vi.fn();
 
-    cache.getImage(tile);
+      cache.getImage(tile);
 
-    expect(cache.onTileDamaged).toHaveBeenCalledTimes(1);
-  });
+      expect(cache.onTileDamaged).toHaveBeenCalledTimes(1);
+    },
+  );
 });
 
 describe("back-pressure", () => {

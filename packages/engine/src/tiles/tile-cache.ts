@@ -3,10 +3,10 @@ import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 import type { EngineHost } from "../editor/engine-host";
 import type { Graphics } from "../graphics/graphics";
 import { decodeImage, renderImage } from "../graphics/images";
-import { hasPngTrailer } from "../graphics/png";
 import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
 import { writeFile } from "../storage/write-file";
 import { type Tile, TILE_BYTE_COUNT, TILE_SIZE } from "./tile";
+import { describeTileFile, isTileFileIntact, type TileFile } from "./tile-file";
 import { TileReadError } from "./tile-read-error";
 
 export const TILE_BUDGET_BYTES = 384 * 2 ** 20;
@@ -14,18 +14,21 @@ export const TILE_BUDGET_BYTES = 384 * 2 ** 20;
 /** Unstored tiles cannot be evicted, so they are written once they exceed this budget share. */
 const MAX_UNSTORED_FRACTION = 1 / 4;
 
+/** The budget share of unstored tiles while writes fail. Composites and strokes need the rest. */
+const MAX_UNWRITABLE_FRACTION = 1 / 2;
+
 interface TileEntry {
   /** Weak, so that a tile lives exactly as long as some bitmap, anywhere, refers to it. */
   readonly reference: WeakRef<Tile>;
-  /** The size of the tile's file, or 0 until it is written. */
-  fileByteCount: number;
+  /** Null until the tile is written. */
+  file: TileFile | null;
   pendingWrite: Promise<void> | null;
 }
 
 /** Holds the pixels of one artwork's tiles within a byte budget, paging them to and from disk. */
 export class TileCache {
   readonly graphics: Graphics;
-  /** Called when a tile's file cannot be read or decoded. */
+  /** Called when a tile's file cannot be read, or does not match its checksum. */
   onTileDamaged?: () => void;
   private readonly entries = new Map<string, TileEntry>();
   /** Images that have no file yet. They stay pinned here while they are encoded. */
@@ -34,6 +37,8 @@ export class TileCache {
   private readonly storedImages = new Map<string, SkImage>();
   private reservedByteCount = 0;
   private pendingSpill: Promise<void> | null = null;
+  /** Why the latest tile write failed, or null if it succeeded. */
+  private writeError: unknown = null;
 
   constructor(
     private readonly host: EngineHost,
@@ -50,7 +55,7 @@ export class TileCache {
 
   /** Takes ownership of `image`. */
   addTile(image: SkImage): Tile {
-    const tile = this.registerTile(this.host.createId(), 0);
+    const tile = this.registerTile(this.host.createId(), null);
     this.evictToFit(TILE_BYTE_COUNT);
     this.unstoredImages.set(tile.id, image);
     // The next autosave or waitForCapacity call repeats a failed write and reports it.
@@ -59,13 +64,13 @@ export class TileCache {
   }
 
   /** Returns the tile whose pixels are in an existing file, without reading it. */
-  addStoredTile(tileId: string, fileByteCount: number): Tile {
-    return this.findTile(tileId) ?? this.registerTile(tileId, fileByteCount);
+  addStoredTile(tileId: string, file: TileFile): Tile {
+    return this.findTile(tileId) ?? this.registerTile(tileId, file);
   }
 
   /**
    * The image is borrowed: draw it before the next call to the cache, and do not dispose it. It is
-   * transparent when the file does not decode. A failed read throws TileReadError.
+   * transparent when the file is damaged. A failed read throws TileReadError.
    */
   getImage(tile: Tile): SkImage {
     const unstoredImage = this.unstoredImages.get(tile.id);
@@ -77,11 +82,13 @@ export class TileCache {
   }
 
   isStored(tile: Tile): boolean {
-    return this.getFileSize(tile) > 0;
+    return this.getEntry(tile).file !== null;
   }
 
-  getFileSize(tile: Tile): number {
-    return this.getEntry(tile).fileByteCount;
+  getFile(tile: Tile): TileFile {
+    const { file } = this.getEntry(tile);
+    if (file === null) throw new Error(`tile ${tile.id} is not stored`);
+    return file;
   }
 
   /** Writes the tile's file unless it exists. */
@@ -101,6 +108,16 @@ export class TileCache {
       this.pendingSpill = null;
     });
     await this.pendingSpill;
+  }
+
+  /**
+   * For operations that cannot wait. Throws the error of the latest write if `tileCount` more tiles
+   * could be neither written nor kept, since running out of memory would lose all unsaved work.
+   */
+  assertCapacity(tileCount: number): void {
+    if (this.writeError === null) return;
+    const byteCount = (this.unstoredImages.size + tileCount) * TILE_BYTE_COUNT;
+    if (byteCount > this.budgetBytes * MAX_UNWRITABLE_FRACTION) throw this.writeError;
   }
 
   /** Counts pixels held elsewhere against the budget. A negative `byteCount` releases them. */
@@ -139,9 +156,9 @@ export class TileCache {
     return this.entries.get(tileId)?.reference.deref();
   }
 
-  private registerTile(id: string, fileByteCount: number): Tile {
+  private registerTile(id: string, file: TileFile | null): Tile {
     const tile = { id };
-    this.entries.set(id, { reference: new WeakRef(tile), fileByteCount, pendingWrite: null });
+    this.entries.set(id, { reference: new WeakRef(tile), file, pendingWrite: null });
     return tile;
   }
 
@@ -182,12 +199,12 @@ export class TileCache {
   }
 
   private loadImage(tile: Tile): SkImage {
-    const { fileByteCount } = this.getEntry(tile);
+    const file = this.getFile(tile);
     const bytes = this.readTileFile(tile);
     this.evictToFit(TILE_BYTE_COUNT);
     try {
-      if (bytes.length !== fileByteCount || !hasPngTrailer(bytes)) {
-        throw new Error(`file of tile ${tile.id} is not a complete PNG of ${fileByteCount} bytes`);
+      if (!isTileFileIntact(bytes, file)) {
+        throw new Error(`file of tile ${tile.id} does not match its byteCount and checksum`);
       }
       return decodeImage(this.graphics, bytes, TILE_SIZE);
     } catch {
@@ -199,8 +216,14 @@ export class TileCache {
   private async writeTile(tile: Tile): Promise<void> {
     const image = this.getImage(tile);
     const bytes = await this.graphics.encodePng(image);
-    await writeFile(this.host.fileStore, this.getFilePath(tile), bytes);
-    this.getEntry(tile).fileByteCount = bytes.length;
+    try {
+      await writeFile(this.host.fileStore, this.getFilePath(tile), bytes);
+      this.writeError = null;
+    } catch (error) {
+      this.writeError = error;
+      throw error;
+    }
+    this.getEntry(tile).file = describeTileFile(bytes);
     this.unstoredImages.delete(tile.id);
     this.storedImages.set(tile.id, image);
     this.evictToFit(0);

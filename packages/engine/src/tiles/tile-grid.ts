@@ -6,6 +6,10 @@ function getColumnCount(canvasSize: Size): number {
   return Math.ceil(canvasSize.width / TILE_SIZE);
 }
 
+export function getTileCount(canvasSize: Size): number {
+  return getColumnCount(canvasSize) * Math.ceil(canvasSize.height / TILE_SIZE);
+}
+
 /** Returns the tile's square in canvas coordinates. An edge tile extends past the canvas. */
 export function getTileRect(canvasSize: Size, tileIndex: number): Rect {
   const columnCount = getColumnCount(canvasSize);

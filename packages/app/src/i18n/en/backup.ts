@@ -20,7 +20,6 @@ export const backupMessages = {
   restored_other: "{{count}} artworks restored",
   damagedArtworks_one: "This artwork is damaged and was left out: {{titles}}.",
   damagedArtworks_other: "These artworks are damaged and were left out: {{titles}}.",
-  quotedTitle: "“{{title}}”",
   unreadableArtworks_one: "{{count}} artwork that can't be opened was left out.",
   unreadableArtworks_other: "{{count}} artworks that can't be opened were left out.",
   damagedFrames_one: "{{count}} damaged time-lapse frame was left out.",

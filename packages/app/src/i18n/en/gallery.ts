@@ -8,6 +8,7 @@ export const galleryMessages = {
   loadFailedMessage: "Nothing was changed or deleted.",
   untitled: "Untitled",
   copyTitle: "Copy of {{title}}",
+  quotedName: "“{{name}}”",
   openLabel: "Open {{title}}",
   actionsLabel: "Actions for {{title}}",
   editedToday: "Today, {{time}}",
@@ -30,7 +31,25 @@ export const galleryMessages = {
     title: "Damaged artwork",
     summary: "Can't be opened",
     explanation:
-      "Its files can't be read. They stay on this device until you delete them. If you have a backup, restore the artwork from it.",
+      "Some of its files can't be read. Recover what is left as a copy, or restore the artwork from a backup.",
+  },
+  recovery: {
+    action: "Recover a copy",
+    decline: "Not now",
+    offerTitle: "Part of this artwork is damaged",
+    damagedTiles:
+      "Some areas couldn't be read and appear empty. A recovered copy keeps everything else.",
+    earlierVersion:
+      "Its latest changes couldn't be read, so this is an earlier version. To keep what is left of them, recover a copy before you paint here.",
+    progress: "Recovering",
+    copyTitle: "Recovered {{title}}",
+    succeeded: "A copy was recovered",
+    copyAdded: "“{{title}}” is in your gallery. The original wasn't changed.",
+    noDamagedLayers: "Its latest changes may be missing.",
+    damagedLayers_one: "Parts of this layer are missing: {{names}}.",
+    damagedLayers_other: "Parts of these layers are missing: {{names}}.",
+    failed: "The artwork couldn't be recovered",
+    unreadable: "None of its layers can be read. If you have a backup, restore it from there.",
   },
   newerVersion: {
     title: "Newer artwork",
@@ -51,6 +70,7 @@ export const galleryMessages = {
     rename: "The artwork couldn't be renamed. Try again.",
     duplicate: "The artwork couldn't be duplicated. Try again.",
     delete: "The artwork couldn't be deleted. Try again.",
+    damaged: "This artwork is damaged. Open it to recover a copy.",
     storageFull: "Storage is full. Free up some space and try again.",
   },
   newCanvas: {
