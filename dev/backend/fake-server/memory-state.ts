@@ -24,9 +24,8 @@ export interface MemoryJob extends JobRecord, RequestKey {
   isDownloaded: boolean;
 }
 
-interface MemoryReport extends ReportRecord {
+export interface MemoryReport extends Omit<ReportRecord, "prompt" | "hasImage"> {
   readonly userId: string;
-  readonly image: Buffer;
 }
 
 /** Fails a pending job, or refunds a done job whose result was never downloaded. */

@@ -21,7 +21,8 @@ export async function startFakeProviders(getOutcome: (jobId: string) => Promise<
       MODERATOR_TOKEN_HASHES: hashModeratorToken(DEV_MODERATOR_TOKEN),
       ADDRESS_READS_PER_MINUTE: RAISED_RATE_LIMIT,
       ADDRESS_WRITES_PER_MINUTE: RAISED_RATE_LIMIT,
-      SUBSCRIPTION_WRITES_PER_HOUR: RAISED_RATE_LIMIT,
+      ADDRESS_REPORTS_PER_HOUR: RAISED_RATE_LIMIT,
+      SUBSCRIPTION_JOBS_PER_HOUR: RAISED_RATE_LIMIT,
     },
     async close(): Promise<void> {
       await Promise.all([models.close(), googlePlay.close()]);

@@ -32,8 +32,8 @@ export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
 /** Has no user ID, because that ID is the user's bearer token. */
 const moderatedReportSchema = reportSchema.extend({
-  /** The artist's prompt, or the preset id of a style job. */
-  prompt: z.string(),
+  /** The artist's prompt, or the preset id of a style job. Null once the job is deleted. */
+  prompt: z.string().nullable(),
   imageUrl: z.string().nullable(),
   resolvedAt: z.iso.datetime().nullable(),
 });

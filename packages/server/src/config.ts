@@ -56,7 +56,8 @@ const serverSchema = z.object({
   WORKER_COUNT: countSchema.default(4),
   ADDRESS_READS_PER_MINUTE: countSchema.default(1200),
   ADDRESS_WRITES_PER_MINUTE: countSchema.default(120),
-  SUBSCRIPTION_WRITES_PER_HOUR: countSchema.default(120),
+  ADDRESS_REPORTS_PER_HOUR: countSchema.default(30),
+  SUBSCRIPTION_JOBS_PER_HOUR: countSchema.default(120),
 });
 
 const appleSchema = z.object({

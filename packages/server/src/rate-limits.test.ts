@@ -42,7 +42,7 @@ it.each([
 });
 
 it("counts the uncharged jobs of one subscription across its devices", async () => {
-  const url = await fixture.startServer({ SUBSCRIPTION_WRITES_PER_HOUR: "1" });
+  const url = await fixture.startServer({ SUBSCRIPTION_JOBS_PER_HOUR: "1" });
   const firstDevice = await createProUser(url);
   const secondDevice = await createProUser(url, firstDevice.subscriptionId);
   fixture.outcome = "blocked";
@@ -52,19 +52,18 @@ it("counts the uncharged jobs of one subscription across its devices", async () 
 });
 
 it("does not limit one subscription for the jobs of another", async () => {
-  const url = await fixture.startServer({ SUBSCRIPTION_WRITES_PER_HOUR: "1" });
+  const url = await fixture.startServer({ SUBSCRIPTION_JOBS_PER_HOUR: "1" });
   await (await createProUser(url)).runJob();
 
   expect((await (await createProUser(url)).sendJob()).status).toBe(202);
 });
 
-it("counts reports against the subscription", async () => {
-  const user = await createProUser(
-    await fixture.startServer({ SUBSCRIPTION_WRITES_PER_HOUR: "1" }),
-  );
-  const job = await user.runJob();
+it("counts the reports of one address across bearer IDs", async () => {
+  const url = await fixture.startServer({ ADDRESS_REPORTS_PER_HOUR: "1" });
+  const report = { jobId: crypto.randomUUID(), reason: "other" };
+  await new TestUser(url).sendRequest("POST", "/reports", report);
 
-  const response = await user.sendRequest("POST", "/reports", { jobId: job.id, reason: "other" });
+  const response = await new TestUser(url).sendRequest("POST", "/reports", report);
 
   expect(await readError(response)).toBe("429 rate_limited");
 });

@@ -21,7 +21,8 @@ export class RateLimitError extends ApiError {
 export interface RateLimits {
   countAddressRead(address: string): Promise<void>;
   countAddressWrite(address: string): Promise<void>;
-  countSubscriptionWrite(subscriptionId: string): Promise<void>;
+  countAddressReport(address: string): Promise<void>;
+  countSubscriptionJob(subscriptionId: string): Promise<void>;
 }
 
 async function countRequest(
@@ -55,16 +56,24 @@ export function createRateLimits(config: Config, pool: Pool): RateLimits {
     points: config.ADDRESS_WRITES_PER_MINUTE,
     duration: SECONDS_PER_MINUTE,
   });
-  const subscriptionWrites = new RateLimiterPostgres({
+  const addressReports = new RateLimiterPostgres({
+    ...table,
+    keyPrefix: "report",
+    points: config.ADDRESS_REPORTS_PER_HOUR,
+    duration: SECONDS_PER_HOUR,
+  });
+  const subscriptionJobs = new RateLimiterPostgres({
     ...table,
     keyPrefix: "subscription",
-    points: config.SUBSCRIPTION_WRITES_PER_HOUR,
+    points: config.SUBSCRIPTION_JOBS_PER_HOUR,
     duration: SECONDS_PER_HOUR,
   });
   return {
     countAddressRead: (address) => countRequest(addressReads, address),
     countAddressWrite: (address) =>
       countRequest(addressWrites, computeHmac(config.HMAC_SECRET, address)),
-    countSubscriptionWrite: (subscriptionId) => countRequest(subscriptionWrites, subscriptionId),
+    countAddressReport: (address) =>
+      countRequest(addressReports, computeHmac(config.HMAC_SECRET, address)),
+    countSubscriptionJob: (subscriptionId) => countRequest(subscriptionJobs, subscriptionId),
   };
 }

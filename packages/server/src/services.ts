@@ -27,6 +27,7 @@ export interface JobService {
 }
 
 export interface ReportService {
+  /** Accepts any `jobId`, because a backup takes an image to other users and outlives its job. */
   createReport(userId: string, request: ReportRequest): Promise<Report>;
   listReports(query: ReportQuery): Promise<ReportPage>;
   getReportImage(reportId: string): Promise<Buffer>;

@@ -5,9 +5,10 @@ import { PostgresAccountService } from "./accounts/account-service";
 import type { Config } from "./config";
 import { checkConnection, connectDatabase } from "./database/connection";
 import { runMigrations } from "./database/run-migrations";
+import { createReportLimiter, createRequestLimiter } from "./http/address-limiters";
 import { createApiRouter } from "./http/api-router";
 import { createErrorHandler } from "./http/error-handler";
-import { createAddressLimiter, createRequestLogger } from "./http/middleware";
+import { createRequestLogger } from "./http/request-logger";
 import { startJobQueue } from "./jobs/job-queue";
 import { PostgresJobService } from "./jobs/job-service";
 import { createRateLimits } from "./rate-limits";
@@ -35,7 +36,7 @@ export async function startBackend(config: Config, logger: Logger): Promise<Back
       config.HMAC_SECRET,
     ),
     jobs: new PostgresJobService(database, queue),
-    reports: new PostgresReportService(database, rateLimits),
+    reports: new PostgresReportService(database),
     checkHealth: () => checkConnection(database),
   };
 
@@ -44,7 +45,8 @@ export async function startBackend(config: Config, logger: Logger): Promise<Back
     .disable("etag")
     .set("trust proxy", config.TRUSTED_PROXY_COUNT)
     .use(createRequestLogger(logger))
-    .use(createAddressLimiter(rateLimits))
+    .use(createRequestLimiter(rateLimits))
+    .post("/reports", createReportLimiter(rateLimits))
     .use(createApiRouter(services, config.MODERATOR_TOKEN_HASHES))
     .use(createErrorHandler(logger));
 

@@ -1,4 +1,3 @@
-import { ApiError } from "@filbert/protocol/errors";
 import { MAX_REPORT_NOTE_LENGTH } from "@filbert/protocol/limits";
 import {
   REPORT_REASONS,
@@ -27,9 +26,9 @@ interface ReportSheetProps {
 }
 
 function getErrorKey(error: Error) {
-  if (error instanceof BackendUnreachableError) return "assist.needsConnection";
-  if (error instanceof ApiError && error.code === "not_found") return "assist.report.unknownJob";
-  return "assist.report.failed";
+  return error instanceof BackendUnreachableError
+    ? "assist.needsConnection"
+    : "assist.report.failed";
 }
 
 export function ReportSheet({ jobId, onClose }: ReportSheetProps) {

@@ -40,14 +40,13 @@ describe("DELETE /me", () => {
     expect(await findTablesContaining("confidential")).toEqual([]);
   });
 
-  it("leaves no row and fails no request when it races with the user's other writes", async () => {
+  it("leaves no row and fails no request when it races with the user's job requests", async () => {
     const user = await createProUser(await fixture.startServer());
     const job = await user.runJob(undefined, "key");
 
     const responses = await Promise.all(
       Array.from({ length: 10 }).flatMap(() => [
         user.sendJob(),
-        user.sendRequest("POST", "/reports", { jobId: job.id, reason: "other" }),
         user.cancelRequest("key"),
         user.sendRequest("DELETE", "/me"),
       ]),

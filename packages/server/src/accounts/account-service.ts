@@ -80,14 +80,15 @@ export class PostgresAccountService implements AccountService {
   async authorizeJob(userId: string): Promise<void> {
     const user = await this.findVerifiedUser(userId);
     if (!user?.isActive) throw new SubscriptionRequiredError();
-    await this.rateLimits.countSubscriptionWrite(user.subscriptionId);
+    await this.rateLimits.countSubscriptionJob(user.subscriptionId);
   }
 
-  /** Foreign keys cascade to the user's jobs, images and reports. The quota is not the user's. */
+  /** Foreign keys cascade to the user's jobs and images. The quota is not the user's. */
   async deleteUser(userId: string): Promise<void> {
     await this.database.transaction().execute(async (transaction) => {
       await lockUser(transaction, userId);
       await cancelUndeliveredJobs(transaction, userId);
+      await transaction.deleteFrom("reports").where("userId", "=", userId).execute();
       await transaction.deleteFrom("users").where("id", "=", userId).execute();
     });
   }

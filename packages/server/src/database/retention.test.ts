@@ -23,10 +23,6 @@ function sendReport() {
   return user.sendRequest("POST", "/reports", { jobId: job.id, reason: "other" });
 }
 
-function listReportImages() {
-  return database.selectFrom("reports").select("image").where("jobId", "=", job.id).execute();
-}
-
 it.each([
   ["23 hours 59 minutes", 1],
   ["24 hours", 0],
@@ -45,25 +41,25 @@ it("does not serve an expired result that awaits cleanup", async () => {
 });
 
 it.each([
-  ["keeps", "29 days", expect.any(Buffer)],
-  ["deletes", "30 days", null],
-])("%s a report's own copy of the image after %s", async (_verb, age, image) => {
+  ["29 days", 1],
+  ["30 days", 0],
+])("keeps a reported result aged %s in %i rows", async (age, expectedCount) => {
   await sendReport();
   await fixture.setRowAge("results", age);
-  await fixture.setRowAge("reports", age);
 
   await deleteExpiredData(database);
 
-  expect(await listReportImages()).toEqual([{ image }]);
+  expect(await fixture.countJobRows("results", job.id)).toBe(expectedCount);
 });
 
-it("stores a report without an image after the result is deleted", async () => {
+it("deletes an expired result once its report is resolved", async () => {
+  await sendReport();
   await fixture.setRowAge("results", "24 hours");
+  await fixture.setRowAge("reports", "1 second", "resolved_at");
+
   await deleteExpiredData(database);
 
-  await sendReport();
-
-  expect(await listReportImages()).toEqual([{ image: null }]);
+  expect(await fixture.countJobRows("results", job.id)).toBe(0);
 });
 
 it.each([

@@ -11,19 +11,27 @@ function createCutoff(interval: string): RawBuilder<Date> {
 export const JOB_TIMEOUT_CUTOFF = createCutoff(`${JOB_TIMEOUT_MS} milliseconds`);
 export const RESULT_CUTOFF = createCutoff("24 hours");
 const CANCELED_REQUEST_CUTOFF = createCutoff("24 hours");
-const REPORT_IMAGE_CUTOFF = createCutoff("30 days");
+const REPORTED_RESULT_CUTOFF = createCutoff("30 days");
+
+/** A result with an open report is kept longer, for moderators only. */
+async function deleteExpiredResults(database: Database): Promise<void> {
+  const reportedJobIds = database
+    .selectFrom("reports")
+    .select("jobId")
+    .where("resolvedAt", "is", null);
+  await database
+    .deleteFrom("results")
+    .where("createdAt", "<=", RESULT_CUTOFF)
+    .where("jobId", "not in", reportedJobIds)
+    .execute();
+  await database.deleteFrom("results").where("createdAt", "<=", REPORTED_RESULT_CUTOFF).execute();
+}
 
 export async function deleteExpiredData(database: Database): Promise<void> {
-  await database.deleteFrom("results").where("createdAt", "<=", RESULT_CUTOFF).execute();
+  await deleteExpiredResults(database);
   await database
     .deleteFrom("canceledRequests")
     .where("createdAt", "<=", CANCELED_REQUEST_CUTOFF)
-    .execute();
-  await database
-    .updateTable("reports")
-    .set({ image: null })
-    .where("image", "is not", null)
-    .where("createdAt", "<=", REPORT_IMAGE_CUTOFF)
     .execute();
   await database.deleteFrom("rateLimits").where("expire", "<", Date.now()).execute();
 }

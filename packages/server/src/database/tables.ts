@@ -47,7 +47,6 @@ interface Tables {
     userId: string;
     reason: ReportReason;
     note: string;
-    image: Buffer | null;
     createdAt: Generated<Date>;
     resolvedAt: Date | null;
   };

@@ -3,7 +3,7 @@ import type { ReportPage, ReportRequest } from "@filbert/protocol/reports";
 export interface ReportRecord extends ReportRequest {
   id: string;
   sequenceNumber: number;
-  prompt: string;
+  prompt: string | null;
   hasImage: boolean;
   createdAt: Date;
   resolvedAt: Date | null;

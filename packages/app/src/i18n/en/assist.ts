@@ -80,14 +80,13 @@ export const assistMessages = {
   },
   report: {
     title: "Report image",
-    description: "A moderator will see the request, and the image if it's less than a day old.",
+    description:
+      "A moderator reads every report. The server keeps an image for a day, so describe an older one in your note.",
     reason: "Reason",
     reasons: { offensive: "Offensive", sexual: "Sexual", violent: "Violent", other: "Other" },
     note: "Note (optional)",
     send: "Send report",
     sent: "Report sent. Thank you.",
     failed: "The report couldn't be sent. Try again.",
-    unknownJob:
-      "This image can't be reported, because it was made on another phone or before you deleted your data.",
   },
 } as const;

@@ -61,7 +61,7 @@ export const legalMessages = {
       },
       {
         heading: "Reports",
-        body: "When you report an image, a moderator sees it with its prompt, your reason and your note. The report keeps a copy of the image until it is resolved, and for 30 days at most. We keep the reason and note until you delete your data.",
+        body: "When you report an image, a moderator sees your reason and your note, with the image and its prompt if the server still has them. A reported image is kept until the report is resolved, and for 30 days at most. We keep the reason and note until you delete your data.",
       },
       {
         heading: "Deleting your data",

@@ -64,19 +64,20 @@ export const createTables: Migration = {
         primary key (user_id, idempotency_key)
       );
 
+      -- It has no foreign keys: an image outlives its job, and a reporter need not be a subscriber.
       create table reports (
         id uuid primary key default gen_random_uuid(),
         sequence_number integer generated always as identity unique,
-        job_id uuid not null references assist_jobs on delete cascade,
+        job_id uuid not null,
         user_id uuid not null,
         reason text not null,
         note text not null,
-        image bytea,
         created_at timestamptz not null default now(),
         resolved_at timestamptz
       );
       create index on reports (job_id);
-      create index on reports (created_at) where image is not null;
+      create index on reports (user_id);
+      create index on reports (sequence_number) where resolved_at is null;
 
       create unlogged table rate_limits (
         key varchar(255) primary key,

@@ -1,8 +1,6 @@
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
 
-import type { RateLimits } from "../rate-limits";
-
 /** Logs the route pattern and nothing that the client sent. Successful reads are `debug` lines. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
@@ -14,16 +12,6 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       const durationMs = Math.round(performance.now() - startMs);
       logger[level]({ method, route: route?.path, status, durationMs }, "request");
     });
-    next();
-  };
-}
-
-export function createAddressLimiter(rateLimits: RateLimits): RequestHandler {
-  return async (request, _response, next) => {
-    // The address is undefined once the client has disconnected.
-    const address = request.ip ?? "";
-    if (request.method === "GET") await rateLimits.countAddressRead(address);
-    else await rateLimits.countAddressWrite(address);
     next();
   };
 }
