@@ -39,10 +39,23 @@ test.each([
   expect(readCornerValues(await decodeUpload(editor, "colorize"))).toEqual(expectedValues);
 });
 
-test("a dark line beside a white fill is uploaded on white", async () => {
+test.each([
+  { colors: ["black", "white"], expectedBackdrop: 128 },
+  { colors: ["black", "white", "gray"], expectedBackdrop: 191 },
+])(
+  "lines in $colors are uploaded on gray $expectedBackdrop",
+  async ({ colors, expectedBackdrop }) => {
+    const editor = await createTestEditor(graphics);
+    colors.forEach((color, index) => paintRect(editor, { ...thinLine, x: 100 * index }, color));
+
+    expect(readCornerValues(await decodeUpload(editor, "colorize"))).toEqual([0, expectedBackdrop]);
+  },
+);
+
+test("a white fill inside a dark outline is uploaded on white", async () => {
   const editor = await createTestEditor(graphics);
-  paintRect(editor, { ...thinLine, width: 300 }, "white");
-  paintRect(editor, thinLine, "black");
+  paintRect(editor, { x: 0, y: 0, width: 300, height: 300 }, "black");
+  paintRect(editor, { x: 3, y: 3, width: 294, height: 294 }, "white");
 
   expect(readCornerValues(await decodeUpload(editor, "colorize"))).toEqual([0, 255]);
 });

@@ -12,10 +12,11 @@ test("the free tier has 12 brushes, 3 layers, 2048 px canvases and 1080 px expor
   });
 });
 
-test("Pro has 33 brushes, 24 layers, 4096 px canvases and 80 Studio Assist images", () => {
+test("Pro has 33 brushes, 24 layers, 16 blend modes, 4096 px canvases and 80 generated images", () => {
   expect(TIER_LIMITS.pro).toMatchObject({
     brushCount: 33,
     maxLayerCount: 24,
+    blendModeCount: 16,
     maxCanvasSidePx: 4096,
     assistImagesPerPeriod: 80,
   });

@@ -1,5 +1,5 @@
 import { MAX_CANVAS_SIDE, MIN_CANVAS_SIDE } from "@filbert/engine/artwork/artwork";
-import { MAX_LAYER_COUNT } from "@filbert/engine/artwork/revision";
+import { BLEND_MODES, MAX_LAYER_COUNT } from "@filbert/engine/artwork/revision";
 import { ASSIST_QUOTA } from "@filbert/protocol/limits";
 
 import type { Entitlement } from "./entitlement";
@@ -23,6 +23,7 @@ export type ProFeature = (typeof PRO_FEATURES)[number];
 export interface TierLimits {
   readonly brushCount: number;
   readonly maxLayerCount: number;
+  readonly blendModeCount: number;
   readonly minCanvasSidePx: number;
   readonly maxCanvasSidePx: number;
   readonly maxCanvasPixelCount: number;
@@ -37,6 +38,7 @@ export const TIER_LIMITS: Readonly<Record<Entitlement["tier"], TierLimits>> = {
   free: {
     brushCount: 12,
     maxLayerCount: 3,
+    blendModeCount: 1,
     minCanvasSidePx: MIN_CANVAS_SIDE,
     maxCanvasSidePx: 2048,
     maxCanvasPixelCount: 2048 * 2048,
@@ -47,6 +49,7 @@ export const TIER_LIMITS: Readonly<Record<Entitlement["tier"], TierLimits>> = {
   pro: {
     brushCount: 33,
     maxLayerCount: MAX_LAYER_COUNT,
+    blendModeCount: BLEND_MODES.length,
     minCanvasSidePx: MIN_CANVAS_SIDE,
     maxCanvasSidePx: MAX_CANVAS_SIDE,
     maxCanvasPixelCount: MAX_CANVAS_SIDE * MAX_CANVAS_SIDE,

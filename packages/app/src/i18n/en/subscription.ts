@@ -17,7 +17,7 @@ export const subscriptionMessages = {
       description: "Room for detail and print. Free stops at {{free.maxCanvasSidePx}}\u00a0px.",
     },
     blendModes: {
-      title: "16 blend modes",
+      title: "{{pro.blendModeCount}} blend modes",
       description: "Shade with Multiply and light with Screen or Overlay.",
     },
     symmetry: {
