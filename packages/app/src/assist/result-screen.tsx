@@ -12,7 +12,7 @@ import { Button, ButtonRow } from "../components/ui/button";
 import { confirmAction } from "../components/ui/dialog-requests";
 import { leaveScreen, Screen } from "../components/ui/screen";
 import { showToast } from "../components/ui/toast";
-import { PreviewLayout } from "../export/preview-layout";
+import { PreviewLayout } from "../components/ui/preview-layout";
 import { checkLayerLimit } from "../layers/layer-limit";
 import { useServices } from "../services/services-context";
 import type { DownloadedJob } from "./assist-store";

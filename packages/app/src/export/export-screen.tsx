@@ -14,7 +14,7 @@ import { useTierLimits } from "../subscription/entitlement-store";
 import { deliverFile, type Destination } from "./deliver-file";
 import { ExportForm } from "./export-form";
 import { ExportPreview } from "./export-preview";
-import { PreviewLayout } from "./preview-layout";
+import { PreviewLayout } from "../components/ui/preview-layout";
 import { useLongAction } from "./use-long-action";
 import { getExportLimits, writeExport } from "./write-export";
 

@@ -24,6 +24,7 @@ describe.each(["light", "dark"])("the %s theme", (themeName) => {
     ["mutedText", "screen"],
     ["mutedText", "card"],
     ["accentText", "card"],
+    ["accentText", "badgeFill"],
     ["errorText", "card"],
     ["onFill", "accentFill"],
     ["onFill", "destructiveFill"],

@@ -11,6 +11,8 @@ const lightColors = {
   /** Translucent, so that it reads on any surface. */
   pressedFill: "rgba(0, 0, 0, 0.07)",
   selectedFill: "rgba(35, 153, 86, 0.12)",
+  /** Opaque, so that the badge keeps its contrast on a button. */
+  badgeFill: "#e5f3eb",
   swatchBorder: "rgba(0, 0, 0, 0.14)",
   sliderFill: "#c9c9cf",
   text: "#1a1a1e",
@@ -44,6 +46,7 @@ const darkColors: typeof lightColors = {
   border: "#323534",
   pressedFill: "rgba(255, 255, 255, 0.09)",
   selectedFill: "rgba(124, 203, 160, 0.16)",
+  badgeFill: "#2d3c34",
   swatchBorder: "rgba(255, 255, 255, 0.24)",
   sliderFill: "#5c605f",
   text: "#fafafa",

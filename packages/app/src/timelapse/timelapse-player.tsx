@@ -12,7 +12,7 @@ import { IconButton } from "../components/ui/icon-button";
 import { SegmentedControl } from "../components/ui/segmented-control";
 import { SliderTrack } from "../components/ui/slider";
 import { Text } from "../components/ui/text";
-import { PreviewLayout } from "../export/preview-layout";
+import { PreviewLayout } from "../components/ui/preview-layout";
 import { TimelapsePicture } from "./timelapse-picture";
 import { usePlayback } from "./use-playback";
 

@@ -42,7 +42,7 @@ describe("DELETE /me", () => {
 
   it("leaves no row and fails no request when it races with the user's job requests", async () => {
     const user = await createProUser(await fixture.startServer());
-    const job = await user.runJob(undefined, "key");
+    await user.runJob(undefined, "key");
 
     const responses = await Promise.all(
       Array.from({ length: 10 }).flatMap(() => [

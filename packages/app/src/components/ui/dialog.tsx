@@ -9,6 +9,7 @@ import { interceptBackButton } from "./back-button";
 import { Backdrop } from "./backdrop";
 import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
+import { useIsLandscape } from "./use-is-landscape";
 
 interface DialogSurfaceProps {
   readonly title: string;
@@ -43,6 +44,7 @@ export function DialogSurface({
   children,
 }: DialogSurfaceProps) {
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const handleBackButton = useEffectEvent(() => onClose?.());
 
@@ -57,6 +59,7 @@ export function DialogSurface({
         aria-label={title}
         style={[
           styles.dialog,
+          isLandscape && styles.landscapeDialog,
           { marginTop: insets.top, marginBottom: Math.max(insets.bottom, keyboardHeight) },
         ]}
       >
@@ -94,6 +97,7 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: 380,
     width: "100%",
   },
+  landscapeDialog: { maxWidth: 520 },
   content: { gap: theme.space.lg, padding: 20 },
   texts: { gap: theme.space.sm },
 }));

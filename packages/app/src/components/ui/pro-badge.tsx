@@ -23,7 +23,7 @@ export function useLockableLabel(label: string, isLocked: boolean): string {
 
 const styles = StyleSheet.create((theme) => ({
   badge: {
-    backgroundColor: theme.colors.selectedFill,
+    backgroundColor: theme.colors.badgeFill,
     borderRadius: theme.radius.pill,
     paddingHorizontal: theme.space.sm,
     paddingVertical: 1,

@@ -3,7 +3,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,6 +11,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "./icon-button";
 import { ModalBackground } from "./modal-background";
 import { Text } from "./text";
+import { useIsLandscape } from "./use-is-landscape";
 
 /** Space that stays free below the focused field, for its error. */
 const ERROR_CLEARANCE_PT = 44;
@@ -45,9 +46,8 @@ export function Screen({
 }: ScreenProps) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   // In landscape, a footer above the keyboard would leave no room for the focused field.
-  const isFooterSticky = height > width;
+  const isFooterSticky = !useIsLandscape();
   const safeAreaStyle = {
     paddingTop: top,
     paddingRight: right,

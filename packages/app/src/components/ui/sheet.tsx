@@ -8,12 +8,12 @@ import { StyleSheet } from "react-native-unistyles";
 import { interceptBackButton } from "./back-button";
 import { Backdrop } from "./backdrop";
 import { useModalRegistration } from "./modal-background";
-import { SheetHeader, type SheetHeaderContent, SheetHeaderContext } from "./sheet-header";
+import { SheetTitleBar, type SheetTitleBarContent, SheetTitleBarContext } from "./sheet-title-bar";
 import { useSheetLayout } from "./use-sheet-layout";
 
 const SLIDE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-interface SheetProps extends SheetHeaderContent {
+interface SheetProps extends SheetTitleBarContent {
   readonly isOpen: boolean;
   /**
    * A tap outside closes the sheet with `dimmed` and `clear`; `clear` keeps the artwork's colors
@@ -102,15 +102,15 @@ function MountedSheet({
         pointerEvents="box-none"
         style={[styles.frame, frameStyle]}
       >
-        <SheetHeaderContext value={header}>
+        <SheetTitleBarContext value={header}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={SLIDE_ANIMATION}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHeader}
+            backgroundComponent={SheetFill}
+            handleComponent={SheetTitleBar}
             // Only the header drags the sheet, which leaves the content its own gestures.
             enableContentPanningGesture={false}
             enableOverDrag={false}
@@ -130,13 +130,13 @@ function MountedSheet({
               </View>
             </BottomSheetView>
           </BottomSheet>
-        </SheetHeaderContext>
+        </SheetTitleBarContext>
       </View>
     </View>
   );
 }
 
-function SheetBackground() {
+function SheetFill() {
   return <View style={styles.background} />;
 }
 

@@ -5,36 +5,26 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { launchTheme } from "../../styles/launch-theme";
 import { GradientFill } from "./gradient-fill";
-import { getTrackFraction, incrementSliderValue, type SliderScale } from "./slider-scale";
+import { getTrackFraction, incrementSliderValue } from "./slider-scale";
+import { SliderTooltip, type TooltipSide } from "./slider-tooltip";
 import { Text } from "./text";
-import { useSliderGesture } from "./use-slider-gesture";
+import { commitSliderValue, type SliderInput, useSliderGesture } from "./use-slider-gesture";
 
 const { sliderTrack: TRACK_THICKNESS_PT, control: TARGET_THICKNESS_PT } = launchTheme.size;
-const TOOLTIP_WIDTH_PT = 88;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-type TooltipSide = "top" | "left" | "right";
-
-interface SliderProps extends SliderScale {
+interface SliderProps extends SliderInput {
   readonly label: string;
-  readonly value: number;
   readonly formatValue?: (value: number) => string;
-  /** Called for each new value during a drag, and before `onCommit` for a tap. */
-  readonly onChange?: (value: number) => void;
-  /** Called once when a drag or tap ends. */
-  readonly onCommit?: (value: number) => void;
-  readonly isDisabled?: boolean;
   /** Replaces the fill of a horizontal track with a gradient. */
   readonly gradientColors?: readonly string[];
 }
 
-interface LabeledSliderProps extends SliderProps {
+interface LabeledSliderProps extends Omit<SliderProps, "isVertical"> {
   readonly description?: string;
 }
 
 interface SliderTrackProps extends SliderProps {
-  /** A vertical track fills its parent's height and has its maximum at the top. */
-  readonly isVertical?: boolean;
   /** Where the value appears during a drag. */
   readonly tooltipSide?: TooltipSide | "none";
 }
@@ -75,39 +65,22 @@ export function Slider({ description, onChange, onCommit, ...trackProps }: Label
 /** A slider without a visible label, for capsules and bars. */
 export function SliderTrack({
   label,
-  value,
   formatValue = String,
-  onChange,
-  onCommit,
-  isDisabled = false,
-  isVertical = false,
   tooltipSide = "top",
   gradientColors,
-  ...scale
+  ...input
 }: SliderTrackProps) {
+  const { value, isVertical, isDisabled = false } = input;
   const [trackLength, setTrackLength] = useState(TRACK_THICKNESS_PT);
-  const { gesture, draggedValue } = useSliderGesture({
-    scale,
-    value,
-    trackLength,
-    isVertical,
-    isDisabled,
-    onChange,
-    onCommit,
-  });
+  const { gesture, draggedValue } = useSliderGesture(input, trackLength);
   const displayedValue = draggedValue ?? value;
   const thumbPosition =
-    getTrackFraction(scale, displayedValue) * (trackLength - TRACK_THICKNESS_PT);
+    getTrackFraction(input, displayedValue) * (trackLength - TRACK_THICKNESS_PT);
   const fillLength = thumbPosition + TRACK_THICKNESS_PT;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    const nextValue = incrementSliderValue(
-      scale,
-      value,
-      nativeEvent.actionName === "increment" ? 1 : -1,
-    );
-    onChange?.(nextValue);
-    onCommit?.(nextValue);
+    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
+    commitSliderValue(input, incrementSliderValue(input, value, direction));
   }
 
   return (
@@ -141,31 +114,15 @@ export function SliderTrack({
           </View>
         </View>
         {draggedValue !== null && tooltipSide !== "none" && (
-          <View style={[styles.tooltipAnchor, getTooltipPosition(tooltipSide, thumbPosition)]}>
-            <View style={styles.tooltip}>
-              <Text variant="captionLabel" numberOfLines={1} style={styles.value}>
-                {formatValue(draggedValue)}
-              </Text>
-            </View>
-          </View>
+          <SliderTooltip
+            text={formatValue(draggedValue)}
+            side={tooltipSide}
+            thumbPosition={thumbPosition}
+          />
         )}
       </View>
     </GestureDetector>
   );
-}
-
-function getTooltipPosition(side: TooltipSide, thumbPosition: number) {
-  switch (side) {
-    case "top":
-      return {
-        bottom: TARGET_THICKNESS_PT,
-        left: thumbPosition + (TRACK_THICKNESS_PT - TOOLTIP_WIDTH_PT) / 2,
-      };
-    case "left":
-      return { bottom: thumbPosition, right: TARGET_THICKNESS_PT };
-    case "right":
-      return { bottom: thumbPosition, left: TARGET_THICKNESS_PT };
-  }
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -197,19 +154,5 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: theme.shadow.thumb,
     height: theme.size.sliderThumb,
     width: theme.size.sliderThumb,
-  },
-  tooltipAnchor: {
-    alignItems: "center",
-    pointerEvents: "none",
-    position: "absolute",
-    width: TOOLTIP_WIDTH_PT,
-  },
-  tooltip: {
-    backgroundColor: theme.colors.floating,
-    borderRadius: theme.radius.pill,
-    boxShadow: theme.shadow.floating,
-    justifyContent: "center",
-    minHeight: TRACK_THICKNESS_PT,
-    paddingHorizontal: theme.space.md,
   },
 }));

@@ -2,13 +2,16 @@ import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { launchTheme } from "../../styles/launch-theme";
 import { Button } from "./button";
 import { Icon } from "./icon";
 import { Text } from "./text";
+import { useIsLandscape } from "./use-is-landscape";
+
+const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 
 interface StatusTextProps {
   readonly title: string;
@@ -23,23 +26,28 @@ export function EmptyState({
   message,
   children,
 }: StatusTextProps & { readonly icon: LucideIcon }) {
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.container}>
-      <View style={styles.iconFrame}>
-        <Icon icon={icon} tone="muted" size={28} />
-      </View>
-      <View style={styles.texts}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text tone="muted" isCentered>
-            {message}
-          </Text>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={SCROLL_CONTENT_STYLE}>
+      <View style={styles.container}>
+        {!isLandscape && (
+          <View style={styles.iconFrame}>
+            <Icon icon={icon} tone="muted" size={28} />
+          </View>
         )}
+        <View style={styles.texts}>
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text tone="muted" isCentered>
+              {message}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -33,7 +33,10 @@ export function ToastHost() {
   return (
     <View
       pointerEvents={action ? "box-none" : "none"}
-      style={[styles.anchor, { top: insets.top + TOP_OFFSET_PT }]}
+      style={[
+        styles.anchor,
+        { left: insets.left, right: insets.right, top: insets.top + TOP_OFFSET_PT },
+      ]}
     >
       <View
         role={isError ? "alert" : "status"}
@@ -56,12 +59,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  anchor: {
-    alignItems: "center",
-    left: theme.space.md,
-    position: "absolute",
-    right: theme.space.md,
-  },
+  anchor: { alignItems: "center", paddingHorizontal: theme.space.md, position: "absolute" },
   toast: {
     alignItems: "center",
     backgroundColor: theme.colors.floating,

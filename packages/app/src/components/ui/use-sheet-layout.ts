@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SHEET_HEADER_HEIGHT_PT } from "./sheet-header";
+import { TITLE_BAR_HEIGHT_PT } from "./sheet-title-bar";
 
 const LANDSCAPE_WIDTH_PT = 380;
 const SCREEN_MARGIN_PT = 8;
@@ -23,7 +23,7 @@ export function useSheetLayout(maxHeightFraction: number) {
       ? { right: insets.right + SCREEN_MARGIN_PT, width: LANDSCAPE_WIDTH_PT }
       : { right: 0, width },
     contentStyle: {
-      maxHeight: (isLandscape ? availableHeight : portraitHeight) - SHEET_HEADER_HEIGHT_PT,
+      maxHeight: (isLandscape ? availableHeight : portraitHeight) - TITLE_BAR_HEIGHT_PT,
       paddingBottom: Math.max(insets.bottom, keyboardHeight, SCREEN_MARGIN_PT),
     },
   };

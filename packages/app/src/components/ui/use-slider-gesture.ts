@@ -13,26 +13,26 @@ const FAILURE_OFFSET_PT: [number, number] = [-8, 8];
 // Gesture Handler warns about an offset option whose value is undefined.
 const UNREACHABLE_OFFSET_PT: [number, number] = [-10_000, 10_000];
 
-interface SliderGestureOptions {
-  readonly scale: SliderScale;
+export interface SliderInput extends SliderScale {
   readonly value: number;
-  readonly trackLength: number;
-  readonly isVertical: boolean;
-  readonly isDisabled: boolean;
+  /** A vertical track fills its parent's height and has its maximum at the top. */
+  readonly isVertical?: boolean;
+  readonly isDisabled?: boolean;
+  /** Called for each new value during a drag, and before `onCommit` for a tap. */
   readonly onChange?: (value: number) => void;
+  /** Called once when a drag or tap ends. */
   readonly onCommit?: (value: number) => void;
 }
 
+/** Reports a value that was chosen without a drag. */
+export function commitSliderValue({ onChange, onCommit }: SliderInput, value: number): void {
+  onChange?.(value);
+  onCommit?.(value);
+}
+
 /** Returns the gesture of a slider's track and the dragged value, which is null outside a drag. */
-export function useSliderGesture({
-  scale,
-  value,
-  trackLength,
-  isVertical,
-  isDisabled,
-  onChange,
-  onCommit,
-}: SliderGestureOptions) {
+export function useSliderGesture(input: SliderInput, trackLength: number) {
+  const { value, isVertical, isDisabled, onChange, onCommit } = input;
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const dragRef = useRef({ thumbOffset: 0, value });
   const travelLength = Math.max(trackLength - TRACK_THICKNESS_PT, 1);
@@ -51,7 +51,7 @@ export function useSliderGesture({
     failOffsetY: isVertical ? UNREACHABLE_OFFSET_PT : FAILURE_OFFSET_PT,
     onBegin: (event) => {
       // A drag that starts on the thumb keeps its offset, so that the value does not jump.
-      const offset = getTravelPosition(event) - getTrackFraction(scale, value) * travelLength;
+      const offset = getTravelPosition(event) - getTrackFraction(input, value) * travelLength;
       dragRef.current = {
         thumbOffset: Math.abs(offset) <= THUMB_TARGET_PT / 2 ? offset : 0,
         value,
@@ -59,7 +59,7 @@ export function useSliderGesture({
     },
     onUpdate: (event) => {
       const nextValue = getSliderValue(
-        scale,
+        input,
         (getTravelPosition(event) - dragRef.current.thumbOffset) / travelLength,
       );
       setDraggedValue(nextValue);
@@ -78,9 +78,7 @@ export function useSliderGesture({
     enabled: !isDisabled,
     maxDistance: 10,
     onActivate: (event) => {
-      const nextValue = getSliderValue(scale, getTravelPosition(event) / travelLength);
-      onChange?.(nextValue);
-      onCommit?.(nextValue);
+      commitSliderValue(input, getSliderValue(input, getTravelPosition(event) / travelLength));
     },
   });
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useIsLandscape } from "../../components/ui/use-is-landscape";
 import { LegalLinks } from "./legal-links";
 
 interface PaywallLayoutProps {
@@ -11,8 +12,7 @@ interface PaywallLayoutProps {
 
 /** Keeps `form` and the legal links in view, below or beside the scrolling `children`. */
 export function PaywallLayout({ form, children }: PaywallLayoutProps) {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   return (
     <View style={[styles.pane, isLandscape && styles.sideBySide]}>
       <ScrollView style={styles.pane}>

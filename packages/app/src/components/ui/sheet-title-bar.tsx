@@ -1,16 +1,16 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-export const SHEET_HEADER_HEIGHT_PT = 56;
+export const TITLE_BAR_HEIGHT_PT = 56;
 
-export interface SheetHeaderContent {
+export interface SheetTitleBarContent {
   readonly title: string;
   /** Muted text after the title, such as a counter. */
   readonly detail?: string;
@@ -21,13 +21,13 @@ export interface SheetHeaderContent {
 }
 
 // The sheet library takes its handle as a component without props, so the content is a context.
-export const SheetHeaderContext = createContext<SheetHeaderContent | null>(null);
+export const SheetTitleBarContext = createContext<SheetTitleBarContent | null>(null);
 
 /** The title bar of a sheet, which is also the handle that drags it. */
-export function SheetHeader() {
+export function SheetTitleBar() {
   const { t } = useTranslation();
-  const content = use(SheetHeaderContext);
-  if (content === null) throw new Error("SheetHeader requires a SheetHeaderContext ancestor");
+  const content = use(SheetTitleBarContext);
+  if (content === null) throw new Error("SheetTitleBar requires a SheetTitleBarContext ancestor");
   const { title, detail, headerActions, onBack, onClose } = content;
   return (
     <View style={styles.header}>
@@ -38,7 +38,11 @@ export function SheetHeader() {
           <Text role="heading" variant="subtitle" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          {detail !== undefined && <Text tone="muted">{detail}</Text>}
+          {detail !== undefined && (
+            <Text tone="muted" style={styles.detail}>
+              {detail}
+            </Text>
+          )}
         </View>
         {headerActions}
         <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -48,7 +52,7 @@ export function SheetHeader() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { height: SHEET_HEADER_HEIGHT_PT, paddingTop: 6 },
+  header: { height: TITLE_BAR_HEIGHT_PT, paddingTop: 6 },
   dragIndicator: {
     alignSelf: "center",
     backgroundColor: theme.colors.secondaryFill,
@@ -60,4 +64,5 @@ const styles = StyleSheet.create((theme) => ({
   titles: { alignItems: "baseline", flex: 1, flexDirection: "row", gap: theme.space.sm },
   insetTitles: { paddingLeft: theme.space.md },
   title: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 }));

@@ -1,9 +1,10 @@
 import type { Size } from "@filbert/engine/geometry/rect";
 import { type ReactNode, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Text } from "../components/ui/text";
+import { Text } from "./text";
+import { useIsLandscape } from "./use-is-landscape";
 
 const LANDSCAPE_PANEL_WIDTH_PT = 344;
 
@@ -27,8 +28,7 @@ export function PreviewLayout({
   actions,
   children,
 }: PreviewLayoutProps) {
-  const windowSize = useWindowDimensions();
-  const isLandscape = windowSize.width > windowSize.height;
+  const isLandscape = useIsLandscape();
   const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
   const scale = Math.min(areaSize.width / pictureSize.width, areaSize.height / pictureSize.height);
   const frameSize = { width: pictureSize.width * scale, height: pictureSize.height * scale };
