@@ -32,7 +32,8 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"],
+      // Only the canvas needs WebGL. Compositing the page on SwiftShader too is much slower.
+      args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader", "--disable-gpu-compositing"],
     },
   },
   webServer: {
