@@ -35,6 +35,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   // The first render transpiles React Native when Jest's cache is cold.
   testTimeout: 180_000,
   // Skia's test environment has no teardown, so pending timers would keep Jest running.
