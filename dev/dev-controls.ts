@@ -13,6 +13,8 @@ export interface DevControls {
   readonly storage: { isFull: boolean } | null;
   /** Null on a phone, where the photo library is real. */
   readonly photoLibrary: FakePhotoLibrary | null;
+  /** Adds the pictures in dev/samples to the Gallery. */
+  readonly loadSampleArtworks: () => Promise<void>;
 }
 
 declare global {

@@ -7,20 +7,26 @@ import { getDevApiUrl } from "./api-url";
 import type { DevControls } from "./dev-controls";
 import { FakeBilling } from "./fakes/billing";
 import { DevPanelOverlay } from "./panel/dev-panel-overlay";
+import { loadSampleArtworks } from "./samples/load-samples";
 
 const bundlerHost = Constants.expoConfig?.hostUri;
 if (bundlerHost === undefined) throw new Error("the dev entry must be loaded from the bundler");
 
+const billing = new FakeBilling();
+const apiUrl = getDevApiUrl(bundlerHost);
+const services = createDeviceServices({ billing, apiUrl });
+
 const controls: DevControls = {
-  billing: new FakeBilling(),
-  apiUrl: getDevApiUrl(bundlerHost),
+  billing,
+  apiUrl,
   network: null,
   storage: null,
   photoLibrary: null,
+  loadSampleArtworks: () => loadSampleArtworks(services, apiUrl),
 };
 
 function DevWrapper({ children }: PropsWithChildren) {
   return <DevPanelOverlay controls={controls}>{children}</DevPanelOverlay>;
 }
 
-registerApp(createDeviceServices(controls), DevWrapper);
+registerApp(services, DevWrapper);

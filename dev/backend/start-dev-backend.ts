@@ -11,6 +11,7 @@ import { ASSIST_OUTCOMES } from "./control-client";
 import { createFakeApi } from "./fake-server/fake-api";
 import { LOOPBACK_HOST } from "./loopback-server";
 import { startRealApi } from "./real-api";
+import { createSampleRouter } from "./sample-routes";
 
 interface DevBackendOptions {
   readonly port: number;
@@ -61,6 +62,7 @@ export async function startDevBackend({
       if (outcome !== undefined) await api.setOutcome(request.params.id, outcome);
       response.sendStatus(204);
     })
+    .use("/dev/samples", createSampleRouter())
     .use(api.handler)
     .use(createErrorHandler(logger));
   const server = await startHttpServer(app, { host, port });

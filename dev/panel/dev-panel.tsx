@@ -5,12 +5,14 @@ import { AssistSection } from "./assist-section";
 import { BillingSection } from "./billing-section";
 import { PANEL_COLORS } from "./panel-inputs";
 import { PhotosSection } from "./photos-section";
+import { SamplesSection } from "./samples-section";
 import { StorageSection } from "./storage-section";
 
 /** Controls the fakes. It imports no app component, because it also renders without the app. */
 export function DevPanel({ controls }: { readonly controls: DevControls }) {
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
+      <SamplesSection onLoad={controls.loadSampleArtworks} />
       <BillingSection billing={controls.billing} />
       {controls.storage && <StorageSection storage={controls.storage} />}
       {controls.photoLibrary && <PhotosSection photoLibrary={controls.photoLibrary} />}

@@ -52,6 +52,14 @@ export function PanelRow({ children }: { readonly children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
+export function PanelStatus({ message }: { readonly message: string }) {
+  return (
+    <Text role="status" style={styles.mutedLabel}>
+      {message}
+    </Text>
+  );
+}
+
 /** The fakes are not observable, so each input starts at `initialValue` and keeps its own state. */
 interface PanelInputProps<Value> {
   readonly label: string;

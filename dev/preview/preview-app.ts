@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDevApiUrl } from "../api-url";
 import { createCanvasKitGraphics } from "../fakes/canvaskit-graphics";
 import { createFakeServices } from "../fakes/fake-services";
+import { loadSampleArtworks } from "../samples/load-samples";
 import { browserImportPicker } from "./browser-file-picker";
 import { createBrowserOutputServices } from "./browser-output-services";
 import { IndexedDbFileStore } from "./indexed-db-file-store";
@@ -24,6 +25,7 @@ export async function registerPreviewApp(): Promise<void> {
     network: services.backend.network,
     storage: fileStore,
     photoLibrary: services.photoLibrary,
+    loadSampleArtworks: () => loadSampleArtworks(services, apiUrl),
   };
   window.parent.postMessage("devControlsReady", location.origin);
   registerApp(services);
