@@ -15,6 +15,8 @@ interface CanvasState {
   readonly isGrayscale: boolean;
   readonly isFullScreen: boolean;
   readonly isStylusDown: boolean;
+  /** Whether the bar of Fill or of select by color shows all its options. */
+  readonly isBarExpanded: boolean;
   readonly openSheet: CanvasSheet | null;
 }
 
@@ -27,6 +29,7 @@ export const useCanvasStore = create<CanvasState>(() => ({
   isGrayscale: false,
   isFullScreen: false,
   isStylusDown: false,
+  isBarExpanded: false,
   openSheet: null,
 }));
 
@@ -34,7 +37,9 @@ export function resetCanvasStore(): void {
   useCanvasStore.setState(useCanvasStore.getInitialState());
 }
 
-export function toggleCanvasMode(mode: "isMirrored" | "isGrayscale" | "isFullScreen"): void {
+export function toggleCanvasMode(
+  mode: "isMirrored" | "isGrayscale" | "isFullScreen" | "isBarExpanded",
+): void {
   useCanvasStore.setState((state) => ({ [mode]: !state[mode] }));
 }
 

@@ -15,6 +15,7 @@ export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
 /** The width from which the toolbar fits between the top bar's capsules. */
 const WIDE_MIN_WIDTH_PT = 600;
 export const WIDE_OPTIONS_WIDTH_PT = 344;
+const EXPANDED_BAR_EXTENT_PT = 224;
 const CROP_BAR_EXTENT_PT = 120;
 /** Leaves room to extend the canvas, and keeps its handles out of the system's edge gestures. */
 const CROP_MARGIN_PT = 36;
@@ -35,6 +36,7 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   const sliderEdge = useSettingsStore((state) => state.sliderEdge);
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const isLayersOpen = useCanvasStore((state) => state.openSheet === "layers");
+  const isBarExpanded = useCanvasStore((state) => state.isBarExpanded);
 
   const controlInsets = {
     top: safeAreaInsets.top + MARGIN_PT,
@@ -54,6 +56,7 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
   }
   if (hasRightOptions) viewportInsets.right += WIDE_OPTIONS_WIDTH_PT + MARGIN_PT;
+  if (isBarExpanded && !isWide) viewportInsets.bottom += EXPANDED_BAR_EXTENT_PT;
   if (toolId === "crop") {
     for (const edge of ["top", "right", "bottom", "left"] as const) {
       viewportInsets[edge] += CROP_MARGIN_PT;

@@ -1,12 +1,13 @@
 import { SAMPLE_MODES } from "@filbert/engine/fill/sampling";
 import Check from "lucide-react-native/icons/check";
 import Settings2 from "lucide-react-native/icons/settings-2";
-import { useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { toggleCanvasMode, useCanvasStore } from "../../canvas/canvas-store";
 import { IconButton } from "../../components/ui/icon-button";
 import { SegmentedControl } from "../../components/ui/segmented-control";
 import { InlineSlider } from "../controls/inline-slider";
@@ -24,7 +25,8 @@ export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
   const { t } = useTranslation();
   const preferences = useToolPreferences();
   const hasResult = useStore(edit.store, (lastEdit) => lastEdit !== null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const isExpanded = useCanvasStore((state) => state.isBarExpanded);
+  useEffect(() => () => useCanvasStore.setState({ isBarExpanded: false }), []);
 
   function updateSettings(settings: Partial<typeof preferences>): void {
     useToolPreferences.setState(settings);
@@ -68,7 +70,7 @@ export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
           icon={Settings2}
           label={t("tools.fill.options")}
           isSelected={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => toggleCanvasMode("isBarExpanded")}
         />
         <IconButton
           icon={Check}
