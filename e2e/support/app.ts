@@ -1,8 +1,16 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
+function disableGestureHint() {
+  const state = { isGestureHintEnabled: false };
+  localStorage.canvas ??= JSON.stringify({ formatVersion: 1, state });
+}
+
 /** Playwright's `test`, which also fails on an uncaught error in the page. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+  // The hint of a fresh install covers pixels that tests read.
+  isGestureHintEnabled: [false, { option: true }],
+  page: async ({ page, isGestureHintEnabled }, runTest) => {
+    if (!isGestureHintEnabled) await page.addInitScript(disableGestureHint);
     const uncaughtErrors: Error[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error));
     await runTest(page);

@@ -7,11 +7,17 @@ export const useCanvasPreferences = createPersistedStore({
   key: "canvas",
   schema: z.object({
     isShapeSnapEnabled: z.boolean(),
+    isGestureHintEnabled: z.boolean(),
     /** The artwork that the next launch returns to. */
     openArtworkId: z.string().nullable(),
   }),
-  initialState: { isShapeSnapEnabled: true, openArtworkId: null },
+  initialState: { isShapeSnapEnabled: true, isGestureHintEnabled: true, openArtworkId: null },
 });
+
+export function dismissGestureHint(): void {
+  if (!useCanvasPreferences.getState().isGestureHintEnabled) return;
+  useCanvasPreferences.setState({ isGestureHintEnabled: false });
+}
 
 export function recordOpenArtwork(openArtworkId: string | null): void {
   if (useCanvasPreferences.getState().openArtworkId === openArtworkId) return;

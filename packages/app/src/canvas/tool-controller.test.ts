@@ -2,6 +2,7 @@ import { IDENTITY_VIEW } from "@filbert/engine/view/view-transform";
 import { beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand";
 
+import { useCanvasPreferences } from "./canvas-preferences";
 import { resetCanvasStore } from "./canvas-store";
 import { ToolController } from "./tool-controller";
 
@@ -50,6 +51,24 @@ test("a tool receives positions in canvas coordinates", async () => {
   await waitForMicrotasks();
 
   expect(beginPointer.mock.lastCall).toMatchObject([{ x: 35, y: 20, viewScale: 2 }]);
+});
+
+test.each([
+  { name: "a finished stroke dismisses the gesture hint", type: "endStroke", isEnabled: false },
+  {
+    name: "a pinch's canceled stroke keeps the gesture hint",
+    type: "cancelStroke",
+    isEnabled: true,
+  },
+])("$name", async ({ type, isEnabled }) => {
+  useCanvasPreferences.setState({ isGestureHintEnabled: true });
+  const { sendStroke } = createTestController();
+
+  sendStroke("beginStroke");
+  sendStroke(type);
+  await waitForMicrotasks();
+
+  expect(useCanvasPreferences.getState().isGestureHintEnabled).toBe(isEnabled);
 });
 
 test("a change of tool ends the stroke and keeps the rest of it from the next tool", async () => {

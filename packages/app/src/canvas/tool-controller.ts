@@ -10,6 +10,7 @@ import {
 import { createStore, type StoreApi } from "zustand";
 
 import type { Services } from "../services/services";
+import { dismissGestureHint } from "./canvas-preferences";
 import { type CanvasSheet, useCanvasStore } from "./canvas-store";
 import type { CanvasTool, ToolContext, ToolId, ToolPointer } from "./canvas-tool";
 
@@ -53,9 +54,10 @@ function mapPairToCanvas(view: ViewTransform, [first, second]: PointPair): Point
  */
 export class ToolController {
   readonly store: StoreApi<ToolSelection>;
+  /** Whether the tool is between `beginPointer` and the end or cancellation of that pointer. */
+  readonly pointerDownStore = createStore(() => false);
   private readonly options: ToolControllerOptions;
   private readonly queue = new TaskQueue();
-  private isPointerDown = false;
   private isPinchCaptured = false;
 
   constructor(options: ToolControllerOptions) {
@@ -67,7 +69,7 @@ export class ToolController {
   /** Ends a stroke that is under way, commits the tool's pending work, then runs `action`. */
   runAfterCommit(action: () => void): void {
     this.enqueueTask(async () => {
-      if (this.isPointerDown) this.releasePointer("endPointer");
+      if (this.pointerDownStore.getState()) this.releasePointer("endPointer");
       this.releasePinch();
       await this.tool.commit?.();
     });
@@ -110,8 +112,8 @@ export class ToolController {
 
   handleStrokeCommand(command: StrokeCommand, view: ViewTransform): void {
     this.enqueueTask(() => {
-      if (command.type === "beginStroke") this.isPointerDown = true;
-      if (!this.isPointerDown) return;
+      if (command.type === "beginStroke") this.pointerDownStore.setState(true);
+      if (!this.pointerDownStore.getState()) return;
       switch (command.type) {
         case "beginStroke":
           return this.tool.beginPointer?.(createToolPointer(command.sample, view));
@@ -120,6 +122,7 @@ export class ToolController {
         case "holdStroke":
           return this.tool.holdPointer?.(createToolPointer(command.sample, view), command.hasMoved);
         case "endStroke":
+          dismissGestureHint();
           return this.releasePointer("endPointer");
         case "cancelStroke":
           return this.releasePointer("cancelPointer");
@@ -173,7 +176,7 @@ export class ToolController {
   }
 
   private releasePointer(method: "endPointer" | "cancelPointer"): void {
-    this.isPointerDown = false;
+    this.pointerDownStore.setState(false);
     this.tool[method]?.();
   }
 

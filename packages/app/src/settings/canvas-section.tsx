@@ -2,15 +2,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useCanvasPreferences } from "../canvas/canvas-preferences";
 import { Card } from "../components/ui/card";
 import { Row } from "../components/ui/row";
 import { Section } from "../components/ui/section";
 import { SegmentedControl } from "../components/ui/segmented-control";
+import { SwitchRow } from "../components/ui/switch-row";
 import { updateSettings, useSettingsStore } from "./settings-store";
 
 export function CanvasSection() {
   const { t } = useTranslation();
   const selectedEdge = useSettingsStore((settings) => settings.sliderEdge);
+  const hasGestureHint = useCanvasPreferences((state) => state.isGestureHintEnabled);
   return (
     <Section title={t("settings.canvas")}>
       <Card>
@@ -29,6 +32,14 @@ export function CanvasSection() {
                 onChange={(sliderEdge) => updateSettings({ sliderEdge })}
               />
             </View>
+          }
+        />
+        <SwitchRow
+          label={t("settings.gestureHint.label")}
+          description={t("settings.gestureHint.description")}
+          value={hasGestureHint}
+          onChange={(isGestureHintEnabled) =>
+            useCanvasPreferences.setState({ isGestureHintEnabled })
           }
         />
       </Card>

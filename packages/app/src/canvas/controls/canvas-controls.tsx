@@ -6,9 +6,11 @@ import { useStore } from "zustand";
 
 import { Capsule } from "../../components/ui/capsule";
 import { IconButton } from "../../components/ui/icon-button";
+import { useCanvasPreferences } from "../canvas-preferences";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
+import { GestureHint } from "../gesture-hint/gesture-hint";
 import type { CanvasView } from "../surface/use-canvas-view";
-import type { ToolController } from "../tool-controller";
+import { isBrushTool, type ToolController } from "../tool-controller";
 import { PalmGuard } from "./palm-guard";
 import { SaveErrorBanner } from "./save-error-banner";
 import { SideControls } from "./side-controls";
@@ -28,6 +30,7 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const { toolId, mainToolId, tool } = useStore(controller.store);
   const { isWide, sideControlsEdge, controlInsets, viewportInsets } = useCanvasLayout(mainToolId);
+  const isGestureHintEnabled = useCanvasPreferences((state) => state.isGestureHintEnabled);
   const toolbar = <Toolbar controller={controller} />;
 
   return (
@@ -38,6 +41,9 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
         onLayout={(event) => canvasView.changeViewport(event.nativeEvent.layout)}
         style={[styles.overlay, viewportInsets]}
       />
+      {isGestureHintEnabled && isBrushTool(toolId) && !isFullScreen && (
+        <GestureHint controller={controller} insets={viewportInsets} />
+      )}
       <View pointerEvents="box-none" style={[styles.overlay, controlInsets]}>
         {isFullScreen ? (
           <PalmGuard style={styles.exitButton}>
@@ -63,9 +69,10 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
             </TopBar>
           </>
         )}
-        <SaveErrorBanner />
         <StatusChips controller={controller} />
         <View pointerEvents="box-none" style={styles.bottomArea}>
+          {/* At the top, a toast would cover the banner. */}
+          <SaveErrorBanner />
           <PalmGuard key={toolId} style={[styles.options, isWide && styles.wideOptions]}>
             {tool.renderBar?.()}
           </PalmGuard>

@@ -34,7 +34,6 @@ const styles = StyleSheet.create((theme) => ({
   banner: {
     alignSelf: "center",
     gap: theme.space.sm,
-    marginTop: theme.space.sm,
     maxWidth: 400,
     width: "100%",
     padding: 6,

@@ -50,6 +50,16 @@ export const canvasMessages = {
     selection: "Selection",
     deselect: "Deselect",
   },
+  gestureHint: {
+    title: "Gestures",
+    dismiss: "Dismiss gesture hint",
+    undo: { result: "Undo", gesture: "Two-finger tap" },
+    redo: { result: "Redo", gesture: "Three-finger tap" },
+    zoom: { result: "Zoom, rotate", gesture: "Pinch and twist" },
+    fullScreen: { result: "Full screen", gesture: "Four-finger tap" },
+    eyedropper: { result: "Pick a color", gesture: "Touch and hold" },
+    shapeSnap: { result: "Shape Snap", gesture: "Draw, then hold" },
+  },
   eyedropperHint: "Touch the canvas to pick a color.",
   shapes: {
     resizeHint: "{{shape}} · drag to resize",

@@ -7,6 +7,10 @@ export const settingsMessages = {
     left: "Left",
     right: "Right",
   },
+  gestureHint: {
+    label: "Show gesture hint",
+    description: "Lists the gestures on the canvas until your next stroke.",
+  },
   stylus: "Stylus",
   palmRejection: {
     label: "Palm rejection",
