@@ -51,7 +51,7 @@ test.each([
 
     await pressButton(`Open ${title}`);
     await pressButton("Recover a copy");
-    await pressButton("OK");
+    await pressButton("Done");
 
     expect(await screen.findByRole("button", { name: `Open ${expectedTitle}` })).toBeOnTheScreen();
   },

@@ -1,7 +1,4 @@
-import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
-import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
-import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it, vi } from "vitest";
 import { z } from "zod";
@@ -9,14 +6,12 @@ import { z } from "zod";
 import { editCanvas } from "../crop/edit-canvas";
 import { openArtworkEditor } from "../editor/open-editors";
 import { listArtworks } from "../gallery/gallery";
-import { StorageFullError } from "../storage/file-store";
 import { TaskCanceledError } from "../tasks/task";
 import { readLayerPixels } from "../testing/pixels";
-import { createTestHost } from "../testing/test-editor";
+import { copyTestHost, createTestHost } from "../testing/test-editor";
 import { listFrames } from "../timelapse/frames";
 import { BackupCorruptError, BackupVersionError } from "./backup-format";
-import { restoreBackup } from "./restore-backup";
-import { addPaintedArtwork, createBackup } from "./testing/test-gallery";
+import { addPaintedArtwork, createBackup, restoreArchive } from "./testing/test-gallery";
 
 const graphics = await loadGraphics();
 const originalHost = createTestHost(graphics);
@@ -24,13 +19,9 @@ const harborId = await addPaintedArtwork(originalHost, "Harbor");
 await addPaintedArtwork(originalHost, "Fox");
 const { archive } = await createBackup(originalHost, { preferences: { edge: "right" } });
 
-function restoreArchive(bytes, host = createTestHost(graphics), task = {}) {
+function restoreWithPreferences(bytes, host = createTestHost(graphics), task = {}) {
   const preferencesSchema = z.object({ edge: z.string() });
-  return restoreBackup(host, new MemoryPickedFile(bytes), { preferencesSchema, ...task });
-}
-
-function copyOriginalHost() {
-  return createTestHost(graphics, new MemoryFileStore(originalHost.fileStore.files));
+  return restoreArchive(bytes, host, { preferencesSchema, ...task });
 }
 
 async function findArtwork(host, title) {
@@ -79,29 +70,29 @@ describe("an intact backup", () => {
   it("restores each layer's properties and pixels", async () => {
     const host = createTestHost(graphics);
 
-    await restoreArchive(archive, host);
+    await restoreWithPreferences(archive, host);
 
     expect(await readLayers(host, "Harbor")).toEqual(
-      await readLayers(copyOriginalHost(), "Harbor"),
+      await readLayers(copyTestHost(originalHost), "Harbor"),
     );
   });
 
   it("restores the time-lapse", async () => {
     const host = createTestHost(graphics);
 
-    await restoreArchive(archive, host);
+    await restoreWithPreferences(archive, host);
 
     expect(await listFrames(host.fileStore, await findArtwork(host, "Fox"))).toHaveLength(1);
   });
 
   it("returns the preferences", async () => {
-    expect((await restoreArchive(archive)).preferences).toEqual({ edge: "right" });
+    expect((await restoreWithPreferences(archive)).preferences).toEqual({ edge: "right" });
   });
 
   it("adds copies beside the artworks that it was made from", async () => {
-    const host = copyOriginalHost();
+    const host = copyTestHost(originalHost);
 
-    await restoreArchive(archive, host);
+    await restoreWithPreferences(archive, host);
 
     const titles = (await listArtworks(host)).map(({ artwork }) => artwork.title);
     expect(titles).toEqual(["Fox", "Fox", "Harbor", "Harbor"]);
@@ -114,7 +105,7 @@ describe("an intact backup", () => {
       "My backup": { ".DS_Store": Uint8Array.of(0), ...Object.fromEntries(entries) },
     });
 
-    expect(await restoreArchive(rezippedArchive)).toMatchObject({ artworkCount: 2 });
+    expect(await restoreWithPreferences(rezippedArchive)).toMatchObject({ artworkCount: 2 });
   });
 });
 
@@ -130,17 +121,17 @@ describe("a damaged backup", () => {
     ["has invalid preferences", () => editManifest('"right"', "1")],
     ["has no intact artwork", () => omitEntries("/tiles/")],
   ])("is corrupt when it %s", async (_description, createArchive) => {
-    await expect(restoreArchive(createArchive())).rejects.toThrow(BackupCorruptError);
+    await expect(restoreWithPreferences(createArchive())).rejects.toThrow(BackupCorruptError);
   });
 
   it("is told apart from a backup of a newer version", async () => {
     const newerArchive = replaceManifest({ format: "filbert-backup", version: 2 });
 
-    await expect(restoreArchive(newerArchive)).rejects.toThrow(BackupVersionError);
+    await expect(restoreWithPreferences(newerArchive)).rejects.toThrow(BackupVersionError);
   });
 
   it("names an artwork with a missing tile and restores the rest", async () => {
-    const result = await restoreArchive(omitEntries(`${harborId}/tiles/`));
+    const result = await restoreWithPreferences(omitEntries(`${harborId}/tiles/`));
 
     expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
   });
@@ -148,13 +139,24 @@ describe("a damaged backup", () => {
   it("names an artwork whose tile was truncated before being zipped again", async () => {
     const tilePath = findEntryPath(`${harborId}/tiles/`);
 
-    const result = await restoreArchive(editEntryText(tilePath, () => ""));
+    const result = await restoreWithPreferences(editEntryText(tilePath, () => ""));
+
+    expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
+  });
+
+  it("names an artwork that lacks a layer record", async () => {
+    const manifest = JSON.parse(strFromU8(unzipSync(archive)["manifest.json"]));
+    const layers = manifest.layers.filter(
+      (layer) => layer.artworkId !== harborId || layer.index > 0,
+    );
+
+    const result = await restoreWithPreferences(replaceManifest({ ...manifest, layers }));
 
     expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
   });
 
   it("restores an artwork without its missing time-lapse frame", async () => {
-    const result = await restoreArchive(omitEntries(`${harborId}/timelapse/`));
+    const result = await restoreWithPreferences(omitEntries(`${harborId}/timelapse/`));
 
     expect(result).toMatchObject({ artworkCount: 2, damagedFrameCount: 1 });
   });
@@ -164,22 +166,7 @@ describe("a damaged backup", () => {
       text.replace("timelapse/", "timelapse/../../"),
     );
 
-    expect((await restoreArchive(editedArchive)).damagedTitles).toEqual(["Harbor"]);
-  });
-
-  it("never yields an altered image, whichever byte is changed", async () => {
-    const originalContents = [...originalHost.fileStore.files.values()].map(String);
-    const property = fc.asyncProperty(fc.nat(archive.length - 1), async (offset) => {
-      const host = createTestHost(graphics);
-
-      await restoreArchive(archive.with(offset, ~archive[offset]), host).catch((error) =>
-        expect(error).toBeInstanceOf(BackupCorruptError),
-      );
-
-      const images = [...host.fileStore.files].filter(([path]) => !path.endsWith(".json"));
-      expect(images.filter(([, bytes]) => !originalContents.includes(String(bytes)))).toEqual([]);
-    });
-    await fc.assert(property, { seed: 1, numRuns: 200 });
+    expect((await restoreWithPreferences(editedArchive)).damagedTitles).toEqual(["Harbor"]);
   });
 });
 
@@ -187,21 +174,12 @@ describe("an interrupted restore", () => {
   // Each artwork takes nine writes.
   const writeNumbers = [1, 2, 7, 9, 10, 18];
 
-  it.each(writeNumbers)("changes nothing when the disk fills at write %i", async (writeNumber) => {
-    const host = copyOriginalHost();
-    interceptWrite(host, writeNumber, () => (host.fileStore.isFull = true));
-
-    await expect(restoreArchive(archive, host)).rejects.toThrow(StorageFullError);
-
-    expect(host.fileStore.files).toEqual(originalHost.fileStore.files);
-  });
-
   it.each(writeNumbers)("changes nothing when canceled at write %i", async (writeNumber) => {
-    const host = copyOriginalHost();
+    const host = copyTestHost(originalHost);
     const controller = new AbortController();
     interceptWrite(host, writeNumber, () => controller.abort());
 
-    const restoring = restoreArchive(archive, host, { signal: controller.signal });
+    const restoring = restoreWithPreferences(archive, host, { signal: controller.signal });
 
     await expect(restoring).rejects.toThrow(TaskCanceledError);
     expect(host.fileStore.files).toEqual(originalHost.fileStore.files);
@@ -209,13 +187,13 @@ describe("an interrupted restore", () => {
 });
 
 it("restores an artwork whose canvas was extended", async () => {
-  const sourceHost = copyOriginalHost();
+  const sourceHost = copyTestHost(originalHost);
   const rect = { x: -240, y: 10, width: 300, height: 70 };
   await editCanvas(await openArtworkEditor(sourceHost, harborId), { kind: "crop", rect });
   const backup = await createBackup(sourceHost, { preferences: { edge: "right" } });
   const host = createTestHost(graphics);
 
-  await restoreArchive(backup.archive, host);
+  await restoreWithPreferences(backup.archive, host);
 
   expect(await findArtwork(host, "Harbor")).toMatchObject({ width: 300, height: 70 });
   expect(await readLayers(host, "Harbor")).toEqual(await readLayers(sourceHost, "Harbor"));

@@ -41,8 +41,7 @@ async function createStoredArtwork() {
 }
 
 function recoverCopy(host, id) {
-  const createCopyTitle = (title) => `Recovered ${title}`;
-  return recoverArtwork(host, id, { defaultTitle: "Untitled", createCopyTitle });
+  return recoverArtwork(host, id, { defaultTitle: "Untitled", createCopyTitle: () => "Copy" });
 }
 
 async function readTileColors(host, artwork) {

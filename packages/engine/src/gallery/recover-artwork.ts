@@ -1,6 +1,7 @@
 import type { Artwork } from "../artwork/artwork";
+import { ArtworkEditor } from "../editor/artwork-editor";
 import type { EngineHost } from "../editor/engine-host";
-import { closeArtworkEditor, lockArtwork, openArtworkEditor } from "../editor/open-editors";
+import { lockArtwork } from "../editor/open-editors";
 import { getArtworkPath } from "../storage/artwork-paths";
 import { PartialSnapshotReader } from "../storage/partial-snapshot";
 import { publishArtwork, stageArtwork } from "../storage/staging";
@@ -18,6 +19,13 @@ interface RecoveryOptions extends TaskOptions {
 export interface RecoveryResult {
   readonly artwork: Artwork;
   readonly damagedLayerNames: readonly string[];
+}
+
+/** The original's thumbnail is missing, or shows what was lost. A failed write leaves it stale. */
+async function updateThumbnail(host: EngineHost, artworkId: string): Promise<void> {
+  const editor = await ArtworkEditor.loadArtwork(host, artworkId);
+  await editor.flush();
+  await editor.discard();
 }
 
 /**
@@ -44,8 +52,7 @@ export async function recoverArtwork(
     );
     return { artwork, damagedLayerNames: snapshot.damagedLayerNames };
   });
+  await updateThumbnail(host, result.artwork.id);
   await publishArtwork(fileStore, result.artwork.id);
-  // Closing renders the thumbnail again. The original's is missing, or shows what was lost.
-  await closeArtworkEditor(await openArtworkEditor(host, result.artwork.id));
   return result;
 }

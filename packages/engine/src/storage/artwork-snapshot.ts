@@ -38,13 +38,14 @@ function isSnapshotConsistent({ artwork, layers, files }: ArtworkSnapshot): bool
   return (
     hasEveryTileFile &&
     fileSizes.size === files.length &&
-    areValuesUnique(layers.map(({ id }) => id)) &&
+    areValuesUnique(artwork.layerOrder) &&
+    artwork.layerOrder.join() === layers.map(({ id }) => id).join() &&
     layers.every((layer) => isBitmapOnCanvas(layer, artwork))
   );
 }
 
 export const artworkSnapshotSchema = snapshotFieldsSchema.refine(isSnapshotConsistent, {
-  error: "layer ids and file paths must be unique, and each tile must be on the canvas with a file",
+  error: "layers must match layerOrder, and each tile must be on the canvas with one file",
   when: ({ issues }) => issues.length === 0,
 });
 

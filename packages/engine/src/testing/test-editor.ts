@@ -7,6 +7,11 @@ export function createTestHost(graphics, fileStore = new MemoryFileStore()) {
   return { graphics, fileStore, createId: () => crypto.randomUUID() };
 }
 
+/** Returns a host with a copy of the files of `host` as they are now. */
+export function copyTestHost({ graphics, fileStore }) {
+  return createTestHost(graphics, new MemoryFileStore(fileStore.files));
+}
+
 export function createTestArtwork(host, options = {}) {
   const defaults = { width: 512, height: 512, background: "transparent" };
   return createArtwork(host, { title: "Test", layerName: "Layer 1", ...defaults, ...options });
@@ -21,9 +26,7 @@ export async function createTestEditor(graphics, options = {}) {
 
 /** Opens a copy of the editor's files as they are now, as a launch after a crash would. */
 export function openFileCopy(editor) {
-  const { graphics, fileStore } = editor.host;
-  const host = createTestHost(graphics, new MemoryFileStore(fileStore.files));
-  return openArtworkEditor(host, editor.store.getState().artwork.id);
+  return openArtworkEditor(copyTestHost(editor.host), editor.store.getState().artwork.id);
 }
 
 export async function reopenEditor(editor) {

@@ -1,9 +1,13 @@
+import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
+import { z } from "zod";
+
 import { closeArtworkEditor, openArtworkEditor } from "../../editor/open-editors";
 import { concatenateBytes } from "../../formats/bytes";
 import { paintRect } from "../../testing/paint-rect";
 import { createTestArtwork } from "../../testing/test-editor";
 import { addLayer } from "../../testing/test-layers";
 import { startTimelapseRecording } from "../../timelapse/recorder";
+import { restoreBackup } from "../restore-backup";
 import { writeBackup } from "../write-backup";
 
 /** Stores an artwork with two painted layers of one tile each, and one time-lapse frame. */
@@ -23,4 +27,9 @@ export async function createBackup(host, options = {}) {
   const sink = { writeBytes: async (bytes) => void chunks.push(bytes) };
   const result = await writeBackup(host, sink, { preferences: {}, ...options });
   return { ...result, archive: concatenateBytes(chunks) };
+}
+
+export function restoreArchive(archive, host, options = {}) {
+  const preferencesSchema = z.object({});
+  return restoreBackup(host, new MemoryPickedFile(archive), { preferencesSchema, ...options });
 }
