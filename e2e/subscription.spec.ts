@@ -1,11 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
+import { getButton } from "./support/canvas";
 import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function configureStore(page: Page, fields: object) {
   await page.evaluate((values) => {

@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import {
+  BLACK,
   createCanvas,
   drawStroke,
   expectPagePixel,
@@ -14,7 +15,6 @@ import { downloadFile } from "./support/output";
 import type { Point } from "./support/pointer";
 import { activatePro } from "./support/subscription";
 
-const BLACK = [0, 0, 0];
 const CANVAS_SIDE = 512;
 
 async function expectReplayPixel(page: Page, { x, y }: Point, expectedColor: number[]) {

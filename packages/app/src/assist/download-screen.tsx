@@ -7,7 +7,7 @@ import { Screen } from "../components/ui/screen";
 import { ErrorState, LoadingState } from "../components/ui/status-view";
 import { useServices } from "../services/services-context";
 import type { DoneJob } from "./assist-store";
-import { receiveResult } from "./poll-job";
+import { receiveResult } from "./job-result";
 
 function getErrorKey(error: Error) {
   if (error instanceof BackendUnreachableError) return "assist.needsConnection";

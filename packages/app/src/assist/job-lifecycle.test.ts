@@ -8,8 +8,9 @@ import { BackendUnreachableError } from "../backend/send-request";
 import { fetchJob } from "./assist-api";
 import { storeJob, useAssistStore } from "./assist-store";
 import { cancelArtworkJob, cancelJob, loadAssistState, sendCancellations } from "./cancel-job";
-import { addResultLayer, discardResult, getResultPath } from "./job-result";
-import { POLL_TIMEOUT_MS, pollJob, receiveResult } from "./poll-job";
+import { discardResult, getResultPath, receiveResult } from "./job-result";
+import { POLL_TIMEOUT_MS, pollJob } from "./poll-job";
+import { addResultLayer } from "./result-layer";
 import { submitJob } from "./submit-job";
 import { createAssistFixture, getStoredJob } from "./testing/assist-fixture";
 

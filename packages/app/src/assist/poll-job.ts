@@ -1,10 +1,9 @@
 import { ApiError } from "@filbert/protocol/errors";
 
 import type { Services } from "../services/services";
-import { downloadResult, fetchJob } from "./assist-api";
-import { type DoneJob, isJobCurrent, type PendingJob, storeJob } from "./assist-store";
+import { fetchJob } from "./assist-api";
+import { isJobCurrent, type PendingJob, storeJob } from "./assist-store";
 import { failJob } from "./cancel-job";
-import { storeResult } from "./job-result";
 
 export const POLL_INTERVAL_MS = 2000;
 export const POLL_TIMEOUT_MS = 90_000;
@@ -28,14 +27,4 @@ export async function pollJob(services: Services, job: PendingJob): Promise<void
     if (error instanceof ApiError && error.code === "not_found") failJob(job, "failed");
   }
   if (Date.now() - job.acceptedAtMs >= POLL_TIMEOUT_MS) failJob(job, "timeout");
-}
-
-/**
- * Downloads and stores the result. The backend never refunds a result that was requested, so a
- * lost connection or a full disk rejects and leaves the job for another attempt.
- */
-export async function receiveResult({ backend, fileStore }: Services, job: DoneJob): Promise<void> {
-  const png = await downloadResult(backend, job.resultUrl);
-  if (png === null) failJob(job, "resultExpired");
-  else await storeResult(fileStore, job, png);
 }

@@ -16,9 +16,10 @@ import { PreviewLayout } from "../components/ui/preview-layout";
 import { checkLayerLimit } from "../layers/layer-limit";
 import { useServices } from "../services/services-context";
 import type { DownloadedJob } from "./assist-store";
-import { addResultLayer, discardResult, getResultPath } from "./job-result";
+import { discardResult, getResultPath } from "./job-result";
 import { useRemainingImageCount } from "./quota";
 import { ReportSheet } from "./report-sheet";
+import { addResultLayer } from "./result-layer";
 
 export function ResultScreen({ job }: { readonly job: DownloadedJob }) {
   const { t } = useTranslation();

@@ -1,10 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { useDialogQueue } from "../components/ui/dialog-requests";
 import { pressButton } from "../components/ui/testing/press-button";
 import { pressControl, renderArtworkScreen } from "./testing/render-artwork-screen";
-
-beforeEach(() => useDialogQueue.setState({ entries: [] }));
 
 test("a free export starts at the largest free size", async () => {
   await renderArtworkScreen("export");

@@ -1,20 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { useDialogQueue } from "../components/ui/dialog-requests";
+import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 let services;
 
 beforeEach(() => {
   services = createTestServices();
-  useDialogQueue.setState({ entries: [] });
   AppState.addEventListener.mockClear();
 });
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderSettings() {
   await renderApp({ url: "/settings", services });
