@@ -6,7 +6,6 @@ import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { addLayer } from "@filbert/engine/testing/test-layers";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { useDialogQueue } from "../components/ui/dialog-requests";
 import { pressButton } from "../components/ui/testing/press-button";
 import { readBackupPreferences } from "../settings/backup-preferences";
 import { useSettingsStore } from "../settings/settings-store";
@@ -27,8 +26,6 @@ async function startRestore(source, manifestFields = {}) {
   await pressButton("Restore");
   return services;
 }
-
-beforeEach(() => useDialogQueue.setState({ entries: [] }));
 
 test("a backup does not contain the anonymous ID", async () => {
   const services = createTestServices();

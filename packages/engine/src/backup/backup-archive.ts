@@ -4,6 +4,7 @@ import type { ByteSource } from "../formats/bytes";
 import { readZipDirectory, type ZipEntry, ZipFormatError } from "../formats/zip-directory";
 import { readZipEntry } from "../formats/zip-entry";
 import { MAX_FILE_BYTE_COUNT } from "../storage/artwork-snapshot";
+import { decodeJson } from "../storage/json-file";
 import { BACKUP_MANIFEST_NAME, BackupCorruptError } from "./backup-format";
 
 const MAX_MANIFEST_BYTES = 64 * 1024 * 1024;
@@ -51,11 +52,8 @@ export class BackupArchive {
   }
 
   async readJson(path: string): Promise<unknown> {
-    const text = new TextDecoder().decode(await this.readFile(path));
-    try {
-      return JSON.parse(text);
-    } catch (cause) {
-      throw new BackupCorruptError(`${path} is not JSON`, { cause });
-    }
+    const json = decodeJson(await this.readFile(path));
+    if (json === undefined) throw new BackupCorruptError(`${path} is not JSON`);
+    return json;
   }
 }

@@ -5,6 +5,7 @@ import { listArtworks, readArtworkSnapshot } from "../gallery/gallery";
 import { getArtworkPath } from "../storage/artwork-paths";
 import type { ArtworkSnapshot } from "../storage/artwork-snapshot";
 import { StorageFullError } from "../storage/file-store";
+import { encodeJson } from "../storage/json-file";
 import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions } from "../tasks/task";
 import {
@@ -25,10 +26,6 @@ export interface BackupResult {
   readonly artworkCount: number;
   /** The artworks that were left out. A title is null when it cannot be read either. */
   readonly damagedTitles: readonly (string | null)[];
-}
-
-function encodeJson(value: unknown): Uint8Array {
-  return new TextEncoder().encode(JSON.stringify(value));
 }
 
 /** Rejects with ArtworkDamagedError when a file that the layers need cannot be read. */

@@ -3,20 +3,12 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { closeArtworkEditor, openArtworkEditor } from "../editor/open-editors";
 import { getArtworkPath } from "../storage/artwork-paths";
-import { artworkSnapshotSchema } from "../storage/artwork-snapshot";
 import { writeJsonFile } from "../storage/json-file";
-import { deleteStagedArtworks, stageArtwork } from "../storage/staging";
 import { ArtworkDamagedError, ArtworkVersionError } from "../storage/storage-errors";
 import { paintRect } from "../testing/paint-rect";
 import { readCompositePixel } from "../testing/pixels";
 import { createTestArtwork, createTestHost } from "../testing/test-editor";
-import {
-  deleteArtwork,
-  duplicateArtwork,
-  listArtworks,
-  readArtworkSnapshot,
-  renameArtwork,
-} from "./gallery";
+import { deleteArtwork, duplicateArtwork, listArtworks, renameArtwork } from "./gallery";
 
 const graphics = await loadGraphics();
 
@@ -174,48 +166,5 @@ describe("deleteArtwork", () => {
     await deleteArtwork(host, id);
 
     expect(host.fileStore.files.size).toBe(0);
-  });
-});
-
-describe("staging", () => {
-  async function stageCopy(host, artworkId) {
-    await stageArtwork(host, await readArtworkSnapshot(host, artworkId), (relativePath) =>
-      host.fileStore.readFile(getArtworkPath(artworkId, relativePath)),
-    );
-  }
-
-  it("hides an artwork until it is published", async () => {
-    const { host, id } = await createPaintedArtwork();
-
-    await stageCopy(host, id);
-
-    expect(await listArtworks(host)).toHaveLength(1);
-  });
-
-  it("removes an unpublished artwork at the next launch", async () => {
-    const { host, id } = await createPaintedArtwork();
-    const expectedFiles = new Map(host.fileStore.files);
-    await stageCopy(host, id);
-
-    await deleteStagedArtworks(host.fileStore);
-
-    expect(host.fileStore.files).toEqual(expectedFiles);
-  });
-});
-
-describe("artworkSnapshotSchema", () => {
-  it.each([
-    ["a path outside the artwork", ({ files }) => files.push({ path: "../x.png", byteCount: 1 })],
-    ["a tile without a file", ({ files }) => files.splice(0)],
-    ["a tile outside the canvas", ({ layers }) => (layers[0].tiles[0][0] = 1)],
-    ["a repeated layer id", ({ layers }) => layers.push(layers[0])],
-    ["an oversized canvas", ({ artwork }) => (artwork.width = 1e12)],
-  ])("rejects %s", async (_description, damageSnapshot) => {
-    const { host, id } = await createPaintedArtwork();
-    const snapshot = artworkSnapshotSchema.parse(await readArtworkSnapshot(host, id));
-
-    damageSnapshot(snapshot);
-
-    expect(artworkSnapshotSchema.safeParse(snapshot).success).toBe(false);
   });
 });

@@ -2,12 +2,9 @@ import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { readImagePixels, renderImage } from "../graphics/images";
 import { StorageFullError } from "../storage/file-store";
 import { createTestEditor, createTestHost } from "../testing/test-editor";
-import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
 import { unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
-import { z } from "zod";
-import { restoreBackup } from "../backup/restore-backup";
-import { createBackup } from "../backup/testing/test-gallery";
+import { createBackup, restoreArchive } from "../backup/testing/test-gallery";
 import { duplicateArtwork, listArtworks } from "./gallery";
 
 import {
@@ -34,10 +31,6 @@ async function createArtworkWithReference() {
 async function readReferencePixel(host, artworkId) {
   const path = await findReferenceImagePath(host.fileStore, artworkId);
   return [...readImagePixels(graphics, await loadReferenceImage(host, path))];
-}
-
-function restoreArchive(host, archive) {
-  return restoreBackup(host, new MemoryPickedFile(archive), { preferencesSchema: z.object({}) });
 }
 
 test("the image survives closing the artwork", async () => {
@@ -94,7 +87,7 @@ test("a backup keeps the image", async () => {
   const { archive } = await createBackup((await createArtworkWithReference()).host);
   const host = createTestHost(graphics);
 
-  await restoreArchive(host, archive);
+  await restoreArchive(archive, host);
 
   const [{ id }] = await listArtworks(host);
   expect(await readReferencePixel(host, id)).toEqual([255, 0, 0, 255]);
@@ -104,7 +97,7 @@ test("a restore counts an image that is missing from the backup", async () => {
   const { archive } = await createBackup((await createArtworkWithReference()).host);
   const entries = unzipSync(archive, { filter: ({ name }) => !name.includes("/reference/") });
 
-  const result = await restoreArchive(createTestHost(graphics), zipSync(entries));
+  const result = await restoreArchive(zipSync(entries), createTestHost(graphics));
 
   expect(result).toMatchObject({ artworkCount: 1, damagedFrameCount: 0, damagedReferenceCount: 1 });
 });

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { getArtworkPath, getManifestPath, MANIFESTS_DIRECTORY } from "./artwork-paths";
 import type { FileStore } from "./file-store";
 import { readJsonFile, writeJsonFile } from "./json-file";
+import { listNumberedFiles } from "./numbered-files";
 import { FORMAT_VERSION, type Manifest, manifestSchema } from "./records";
 import { ArtworkDamagedError, ArtworkVersionError } from "./storage-errors";
 
@@ -13,11 +14,8 @@ export async function listManifestSequences(
   fileStore: FileStore,
   artworkId: string,
 ): Promise<number[]> {
-  const entries = await fileStore.listDirectory(getArtworkPath(artworkId, MANIFESTS_DIRECTORY));
-  return entries
-    .filter(({ name }) => /^[1-9]\d{0,14}\.json$/.test(name))
-    .map(({ name }) => Number.parseInt(name, 10))
-    .sort((first, second) => second - first);
+  const directory = getArtworkPath(artworkId, MANIFESTS_DIRECTORY);
+  return (await listNumberedFiles(fileStore, directory, "json")).map(({ number }) => number);
 }
 
 /** Returns null for a manifest that was not written completely. */

@@ -15,6 +15,7 @@ import { type ArtworkSnapshot, listOptionalFiles } from "./artwork-snapshot";
 import type { FileStore } from "./file-store";
 import { readJsonFile } from "./json-file";
 import { listManifestSequences } from "./manifests";
+import { listNumberedFiles } from "./numbered-files";
 import {
   bitmapRecordSchema,
   isBitmapOnCanvas,
@@ -143,12 +144,7 @@ export class PartialSnapshotReader {
   /** Replaces the record that only a manifest holds. */
   private async deriveArtwork(revision: RevisionRecord, title: string): Promise<Artwork> {
     const directory = getArtworkPath(this.artworkId, TIMELAPSE_DIRECTORY);
-    const frames = await this.fileStore.listDirectory(directory);
-    // A frame is named after its stroke count, and a replay omits frames beyond `strokeCount`.
-    const strokeCount = frames.reduce(
-      (maxCount, { name }) => Math.max(maxCount, Number.parseInt(name, 10) || 0),
-      0,
-    );
+    const [lastFrame] = await listNumberedFiles(this.fileStore, directory, "jpg");
     return {
       id: this.artworkId,
       title,
@@ -160,7 +156,8 @@ export class PartialSnapshotReader {
       thumbnailPath: getThumbnailPath("missing"),
       layerOrder: revision.layers.map(({ id }) => id),
       timelapsePath: TIMELAPSE_DIRECTORY,
-      strokeCount,
+      // A frame is named after its stroke count, and a replay omits frames beyond `strokeCount`.
+      strokeCount: lastFrame?.number ?? 0,
     };
   }
 

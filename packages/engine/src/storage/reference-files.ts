@@ -1,5 +1,6 @@
 import { getArtworkPath } from "./artwork-paths";
 import type { FileStore } from "./file-store";
+import { listNumberedFiles } from "./numbered-files";
 
 export const REFERENCE_DIRECTORY = "reference";
 
@@ -19,12 +20,11 @@ export async function listReferenceFiles(
   fileStore: FileStore,
   artworkId: string,
 ): Promise<ReferenceFile[]> {
-  const entries = await fileStore.listDirectory(getArtworkPath(artworkId, REFERENCE_DIRECTORY));
-  return entries
-    .filter(({ name }) => /^[1-9]\d{0,8}\.png$/.test(name))
-    .map(({ name, byteCount }) => {
-      const sequence = Number.parseInt(name, 10);
-      return { sequence, path: getReferencePath(sequence), byteCount };
-    })
-    .sort((first, second) => second.sequence - first.sequence);
+  const directory = getArtworkPath(artworkId, REFERENCE_DIRECTORY);
+  const files = await listNumberedFiles(fileStore, directory, "png");
+  return files.map(({ number: sequence, byteCount }) => ({
+    sequence,
+    path: getReferencePath(sequence),
+    byteCount,
+  }));
 }

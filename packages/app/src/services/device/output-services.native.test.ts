@@ -136,6 +136,14 @@ test("punctuation is escaped in the URI of a file that is saved to photos", asyn
   expect(Asset.create).toHaveBeenCalledWith("file:///Mom%27s%20cat%2c%20Q%26A%21.mp4");
 });
 
+test("saving to photos with no free space is a StorageFullError", async () => {
+  const { uri } = temporaryFiles.createFile("a.png");
+  Asset.create.mockRejectedValueOnce(new Error("could not create the asset"));
+  jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(0);
+
+  await expect(photoLibrary.saveFile(uri)).rejects.toThrow(StorageFullError);
+});
+
 test("only Android's share sheet is given a MIME type", async () => {
   await shareSheet.shareFile("file:///a.jpg", "image/jpeg");
 

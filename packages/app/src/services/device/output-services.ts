@@ -1,5 +1,6 @@
 import type { VideoEncoder } from "@filbert/engine/timelapse/video-encoder";
 import { requireNativeModule } from "expo";
+import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
@@ -48,7 +49,11 @@ async function saveToPhotos(uri: string): Promise<void> {
     /[!$&'+,;=@~]/g,
     (character) => `%${character.charCodeAt(0).toString(16)}`,
   );
-  await Asset.create(escapedUri);
+  try {
+    await Asset.create(escapedUri);
+  } catch (error) {
+    throw classifyWriteError(error, uri, new File(uri).size);
+  }
 }
 
 export function createDeviceOutputServices(): OutputServices {

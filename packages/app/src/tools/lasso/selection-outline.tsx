@@ -1,7 +1,7 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import type { Selection } from "@filbert/engine/selection/selection";
 import type { ViewTransform } from "@filbert/engine/view/view-transform";
-import { DashPathEffect, Group, Path, Skia, type SkPath } from "@shopify/react-native-skia";
+import { DashPathEffect, Group, Path } from "@shopify/react-native-skia";
 import { useEffect, useMemo } from "react";
 import {
   type SharedValue,
@@ -20,12 +20,9 @@ const DASH_STEP_PT = 2;
 /** The transform tool hides the outline while the selected pixels are away from it. */
 export const useOutlineStore = create(() => ({ isHidden: false }));
 
-function createOutlinePath(outline: Selection["outline"]): SkPath {
-  const builder = Skia.PathBuilder.Make();
-  for (const polygon of outline) builder.addPoly([...polygon], true);
-  const path = builder.build();
-  builder.dispose();
-  return path;
+/** Returns SVG path data, so that the renderer owns the Skia path and frees it with the element. */
+function formatOutlinePath(outline: Selection["outline"]): string {
+  return outline.map((polygon) => `M${polygon.map(({ x, y }) => `${x} ${y}`).join("L")}Z`).join("");
 }
 
 interface AnimatedOutlineProps {
@@ -34,7 +31,7 @@ interface AnimatedOutlineProps {
 }
 
 function AnimatedOutline({ outline, view }: AnimatedOutlineProps) {
-  const path = useMemo(() => createOutlinePath(outline), [outline]);
+  const path = useMemo(() => formatOutlinePath(outline), [outline]);
   const isMotionReduced = useReducedMotion();
   const phasePt = useSharedValue(0);
   const strokeWidth = useDerivedValue(() => LINE_WIDTH_PT / view.get().scale);
