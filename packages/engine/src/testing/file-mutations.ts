@@ -33,10 +33,10 @@ function listJsonFields(json) {
 }
 
 const JSON_VALUES = [
-  ...[null, true, false, [], {}],
-  ...[-1, 0, 0.5, 1, 2, 64, 257, 4096, 2 ** 53 - 1, 1e308],
-  ...["", " ", "other", "../other", "tiles/other.png", "\ud800", "x".repeat(200)],
-];
+  [null, true, false, [], {}],
+  [-1, 0, 0.5, 1, 2, 64, 257, 4096, 2 ** 53 - 1, 1e308],
+  ["", " ", "other", "../other", "tiles/other.png", "\ud800", "x".repeat(200)],
+].flat();
 
 const JSON_EDITS = {
   replaceValue({ parent, key }, valueIndex) {

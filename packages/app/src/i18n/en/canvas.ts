@@ -85,7 +85,6 @@ export const canvasMessages = {
     drawWithFinger: "Draw with finger",
     hiddenLayer: "This layer is hidden.",
     showLayer: "Show layer",
-    damagedTiles: "Part of this artwork couldn't be read and appears empty.",
     editFailed: "That didn't work. Your artwork is unchanged.",
   },
   save: {
