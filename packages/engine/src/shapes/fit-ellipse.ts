@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import { closePolyline, getSegments } from "../geometry/polyline";
+import { rotatePoint } from "../geometry/rotation";
 import type { EllipseShape } from "./shape";
 
 /**
@@ -34,4 +35,22 @@ export function fitEllipse(loop: readonly Point[]): EllipseShape | null {
     minorRadius: 2 * Math.sqrt(mean - spread),
     angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
   };
+}
+
+/** Returns the corners of the rectangle with the same centroid and second moments as `ellipse`. */
+export function getEquivalentRectangle(ellipse: EllipseShape): Point[] {
+  const { center, majorRadius, minorRadius, angle } = ellipse;
+  // Along an axis, an ellipse has the variance radius² / 4 and a rectangle halfSide² / 3.
+  const x = (majorRadius * Math.sqrt(3)) / 2;
+  const y = (minorRadius * Math.sqrt(3)) / 2;
+  const corners = [
+    { x: -x, y: -y },
+    { x, y: -y },
+    { x, y },
+    { x: -x, y },
+  ];
+  return corners.map((corner) => {
+    const offset = rotatePoint(corner, angle);
+    return { x: center.x + offset.x, y: center.y + offset.y };
+  });
 }

@@ -62,9 +62,9 @@ function intersectLines(first: Line, second: Line): Point {
 }
 
 function getSide(loop: readonly Point[], startCorner: Point, endCorner: Point): Point[] {
-  const twoLaps = [...loop, ...loop];
-  const startIndex = twoLaps.indexOf(startCorner);
-  return twoLaps.slice(startIndex, twoLaps.indexOf(endCorner, startIndex) + 1);
+  const repeatedLoop = [...loop, ...loop];
+  const startIndex = repeatedLoop.indexOf(startCorner);
+  return repeatedLoop.slice(startIndex, repeatedLoop.indexOf(endCorner, startIndex) + 1);
 }
 
 /** Returns the vertices where the lines fitted between `corners`, a subset of `loop`, meet. */

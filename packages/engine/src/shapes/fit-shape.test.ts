@@ -36,6 +36,12 @@ test.each([
   ["a circle that overshoots", "circle", createArc({ turnCount: 1.2 })],
   ["a circle with a small gap", "circle", createArc({ turnCount: 0.92 })],
   ["an oval", "ellipse", createArc({ radiusY: 40 })],
+  ["a 15:1 oval", "ellipse", createArc({ radiusX: 150, radiusY: 10 })],
+  [
+    "a 15:1 rectangle",
+    "rectangle",
+    closePolyline(createPoints([0, 0], [450, 0], [458, 30], [0, 30])),
+  ],
   ["three corners", "triangle", createArc({ segmentCount: 3 })],
   ["a rotated rectangle", "rectangle", rectangle.map((point) => rotatePoint(point, 0.5))],
   ["a trapezoid", "polygon", closePolyline(createPoints([80, 0], [220, 0], [300, 150], [0, 150]))],

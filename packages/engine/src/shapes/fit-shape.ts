@@ -9,7 +9,7 @@ import {
 } from "../geometry/polyline";
 import { getPointBounds } from "../selection/bounds";
 import { simplifyPolyline } from "../selection/simplify-polyline";
-import { fitEllipse } from "./fit-ellipse";
+import { fitEllipse, getEquivalentRectangle } from "./fit-ellipse";
 import { fitPolygon, hasDistinctCorners, selectCorners } from "./fit-polygon";
 import { extractLoop } from "./loop";
 import { regularizeShape } from "./regularize-shape";
@@ -27,12 +27,14 @@ const NOISE_FLOOR = 0.008;
 
 /** The share of a closed stroke that may exceed MAX_ERROR: hooks and overshoot at its ends. */
 const MAX_OUTLIER_FRACTION = 0.1;
-/** A stroke that is longer than this multiple of its chord wanders too much to be a line. */
+/** A stroke that is longer than this multiple of its chord is not a line. */
 const MAX_LINE_LENGTH_RATIO = 1.12;
 /** The largest mean error of a polygon, as a fraction of its mean side: curves are not sides. */
 const MAX_SIDE_BEND = 0.025;
-/** An ellipse is penalized like a polygon with this many vertices. */
-const ELLIPSE_COMPLEXITY = 3.2;
+/** An ellipse or a thin rectangle is penalized like a polygon with this many vertices. */
+const MOMENT_FIT_COMPLEXITY = 3.2;
+/** Below this ratio of width to length, a rectangle's short sides have too few samples to fit. */
+const THIN_AXIS_RATIO = 0.15;
 
 interface Candidate {
   readonly shape: Shape;
@@ -70,14 +72,26 @@ function fitOpenStroke(samples: readonly Point[], diagonal: number): Shape | nul
   return isNear && isDirect ? { kind: "line", vertices } : null;
 }
 
-function listCandidates(loop: readonly Point[], diagonal: number): Candidate[] {
-  const candidates: Candidate[] = [];
-  const ellipse = fitEllipse(loop);
-  if (ellipse !== null) {
-    const outline = closePolyline(sampleEllipse(ellipse, ELLIPSE_SAMPLE_COUNT));
+/** Returns the shapes that have the centroid and second moments of `loop`. */
+function listMomentCandidates(loop: readonly Point[], diagonal: number): Candidate[] {
+  function createCandidate(shape: Shape, vertices: readonly Point[]): Candidate {
+    const outline = closePolyline(vertices);
     const meanError = getMean(measureErrors(loop, outline, diagonal));
-    candidates.push({ shape: ellipse, outline, cost: getCost(meanError, ELLIPSE_COMPLEXITY) });
+    return { shape, outline, cost: getCost(meanError, MOMENT_FIT_COMPLEXITY) };
   }
+
+  const ellipse = fitEllipse(loop);
+  if (ellipse === null) return [];
+  const candidates = [createCandidate(ellipse, sampleEllipse(ellipse, ELLIPSE_SAMPLE_COUNT))];
+  if (ellipse.minorRadius < THIN_AXIS_RATIO * ellipse.majorRadius) {
+    const vertices = getEquivalentRectangle(ellipse);
+    candidates.push(createCandidate({ kind: "polygon", vertices }, vertices));
+  }
+  return candidates;
+}
+
+function listPolygonCandidates(loop: readonly Point[], diagonal: number): Candidate[] {
+  const candidates: Candidate[] = [];
   let corners = loop;
   for (let vertexCount = MAX_VERTEX_COUNT; vertexCount >= 3; vertexCount--) {
     corners = selectCorners(corners, vertexCount);
@@ -108,7 +122,11 @@ export function fitShape(points: readonly Point[]): Shape | null {
 
   const loop = extractLoop(samples);
   if (loop === null) return fitOpenStroke(samples, diagonal);
-  const [best] = listCandidates(loop, diagonal).sort((first, second) => first.cost - second.cost);
+  const candidates = [
+    ...listMomentCandidates(loop, diagonal),
+    ...listPolygonCandidates(loop, diagonal),
+  ];
+  const [best] = candidates.sort((first, second) => first.cost - second.cost);
   if (best === undefined) return null;
   const { shape, outline } = best;
   const outliers = measureErrors(samples, outline, diagonal).filter((error) => error >= MAX_ERROR);
