@@ -17,7 +17,7 @@ export const PAINTING_BRUSHES = [
     defaultSize: 64,
     spacing: 0.07,
     taper: 0.03,
-    pressureCurve: createPressureCurve(0.25),
+    pressureCurve: createPressureCurve(0.38),
     tip: defineBristles({
       particleCount: 48,
       particleSize: [0.06, 0.18],
@@ -27,7 +27,7 @@ export const PAINTING_BRUSHES = [
       thickness: 0.5,
     }),
     rotation: "direction",
-    pressureFlow: 0.8,
+    pressureFlow: 0.95,
     material: definePigment({
       grain: "coldPress",
       threshold: 0.2,
@@ -92,17 +92,17 @@ export const PAINTING_BRUSHES = [
     proOnly: true,
     defaultSize: 72,
     spacing: 0.06,
-    pressureCurve: createPressureCurve(0.2),
+    pressureCurve: createPressureCurve(0.3),
     tip: defineBristles({
       particleCount: 100,
       particleSize: [0.018, 0.11],
       particleAlpha: [0.3, 1],
       particleLength: 0.26,
       thickness: 0.4,
-      toneVariation: 0.26,
+      toneVariation: 0.18,
     }),
     rotation: "direction",
-    pressureFlow: 0.7,
+    pressureFlow: 0.94,
     depletion: 0.35,
     material: definePigment({
       grain: "canvas",
