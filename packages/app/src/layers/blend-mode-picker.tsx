@@ -4,13 +4,17 @@ import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { ToggleChip } from "../components/ui/toggle-chip";
 import { useIsFeatureLocked } from "../subscription/entitlement-store";
 import { openPaywall } from "../subscription/open-paywall";
 import { commitLayerChanges } from "./layer-actions";
-import { ToggleChip } from "../components/ui/toggle-chip";
+import { useRowVisibility } from "./use-row-visibility";
+
+const COLUMN_COUNT = 2;
 
 /** A layer that got a blend mode during a subscription stays editable after it expires. */
 export function useAreBlendModesLocked(currentMode: LayerBlendMode): boolean {
@@ -24,6 +28,9 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
   const [undoGroup] = useState(() => editor.host.createId());
   const [initialMode] = useState(layer.blendMode);
   const areModesLocked = useAreBlendModesLocked(initialMode);
+  const selectedRowIndex = Math.floor(BLEND_MODES.indexOf(layer.blendMode) / COLUMN_COUNT);
+  const rowCount = Math.ceil(BLEND_MODES.length / COLUMN_COUNT);
+  const { scrollRef, scrollHandlers } = useRowVisibility(selectedRowIndex, rowCount);
 
   function isModeLocked(blendMode: LayerBlendMode): boolean {
     return areModesLocked && blendMode !== "normal";
@@ -35,23 +42,25 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
   }
 
   return (
-    <View role="radiogroup" style={styles.grid}>
-      {BLEND_MODES.map((blendMode) => (
-        <View key={blendMode} style={styles.cell}>
-          <ToggleChip
-            role="radio"
-            label={t(`layers.blendModes.${blendMode}`)}
-            isChecked={blendMode === layer.blendMode}
-            isLocked={isModeLocked(blendMode)}
-            onPress={() => selectMode(blendMode)}
-          />
-        </View>
-      ))}
-    </View>
+    <Animated.ScrollView {...scrollHandlers} ref={scrollRef} alwaysBounceVertical={false}>
+      <View role="radiogroup" style={styles.grid}>
+        {BLEND_MODES.map((blendMode) => (
+          <View key={blendMode} style={styles.cell}>
+            <ToggleChip
+              role="radio"
+              label={t(`layers.blendModes.${blendMode}`)}
+              isChecked={blendMode === layer.blendMode}
+              isLocked={isModeLocked(blendMode)}
+              onPress={() => selectMode(blendMode)}
+            />
+          </View>
+        ))}
+      </View>
+    </Animated.ScrollView>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: theme.space.md },
-  cell: { padding: theme.space.xs, width: "50%" },
+  cell: { padding: theme.space.xs, width: `${100 / COLUMN_COUNT}%` },
 }));

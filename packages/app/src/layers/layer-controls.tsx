@@ -13,9 +13,9 @@ import { ProBadge, useLockableLabel } from "../components/ui/pro-badge";
 import { SliderTrack } from "../components/ui/slider";
 import { formatPercent } from "../components/ui/slider-scale";
 import { Text } from "../components/ui/text";
+import { ToggleChip } from "../components/ui/toggle-chip";
 import { useAreBlendModesLocked } from "./blend-mode-picker";
 import { commitLayerChanges } from "./layer-actions";
-import { ToggleChip } from "../components/ui/toggle-chip";
 
 interface LayerControlsProps {
   readonly editor: ArtworkEditor;

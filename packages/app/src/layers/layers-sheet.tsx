@@ -71,7 +71,7 @@ export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSh
         isOpen={isOpen}
         onClose={onClose}
         backdrop="clear"
-        layout={page === "list" ? "custom" : "rows"}
+        layout={page === "menu" ? "rows" : "custom"}
         maxHeightFraction={page === "menu" ? undefined : LAYERS_SHEET_HEIGHT_FRACTION}
       >
         {page === "list" && (
