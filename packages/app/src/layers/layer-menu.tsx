@@ -1,14 +1,13 @@
-import { isLayerHidden, type Revision } from "@filbert/engine/artwork/revision";
+import { isLayerHidden } from "@filbert/engine/artwork/revision";
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { getActiveLayer } from "@filbert/engine/editor/editor-state";
-import { clearLayer, fillLayer } from "@filbert/engine/layers/layer-content";
-import { getMergeRestriction, mergeLayerDown } from "@filbert/engine/layers/merge-layers";
-import type { TaskOptions } from "@filbert/engine/tasks/task";
+import { getMergeRestriction } from "@filbert/engine/layers/merge-layers";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import Copy from "lucide-react-native/icons/copy";
 import Eraser from "lucide-react-native/icons/eraser";
 import Flag from "lucide-react-native/icons/flag";
+import LayersPlus from "lucide-react-native/icons/layers-plus";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import PaintBucket from "lucide-react-native/icons/paint-bucket";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -16,7 +15,6 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { useColorStore } from "../color/color-store";
 import { Row } from "../components/ui/row";
 import { SwitchRow } from "../components/ui/switch-row";
 import type { layersMessages } from "../i18n/en/layers";
@@ -29,6 +27,13 @@ import {
   promptForLayerName,
 } from "./layer-actions";
 import { requiresUpgrade } from "./layer-limit";
+import {
+  clearActiveLayer,
+  copyVisibleLayers,
+  fillActiveLayer,
+  mergeActiveLayerDown,
+  type PixelAction,
+} from "./pixel-actions";
 
 interface LayerMenuProps {
   readonly editor: ArtworkEditor;
@@ -50,17 +55,14 @@ interface MenuItem {
 /** The actions for the active layer. */
 export function LayerMenu({ editor, taskRunner, onDone, onReportLayer }: LayerMenuProps) {
   const { t } = useTranslation();
-  const { tileCache } = editor;
   const layer = useStore(editor.store, getActiveLayer);
   const revision = useStore(editor.store, (state) => state.revision);
-  const selection = useStore(editor.store, (state) => state.selection?.mask ?? null);
-  const color = useColorStore((state) => state.color);
-  const limits = useTierLimits();
-  const target = { layerId: layer.id, selection };
+  const hasSelection = useStore(editor.store, (state) => state.selection !== null);
+  const isAddingLocked = requiresUpgrade(useTierLimits(), revision.layers.length);
   const hiddenRestriction = isLayerHidden(revision, layer.id) ? "hidden" : null;
 
-  function startEdit(edit: (base: Revision, task: TaskOptions) => Promise<Revision>) {
-    void taskRunner.runTask((task) => editor.runEdit((base) => edit(base, task)));
+  function startAction(action: PixelAction) {
+    void taskRunner.runTask((options) => action(editor, options));
   }
 
   const items: MenuItem[] = [
@@ -72,28 +74,32 @@ export function LayerMenu({ editor, taskRunner, onDone, onReportLayer }: LayerMe
     {
       label: t("common.duplicate"),
       icon: Copy,
-      isLocked: requiresUpgrade(limits, revision.layers.length),
+      isLocked: isAddingLocked,
       onSelect: () => addLayerCopy(editor, layer),
+    },
+    {
+      label: t(hasSelection ? "layers.copyVisibleSelection" : "layers.copyVisible"),
+      icon: LayersPlus,
+      isLocked: isAddingLocked,
+      onSelect: () => startAction(copyVisibleLayers),
     },
     {
       label: t("layers.mergeDown"),
       icon: ArrowDownToLine,
       restriction: getMergeRestriction(revision, layer.id),
-      onSelect: () => startEdit((base, task) => mergeLayerDown(tileCache, base, layer.id, task)),
+      onSelect: () => startAction(mergeActiveLayerDown),
     },
     {
-      label: t(selection ? "layers.fillSelection" : "layers.fill"),
+      label: t(hasSelection ? "layers.fillSelection" : "layers.fill"),
       icon: PaintBucket,
       restriction: hiddenRestriction,
-      onSelect: () =>
-        startEdit((base, task) => fillLayer(tileCache, base, { ...target, ...task, color })),
+      onSelect: () => startAction(fillActiveLayer),
     },
     {
-      label: t(selection ? "layers.clearSelection" : "layers.clear"),
+      label: t(hasSelection ? "layers.clearSelection" : "layers.clear"),
       icon: Eraser,
       restriction: layer.alphaLock ? "alphaLock" : hiddenRestriction,
-      onSelect: () =>
-        startEdit((base, task) => clearLayer(tileCache, base, { ...target, ...task })),
+      onSelect: () => startAction(clearActiveLayer),
     },
     {
       label: t("common.delete"),

@@ -76,15 +76,18 @@ describe("Layers sheet", () => {
     expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
   });
 
-  it("opens the Paywall instead of duplicating past the free limit", async () => {
-    const editor = await openLayersSheet({ layers: [{ name: "Flats" }, { name: "Ink" }] });
-    await pressControl("Actions for Ink");
+  it.each(["Duplicate", "Copy all visible layers"])(
+    "%s opens the Paywall at the free limit",
+    async (actionName) => {
+      const editor = await openLayersSheet({ layers: [{ name: "Flats" }, { name: "Ink" }] });
+      await pressControl("Actions for Ink");
 
-    await pressControl("Duplicate, Pro");
+      await pressControl(`${actionName}, Pro`);
 
-    expect(await screen.findByText("Filbert Pro")).toBeOnTheScreen();
-    expect(getLayers(editor)).toHaveLength(3);
-  });
+      expect(await screen.findByText("Filbert Pro")).toBeOnTheScreen();
+      expect(getLayers(editor)).toHaveLength(3);
+    },
+  );
 
   it("tells a Pro artist that 24 layers is the limit", async () => {
     const layers = Array.from({ length: 23 }, (_, index) => ({ name: `Wash-${index}` }));

@@ -1,16 +1,16 @@
-import { createLayer } from "@filbert/engine/artwork/revision";
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
-import { insertLayer } from "@filbert/engine/layers/layer-commands";
-import { getEditTarget } from "@filbert/engine/selection/edit-target";
 import { selectRect } from "@filbert/engine/selection/testing/select-rect";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { readLayerPixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { addLayer } from "@filbert/engine/testing/test-layers";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { useCanvasStore } from "../canvas/canvas-store";
+import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 
+const BLACK = [0, 0, 0, 255];
 const RED = [255, 0, 0, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
@@ -24,11 +24,7 @@ function createProServices() {
 async function renderSelection({ layerCount = 1, services = createTestServices() } = {}) {
   const { id } = await createTestArtwork(services, { width: 64, height: 64 });
   const editor = await openArtworkEditor(services, id);
-  for (let number = 2; number <= layerCount; number++) {
-    const { revision, layerId } = getEditTarget(editor);
-    const layer = createLayer({ id: services.createId(), name: `Layer ${number}` });
-    editor.commit(insertLayer(revision, layer, { side: "above", layerId }));
-  }
+  for (let number = 2; number <= layerCount; number++) addLayer(editor, `Layer-${number}`);
   paintRect(editor, { x: 0, y: 0, width: 64, height: 64 }, "red");
   await selectRect(editor, { x: 0, y: 0, width: 32, height: 64 });
   await renderApp({ services, url: `/artwork/${id}` });
@@ -36,7 +32,7 @@ async function renderSelection({ layerCount = 1, services = createTestServices()
 }
 
 async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
+  for (const name of names) await pressButton(name);
 }
 
 async function expectHalves(editor, expectedPixels) {
@@ -51,6 +47,14 @@ test("Clear erases the selected pixels", async () => {
   await pressButtons("Lasso", "Clear");
 
   await expectHalves(editor, [TRANSPARENT, RED]);
+});
+
+test("Fill covers the selection with the current color", async () => {
+  const editor = await renderSelection();
+
+  await pressButtons("Lasso", "Fill selection");
+
+  await expectHalves(editor, [BLACK, RED]);
 });
 
 test("Copy makes a new active layer of the selected pixels", async () => {

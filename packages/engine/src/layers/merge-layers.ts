@@ -1,10 +1,10 @@
 import { getLayer, isLayerHidden, type Layer, type Revision } from "../artwork/revision";
-import { compositeTile } from "../compositor/composite-layers";
 import type { TaskOptions } from "../tasks/task";
 import { buildBitmapInSlices } from "../tiles/build-bitmap";
 import type { Bitmap } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import type { TileSource } from "../tiles/tile-source";
+import { createCompositeSource } from "./composite-source";
 import { deleteLayer, getLayerIndex, updateLayer } from "./layer-commands";
 
 /** Returns why the layer cannot be merged down, or null when it can. */
@@ -26,11 +26,8 @@ function mergeBitmaps(
   const [lower, upper] = pair.layers;
   const fadedTileIndexes = lower.opacity < 1 ? lower.bitmap.keys() : [];
   const source: TileSource = {
+    ...createCompositeSource(tileCache, pair, "transparent"),
     tileIndexes: new Set([...upper.bitmap.keys(), ...fadedTileIndexes]),
-    drawTile(canvas, tileIndex) {
-      compositeTile(tileCache, canvas, pair, { tileIndex, background: "transparent" });
-    },
-    getTileKey: (tileIndex) => pair.layers.map(({ bitmap }) => bitmap.get(tileIndex)?.id).join(),
   };
   return buildBitmapInSlices(tileCache, pair, source, { ...options, base: lower.bitmap });
 }

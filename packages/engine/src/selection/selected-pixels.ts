@@ -1,9 +1,8 @@
 import { BlendMode } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import { createLayer, getLayer, type Layer, type Revision } from "../artwork/revision";
+import { getLayer, type Revision } from "../artwork/revision";
 import { sampleBitmap } from "../fill/sampling";
 import type { Size } from "../geometry/rect";
-import { insertLayer } from "../layers/layer-commands";
 import { createBitmapSource } from "../paint/tile-sources";
 import { getSubtaskOptions, processInSlices, type TaskOptions } from "../tasks/task";
 import type { Bitmap, Tile } from "../tiles/tile";
@@ -76,19 +75,4 @@ export async function splitSelectedPixels(
     outside.delete(tileIndex);
   }
   return { inside, outside };
-}
-
-/** Adds a layer above `layerId`. Returns `revision` itself when the selected pixels are transparent. */
-export async function copySelectedPixels(
-  tileCache: TileCache,
-  revision: Revision,
-  request: SelectedPixels & { readonly newLayer: Pick<Layer, "id" | "name"> },
-  options: TaskOptions = {},
-): Promise<Revision> {
-  const { layerId, newLayer } = request;
-  const { inside: bitmap } = await splitSelectedPixels(tileCache, revision, request, options);
-  if (bitmap.size === 0) return revision;
-  const { opacity, blendMode, clipped, assistJobId } = getLayer(revision, layerId);
-  const layer = createLayer({ ...newLayer, opacity, blendMode, clipped, assistJobId, bitmap });
-  return insertLayer(revision, layer, { side: "above", layerId });
 }

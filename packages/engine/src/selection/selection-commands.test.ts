@@ -4,8 +4,6 @@ import { expect, test } from "vitest";
 import { paintRect } from "../testing/paint-rect";
 import { readLayerPixel, readLayerPixels } from "../testing/pixels";
 import { createTestEditor } from "../testing/test-editor";
-import { getEditTarget } from "./edit-target";
-import { copySelectedPixels } from "./selected-pixels";
 import { invertSelection } from "./selection-commands";
 import { selectRect, selectTestShape } from "./testing/select-rect";
 
@@ -17,8 +15,8 @@ const rightRect = { x: 200, y: 100, width: 200, height: 50 };
 /** Outside both rectangles, in the left one, in both, and in the right one. */
 const probeXs = [50, 150, 250, 350];
 
-function readProbeAlphas(editor, layerId) {
-  return probeXs.map((x) => readLayerPixel(editor, x, 120, layerId)[3]);
+function readProbeAlphas(editor) {
+  return probeXs.map((x) => readLayerPixel(editor, x, 120)[3]);
 }
 
 function createPolygon(...coordinates) {
@@ -104,17 +102,4 @@ test("select by color takes the connected pixels of that color", async () => {
   const { bounds } = await selectTestShape(editor, { kind: "color", point: leftRect, ...settings });
 
   expect(bounds).toEqual(leftRect);
-});
-
-test("copy puts the selected pixels on a new layer and keeps the original", async () => {
-  const editor = await createTestEditor(graphics, size);
-  paintRect(editor, leftRect, "red");
-  await selectRect(editor, rightRect);
-  const { revision, ...target } = getEditTarget(editor);
-  const newLayer = { id: "copy", name: "Copy" };
-
-  editor.commit(await copySelectedPixels(editor.tileCache, revision, { ...target, newLayer }));
-
-  expect(readProbeAlphas(editor, "copy")).toEqual([0, 0, 255, 0]);
-  expect(readProbeAlphas(editor, target.layerId)).toEqual([0, 255, 255, 0]);
 });

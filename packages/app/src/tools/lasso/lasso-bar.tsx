@@ -4,6 +4,7 @@ import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Eraser from "lucide-react-native/icons/eraser";
 import Lasso from "lucide-react-native/icons/lasso";
 import Move from "lucide-react-native/icons/move";
+import PaintBucket from "lucide-react-native/icons/paint-bucket";
 import Square from "lucide-react-native/icons/square";
 import SquareDashed from "lucide-react-native/icons/square-dashed";
 import SquareDashedX from "lucide-react-native/icons/square-dashed-x";
@@ -17,18 +18,19 @@ import { StyleSheet } from "react-native-unistyles";
 import { type StoreApi, useStore } from "zustand";
 
 import { Text } from "../../components/ui/text";
+import {
+  clearActiveLayer,
+  copyActiveSelection,
+  fillActiveLayer,
+  type PixelAction,
+} from "../../layers/pixel-actions";
 import { ActionButton } from "../controls/action-button";
 import { OptionsBar, OptionsRow } from "../controls/options-bar";
 import { SearchOptions } from "../fill/search-options";
 import type { RepeatableEdit } from "../repeatable-edit";
 import type { TaskRunner } from "../task-runner";
 import { LASSO_SHAPES, useToolPreferences } from "../tool-preferences";
-import {
-  clearActiveSelection,
-  commitSelection,
-  copyActiveSelection,
-  invertActiveSelection,
-} from "./selection-actions";
+import { commitSelection, invertActiveSelection } from "./selection-actions";
 
 const SHAPE_ICONS = { freehand: Lasso, rectangle: SquareDashed, color: Wand };
 const MODE_ICONS = { replace: Square, add: SquaresUnite, subtract: SquaresSubtract };
@@ -41,6 +43,11 @@ interface SelectionActionsProps {
 
 function SelectionActions({ editor, runner, onTransform }: SelectionActionsProps) {
   const { t } = useTranslation();
+
+  function startAction(action: PixelAction) {
+    void runner.runTask((options) => action(editor, options));
+  }
+
   return (
     <OptionsRow>
       <ActionButton icon={Move} caption={t("tools.lasso.transform")} onPress={onTransform} />
@@ -48,17 +55,23 @@ function SelectionActions({ editor, runner, onTransform }: SelectionActionsProps
         icon={CopyPlus}
         caption={t("tools.lasso.copy")}
         label={t("tools.lasso.copyLabel")}
-        onPress={() => void runner.runTask((options) => copyActiveSelection(editor, options))}
+        onPress={() => startAction(copyActiveSelection)}
+      />
+      <ActionButton
+        icon={PaintBucket}
+        caption={t("tools.lasso.fill")}
+        label={t("tools.lasso.fillLabel")}
+        onPress={() => startAction(fillActiveLayer)}
       />
       <ActionButton
         icon={Eraser}
         caption={t("tools.lasso.clear")}
-        onPress={() => void runner.runTask((options) => clearActiveSelection(editor, options))}
+        onPress={() => startAction(clearActiveLayer)}
       />
       <ActionButton
         icon={SquaresExclude}
         caption={t("tools.lasso.invert")}
-        onPress={() => void runner.runTask((options) => invertActiveSelection(editor, options))}
+        onPress={() => startAction(invertActiveSelection)}
       />
       <ActionButton
         icon={SquareDashedX}
