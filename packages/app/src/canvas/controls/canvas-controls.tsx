@@ -17,7 +17,11 @@ import { SideControls } from "./side-controls";
 import { StatusChips } from "./status-chips";
 import { Toolbar } from "./toolbar";
 import { TopBar } from "./top-bar";
-import { CAPSULE_EXTENT_PT, useCanvasLayout, WIDE_OPTIONS_WIDTH_PT } from "./use-canvas-layout";
+import {
+  CAPSULE_EXTENT_PT,
+  LANDSCAPE_OPTIONS_WIDTH_PT,
+  useCanvasLayout,
+} from "./use-canvas-layout";
 
 interface CanvasControlsProps {
   readonly controller: ToolController;
@@ -29,7 +33,8 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
   const { t } = useTranslation();
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
   const { toolId, mainToolId, tool } = useStore(controller.store);
-  const { isWide, sideControlsEdge, controlInsets, viewportInsets } = useCanvasLayout(mainToolId);
+  const { isLandscape, isWide, sideControlsEdge, controlInsets, viewportInsets } =
+    useCanvasLayout(mainToolId);
   const isGestureHintEnabled = useCanvasPreferences((state) => state.isGestureHintEnabled);
   const toolbar = <Toolbar controller={controller} />;
 
@@ -69,11 +74,13 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
             </TopBar>
           </>
         )}
-        <StatusChips controller={controller} />
+        <View pointerEvents="box-none" style={isLandscape && styles.landscapeChips}>
+          <StatusChips controller={controller} />
+        </View>
         <View pointerEvents="box-none" style={styles.bottomArea}>
           {/* At the top, a toast would cover the banner. */}
           <SaveErrorBanner />
-          <PalmGuard key={toolId} style={[styles.options, isWide && styles.wideOptions]}>
+          <PalmGuard key={toolId} style={[styles.options, isLandscape && styles.landscapeOptions]}>
             {tool.renderBar?.()}
           </PalmGuard>
           {!isFullScreen && !isWide && toolbar}
@@ -97,5 +104,7 @@ const styles = StyleSheet.create((theme) => ({
   wideSideArea: { bottom: 0 },
   bottomArea: { alignItems: "center", gap: theme.space.sm, marginTop: "auto" },
   options: { gap: theme.space.sm, maxWidth: 400, width: "100%" },
-  wideOptions: { alignSelf: "flex-end", maxWidth: WIDE_OPTIONS_WIDTH_PT },
+  // The side controls reach up to the first row of chips.
+  landscapeChips: { paddingHorizontal: CAPSULE_EXTENT_PT },
+  landscapeOptions: { alignSelf: "flex-end", maxWidth: LANDSCAPE_OPTIONS_WIDTH_PT },
 }));

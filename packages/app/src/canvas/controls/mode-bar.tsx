@@ -40,8 +40,8 @@ export function ModeBarSlider({ caption, ...trackProps }: ModeBarSliderProps) {
 const styles = StyleSheet.create((theme) => ({
   bar: { alignItems: "stretch", padding: theme.space.xs, paddingBottom: 0 },
   slider: {
-    flexBasis: "38%",
-    flexShrink: 1,
+    flexBasis: "24%",
+    flexGrow: 6,
     marginTop: -theme.space.xs,
     paddingHorizontal: theme.space.xs,
   },

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsLandscape } from "../../components/ui/use-is-landscape";
 import { useSheetLayout } from "../../components/ui/use-sheet-layout";
 import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
 import { useSettingsStore } from "../../settings/settings-store";
@@ -14,14 +15,16 @@ const MARGIN_PT = launchTheme.space.sm;
 export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
 /** The width from which the toolbar fits between the top bar's capsules. */
 const WIDE_MIN_WIDTH_PT = 600;
-export const WIDE_OPTIONS_WIDTH_PT = 344;
+export const LANDSCAPE_OPTIONS_WIDTH_PT = 344;
 const EXPANDED_BAR_EXTENT_PT = 224;
 const CROP_BAR_EXTENT_PT = 120;
 /** Leaves room to extend the canvas, and keeps its handles out of the system's edge gestures. */
 const CROP_MARGIN_PT = 36;
 
 interface CanvasLayout {
-  /** A wide window is short, so its toolbar is at the top and a tool's options are on the right. */
+  /** A landscape window is short, so a tool's options are on the right. */
+  readonly isLandscape: boolean;
+  /** A wide window has its toolbar at the top. */
   readonly isWide: boolean;
   readonly sideControlsEdge: "left" | "right";
   readonly controlInsets: EdgeInsets;
@@ -31,6 +34,7 @@ interface CanvasLayout {
 
 export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const safeAreaInsets = useSafeAreaInsets();
   const sheetFrame = useSheetLayout(LAYERS_SHEET_HEIGHT_FRACTION).frameStyle;
   const sliderEdge = useSettingsStore((state) => state.sliderEdge);
@@ -45,8 +49,8 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     left: safeAreaInsets.left + MARGIN_PT,
   };
   const isWide =
-    width > height && width - controlInsets.left - controlInsets.right >= WIDE_MIN_WIDTH_PT;
-  const hasRightOptions = isWide && !isBrushTool(toolId);
+    isLandscape && width - controlInsets.left - controlInsets.right >= WIDE_MIN_WIDTH_PT;
+  const hasRightOptions = isLandscape && !isBrushTool(toolId);
   const sideControlsEdge = hasRightOptions ? "left" : sliderEdge;
 
   const viewportInsets = { ...controlInsets };
@@ -55,17 +59,17 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     if (toolId !== "crop") viewportInsets[sideControlsEdge] += CAPSULE_EXTENT_PT;
     if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
   }
-  if (hasRightOptions) viewportInsets.right += WIDE_OPTIONS_WIDTH_PT + MARGIN_PT;
-  if (isBarExpanded && !isWide) viewportInsets.bottom += EXPANDED_BAR_EXTENT_PT;
+  if (hasRightOptions) viewportInsets.right += LANDSCAPE_OPTIONS_WIDTH_PT + MARGIN_PT;
+  if (isBarExpanded && !isLandscape) viewportInsets.bottom += EXPANDED_BAR_EXTENT_PT;
   if (toolId === "crop") {
     for (const edge of ["top", "right", "bottom", "left"] as const) {
       viewportInsets[edge] += CROP_MARGIN_PT;
     }
-    if (!isWide) viewportInsets.bottom += CROP_BAR_EXTENT_PT;
+    if (!isLandscape) viewportInsets.bottom += CROP_BAR_EXTENT_PT;
   }
   // These two sheets change the artwork, so it has to stay visible beside them.
   if (isLayersOpen || toolId === "adjust") {
-    if (width > height) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
+    if (isLandscape) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
     else viewportInsets.bottom = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION) + MARGIN_PT;
   }
   return { isWide, sideControlsEdge, controlInsets, viewportInsets };

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Text } from "./text";
 import { useIsLandscape } from "./use-is-landscape";
 
-const LANDSCAPE_PANEL_WIDTH_PT = 344;
+const LANDSCAPE_PANEL_WIDTH_PT = 360;
 
 interface PreviewLayoutProps {
   /** The picture is scaled to fit, with this size's aspect ratio. */

@@ -39,7 +39,7 @@ export function SheetTitleBar() {
             {title}
           </Text>
           {detail !== undefined && (
-            <Text tone="muted" style={styles.detail}>
+            <Text tone="muted" numberOfLines={1} style={styles.detail}>
               {detail}
             </Text>
           )}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create((theme) => ({
   titles: { alignItems: "baseline", flex: 1, flexDirection: "row", gap: theme.space.sm },
   insetTitles: { paddingLeft: theme.space.md },
   title: { flexShrink: 1 },
-  detail: { flexShrink: 0 },
+  detail: { flexShrink: 0, maxWidth: "55%" },
 }));

@@ -81,7 +81,7 @@ export const assistMessages = {
   report: {
     title: "Report image",
     description:
-      "A moderator reads every report. The server keeps an image for a day, so describe an older one in your note.",
+      "A moderator can see images from the last day. Describe an older one in your note.",
     reason: "Reason",
     reasons: { offensive: "Offensive", sexual: "Sexual", violent: "Violent", other: "Other" },
     note: "Note (optional)",

@@ -84,7 +84,7 @@ export const galleryMessages = {
     invalidSide: "Enter a whole number from {{minimum}} to {{maximum}}.",
     locked: "Unlock larger canvases",
     lockedDescription:
-      "Free canvases go up to {{maximum}} px a side, and Pro up to {{proMaximum}} px.",
+      "Free canvases go up to {{maximum}}\u00a0px a side, and Pro up to {{proMaximum}}\u00a0px.",
     background: "Background",
     white: "White",
     transparent: "Transparent",

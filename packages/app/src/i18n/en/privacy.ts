@@ -5,7 +5,7 @@ export const privacyMessages = {
   deleteMyData: "Delete my data",
   dialogTitle: "Delete your data?",
   dialogMessage:
-    "This erases your Studio Assist requests and reports from the server and gives you a new anonymous ID. A subscription keeps working, and its count of this month's images is kept.",
+    "This erases your Studio Assist requests and reports from the server and gives you a new ID. A subscription and its image count stay.",
   keepArtworks: "Keep my artworks",
   artworksKept: "They stay on this phone.",
   artworksDeleted: "Every artwork on this phone is deleted for good.",

@@ -10,7 +10,7 @@ export const subscriptionMessages = {
     },
     layers: {
       title: "Up to {{pro.maxLayerCount}} layers",
-      description: "Keep sketch, lines and color apart. Free has {{free.maxLayerCount}}.",
+      description: "Keep lines and color apart. Free has\u00a0{{free.maxLayerCount}}.",
     },
     canvasSize: {
       title: "Canvases up to {{pro.maxCanvasSidePx}}\u00a0px",
