@@ -7,10 +7,10 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { getLayer, type Revision } from "../artwork/revision";
+import { inflateRect } from "../geometry/rect";
 import { createPaint, drawGroup, drawImage } from "../graphics/drawing";
 import type { Graphics } from "../graphics/graphics";
 import { applyPaintInSlices } from "../paint/apply-paint";
-import { inflateRect } from "../selection/bounds";
 import { drawSelectedEdit } from "../selection/draw-selected-edit";
 import type { EditTarget } from "../selection/edit-target";
 import type { TaskOptions } from "../tasks/task";

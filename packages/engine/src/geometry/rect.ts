@@ -1,3 +1,5 @@
+import type { Point } from "./point";
+
 export interface Size {
   readonly width: number;
   readonly height: number;
@@ -45,4 +47,13 @@ export function roundRectOut(rect: Rect): Rect {
   const width = Math.ceil(rect.x + rect.width) - x;
   const height = Math.ceil(rect.y + rect.height) - y;
   return { x, y, width, height };
+}
+
+/** `points` must not be empty. */
+export function getPointBounds(points: readonly Point[]): Rect {
+  return points.map(({ x, y }): Rect => ({ x, y, width: 0, height: 0 })).reduce(unionRects);
+}
+
+export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

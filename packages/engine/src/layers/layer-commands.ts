@@ -43,7 +43,7 @@ export function updateLayer(
   return replaceLayers(revision, layers);
 }
 
-/** A layer that lands inside a clipping group joins it, so that the group keeps its base. */
+/** A layer inserted inside a clipping group joins it, so that the group keeps its base. */
 function insertAtIndex(layers: readonly Layer[], layer: Layer, index: number): Layer[] {
   const isInsideGroup = index > 0 && layers[index]?.clipped === true;
   const inserted = isInsideGroup ? { ...layer, clipped: true } : layer;
@@ -90,7 +90,7 @@ export function moveLayer(revision: Revision, layerId: string, targetIndex: numb
   return replaceLayers(revision, insertAtIndex(otherLayers, moved, targetIndex));
 }
 
-/** After a change, a layer that appeared is active, and a removed one yields to the one below. */
+/** An added layer becomes active. If the active layer was removed, the one below it does. */
 export function getNextActiveLayerId(
   previous: Revision,
   next: Revision,

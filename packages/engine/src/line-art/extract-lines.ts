@@ -4,7 +4,7 @@ import { getLayer, type Revision } from "../artwork/revision";
 import { sampleBitmap } from "../fill/sampling";
 import { updateLayer } from "../layers/layer-commands";
 import { applyPaintInSlices } from "../paint/apply-paint";
-import { findContentBounds } from "../selection/bounds";
+import { findContentBounds } from "../selection/content-bounds";
 import { drawSelectedEdit } from "../selection/draw-selected-edit";
 import type { EditTarget } from "../selection/edit-target";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";

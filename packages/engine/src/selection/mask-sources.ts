@@ -6,8 +6,7 @@ import {
   splitRegionByTile,
 } from "../fill/region-tiles";
 import type { Point } from "../geometry/point";
-import type { Size } from "../geometry/rect";
-import { getPointBounds, inflateRect } from "./bounds";
+import { getPointBounds, inflateRect, type Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";

@@ -15,7 +15,7 @@ import type { Bitmap } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import type { TileSource } from "../tiles/tile-source";
 import { blendBitmap } from "./blend-bitmap";
-import { findContentBounds } from "./bounds";
+import { findContentBounds } from "./content-bounds";
 import { createPolygonMaskSource, createRegionMaskSource } from "./mask-sources";
 import type { Selection } from "./selection";
 import { traceOutline } from "./trace-outline";

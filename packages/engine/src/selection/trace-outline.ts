@@ -7,8 +7,8 @@ import {
 } from "../fill/region";
 import { subtractRegion } from "../fill/region-operations";
 import type { Point } from "../geometry/point";
+import { simplifyPolyline } from "../geometry/simplify-polyline";
 import type { TaskOptions } from "../tasks/task";
-import { simplifyPolyline } from "./simplify-polyline";
 
 /** Bounds the cost of drawing the outline of a grainy selection. */
 const MAX_BOUNDARY_COUNT = 40_000;
@@ -70,7 +70,7 @@ export async function traceOutline(
   const polygons: Point[][] = [];
   for (const [startVertex, endVertices] of edges) {
     if (endVertices.length === 0) continue;
-    // As many edges enter each vertex as leave it, so the walk can only end where it started.
+    // As many edges enter each vertex as leave it, so the traversal ends at `startVertex`.
     const points: Point[] = [];
     let vertex: number | undefined = startVertex;
     for (; vertex !== undefined; vertex = edges.get(vertex)?.pop()) {

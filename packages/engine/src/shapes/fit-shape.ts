@@ -7,8 +7,8 @@ import {
   getSegments,
   resamplePolyline,
 } from "../geometry/polyline";
-import { getPointBounds } from "../selection/bounds";
-import { simplifyPolyline } from "../selection/simplify-polyline";
+import { getPointBounds } from "../geometry/rect";
+import { simplifyPolyline } from "../geometry/simplify-polyline";
 import { fitEllipse, getEquivalentRectangle } from "./fit-ellipse";
 import { fitPolygon, hasDistinctCorners, selectCorners } from "./fit-polygon";
 import { extractLoop } from "./loop";
@@ -67,9 +67,10 @@ function getCost(meanError: number, vertexCount: number): number {
 function fitOpenStroke(samples: readonly Point[], diagonal: number): Shape | null {
   const vertices = [getCyclicPoint(samples, 0), getCyclicPoint(samples, -1)] as const;
   const errors = measureErrors(samples, vertices, diagonal);
-  const isNear = Math.max(...errors) < MAX_ERROR && getMean(errors) < MAX_MEAN_LINE_ERROR;
-  const isDirect = getPolylineLength(samples) < MAX_LINE_LENGTH_RATIO * getDistance(...vertices);
-  return isNear && isDirect ? { kind: "line", vertices } : null;
+  const isWithinError = Math.max(...errors) < MAX_ERROR && getMean(errors) < MAX_MEAN_LINE_ERROR;
+  const isWithinLength =
+    getPolylineLength(samples) < MAX_LINE_LENGTH_RATIO * getDistance(...vertices);
+  return isWithinError && isWithinLength ? { kind: "line", vertices } : null;
 }
 
 /** Returns the shapes that have the centroid and second moments of `loop`. */

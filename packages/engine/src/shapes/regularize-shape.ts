@@ -1,7 +1,7 @@
 import { getDistance, type Point } from "../geometry/point";
 import { closePolyline, getSegmentAngle, getSegments, type Segment } from "../geometry/polyline";
+import { getPointBounds } from "../geometry/rect";
 import { rotatePoint } from "../geometry/rotation";
-import { getPointBounds } from "../selection/bounds";
 import { type EllipseShape, type Shape } from "./shape";
 
 const RIGHT_ANGLE = Math.PI / 2;

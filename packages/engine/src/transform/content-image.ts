@@ -1,9 +1,9 @@
 import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { sampleBitmap } from "../fill/sampling";
-import { intersectRects, type Rect, type Size } from "../geometry/rect";
+import { inflateRect, intersectRects, type Rect, type Size } from "../geometry/rect";
 import { createBitmapSource } from "../paint/tile-sources";
-import { findContentBounds, inflateRect } from "../selection/bounds";
+import { findContentBounds } from "../selection/content-bounds";
 import { getSubtaskOptions, processInSlices, type TaskOptions } from "../tasks/task";
 import type { Bitmap } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";

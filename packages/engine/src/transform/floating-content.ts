@@ -5,12 +5,11 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { getLayer, type Revision } from "../artwork/revision";
-import type { Size } from "../geometry/rect";
+import { getPointBounds, inflateRect, type Size } from "../geometry/rect";
 import { updateLayer } from "../layers/layer-commands";
 import { blendBitmap } from "../selection/blend-bitmap";
-import { getPointBounds, inflateRect } from "../selection/bounds";
-import { splitSelectedPixels } from "../selection/selected-pixels";
 import type { EditTarget } from "../selection/edit-target";
+import { splitSelectedPixels } from "../selection/selected-pixels";
 import type { Selection } from "../selection/selection";
 import { createSelection } from "../selection/selection-commands";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";

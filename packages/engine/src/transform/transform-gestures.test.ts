@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { getPointBounds } from "../selection/bounds";
+import { getPointBounds } from "../geometry/rect";
 import {
   createPlacement,
   getCorners,

@@ -1,6 +1,5 @@
 import { type PixelSource, TRANSPARENT_PIXEL } from "../fill/pixel-source";
 import { createRowScanner } from "../fill/row-scanner";
-import type { Point } from "../geometry/point";
 import { type Rect, unionRects } from "../geometry/rect";
 import { createCheckpoint, type TaskOptions } from "../tasks/task";
 
@@ -20,13 +19,4 @@ export async function findContentBounds(
     bounds = unionRects(bounds ?? rowRect, rowRect);
   }
   return bounds;
-}
-
-/** `points` must not be empty. */
-export function getPointBounds(points: readonly Point[]): Rect {
-  return points.map(({ x, y }): Rect => ({ x, y, width: 0, height: 0 })).reduce(unionRects);
-}
-
-export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
-  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

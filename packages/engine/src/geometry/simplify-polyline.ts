@@ -1,5 +1,5 @@
-import type { Point } from "../geometry/point";
-import { getSegmentDistance } from "../geometry/polyline";
+import type { Point } from "./point";
+import { getSegmentDistance } from "./polyline";
 
 /** Ramer–Douglas–Peucker: returns a subset of `points` that stays within `tolerance` of them all. */
 export function simplifyPolyline(points: readonly Point[], tolerance: number): Point[] {
