@@ -123,19 +123,6 @@ test("a saved override survives a restart", async ({ page }) => {
   await expect(getScatterSlider(page)).toHaveAttribute("aria-valuetext", "100%");
 });
 
-test("Reset removes a saved override", async ({ page }) => {
-  await openInkPenEditor(page);
-  const defaultScatter = await getScatterSlider(page).getAttribute("aria-valuetext");
-  await saveMaximumScatter(page);
-
-  await pressButton(page, "Edit Ink pen");
-  await pressButton(page, "Reset");
-  await page.getByRole("alertdialog").getByRole("button", { name: "Reset" }).click();
-
-  await expect(getScatterSlider(page)).toHaveAttribute("aria-valuetext", defaultScatter!);
-  await expect(getButton(page, "Reset")).toBeDisabled();
-});
-
 test("dragging to the square's top right corner picks the pure hue", async ({ page }) => {
   await pressButton(page, "Color");
   const square = page.getByRole("slider", { name: "Saturation and brightness" });

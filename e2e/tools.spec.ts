@@ -16,7 +16,7 @@ import {
   WHITE,
 } from "./support/canvas";
 import { pinchFingers } from "./support/pointer";
-import { activatePro, expirePro } from "./support/subscription";
+import { activatePro } from "./support/subscription";
 
 const RED = [255, 0, 0];
 const CYAN = [0, 255, 255];
@@ -87,9 +87,7 @@ test("a brush stroke stays inside a freehand lasso", async ({ page }) => {
   await expectPixel(canvas, { x: 270, y: 200 }, WHITE);
 });
 
-test("Transform drops a pinch on Cancel, and keeps a stretch on a change of tool", async ({
-  page,
-}) => {
+test("Cancel discards a Transform pinch", async ({ page }) => {
   const belowCenter = { x: 256, y: 298 };
   await fillRectangle();
   await pressButton(page, "Lasso");
@@ -103,7 +101,11 @@ test("Transform drops a pinch on Cancel, and keeps a stretch on a change of tool
   await expectPixel(canvas, belowCenter, BLACK);
   await pressButton(page, "Cancel");
   await expectPixel(canvas, belowCenter, WHITE);
+});
 
+test("a change of tool commits a Transform stretch", async ({ page }) => {
+  await fillRectangle();
+  await pressButton(page, "Lasso");
   await openTransform();
   await drawStroke(
     canvas,
@@ -115,7 +117,7 @@ test("Transform drops a pinch on Cancel, and keeps a stretch on a change of tool
   await expectPixel(canvas, { x: 210, y: 256 }, BLACK);
 });
 
-test("Adjust keeps an applied change, and drops a preview when Pro expires", async ({ page }) => {
+test("Adjust applies a hue rotation", async ({ page }) => {
   const sheet = page.getByRole("dialog", { name: "Adjust" });
   await activatePro(page);
   await selectHexColor(page, "f00");
@@ -124,13 +126,6 @@ test("Adjust keeps an applied change, and drops a preview when Pro expires", asy
   await selectMenuItem(page, "Adjust");
   await setSlider(page, "Hue", 0.98);
   await pressButton(page, "Apply");
-  await expect(sheet).toBeHidden();
-  await expectPixel(canvas, CENTER, CYAN);
-
-  await selectMenuItem(page, "Adjust");
-  await pressButton(page, "Invert");
-  await expectPixel(canvas, CENTER, RED);
-  await expirePro(page);
   await expect(sheet).toBeHidden();
   await expectPixel(canvas, CENTER, CYAN);
 });

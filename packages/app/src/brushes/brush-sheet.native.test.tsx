@@ -71,6 +71,19 @@ test("declining to discard keeps the changes in the editor", async () => {
   expect(getActiveBrush("paint").brush.scatter).toBeGreaterThan(getBrushPreset("inkPen").scatter);
 });
 
+test("a confirmed Reset removes a saved override", async () => {
+  await pressButton("Edit Ink pen");
+  await raiseScatter();
+  await pressButton("Save");
+  await pressButton("Edit Ink pen");
+
+  await pressButton("Reset");
+  await screen.findByText("Reset Ink pen?");
+  await pressButton("Reset");
+
+  await waitFor(() => expect(getActiveBrush("paint").brush).toEqual(getBrushPreset("inkPen")));
+});
+
 test("an expired subscription replaces the Pro brushes with an offer to renew", async () => {
   await act(() => services.billing.expirePlan());
 

@@ -61,7 +61,7 @@ export function LayerRow(props: LayerRowProps) {
   }
 
   return (
-    <View style={styles.backing}>
+    <View style={styles.background}>
       <View style={[styles.row, isActive && styles.activeRow]}>
         <Sortable.Handle>
           <View testID={`drag-handle-${layer.name}`} style={styles.grip}>
@@ -115,7 +115,7 @@ export function LayerRow(props: LayerRowProps) {
 
 const styles = StyleSheet.create((theme) => ({
   // Opaque, so that a dragged row covers the rows that it passes.
-  backing: { backgroundColor: theme.colors.floating, marginHorizontal: 1 },
+  background: { backgroundColor: theme.colors.floating, marginHorizontal: 1 },
   row: { alignItems: "center", flexDirection: "row", paddingRight: theme.space.xs - 1 },
   activeRow: { backgroundColor: theme.colors.selectedFill },
   grip: {

@@ -1,7 +1,7 @@
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { selectRect } from "@filbert/engine/selection/testing/select-rect";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
-import { readLayerPixel } from "@filbert/engine/testing/pixels";
+import { readLayerPixel, readScreenPixels } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { addLayer } from "@filbert/engine/testing/test-layers";
 import { act, screen, waitFor } from "@testing-library/react-native";
@@ -100,6 +100,17 @@ test("Undo during an Adjust preview resets the preview and keeps the last stroke
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled());
   expect(editor.store.getState().revision).toBe(expectedRevision);
+});
+
+test("an Adjust preview is discarded when Pro expires", async () => {
+  const services = createProServices();
+  const editor = await renderSelection({ services });
+  await pressButtons("More", "Adjust", "Invert");
+
+  await act(async () => services.billing.expirePlan());
+
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Apply" })).toBeNull());
+  expect([...readScreenPixels(editor).subarray(0, 4)]).toEqual(RED);
 });
 
 test("symmetry turns off when Pro expires", async () => {
