@@ -107,6 +107,16 @@ it("takes the newest revision when no manifest exists", async () => {
   expect(await readTileColors(host, artwork)).toEqual([RED, BLUE]);
 });
 
+it("takes the newest revision when only an older manifest exists", async () => {
+  const { host, id } = await createStoredArtwork();
+  const [, ...newerPaths] = host.fileStore.getFilePaths(getArtworkPath(id, "manifests"));
+  for (const path of newerPaths) await host.fileStore.deletePath(path);
+
+  const { artwork } = await recoverCopy(host, id);
+
+  expect(await readTileColors(host, artwork)).toEqual([RED, BLUE]);
+});
+
 it("keeps the time-lapse when no manifest exists", async () => {
   const { host, id } = await createStoredArtwork();
   await host.fileStore.createFile(getArtworkPath(id, "timelapse/10.jpg"), Uint8Array.of(7));

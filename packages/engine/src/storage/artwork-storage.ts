@@ -48,7 +48,7 @@ export class ArtworkStorage {
   /** Reads the newest complete version. Tile files are not read until they are drawn. */
   async loadState(): Promise<LoadedState> {
     const reader = await ArtworkReader.openDirectory(this.host.fileStore, this.artworkId);
-    const { manifest, revision } = await reader.readLatestVersion();
+    const { sequence, manifest, revision } = await reader.readLatestVersion();
     const storedHistory = {
       undoStack: await reader.readRevisionStack(manifest.history.undoStack),
       current: revision,
@@ -57,7 +57,10 @@ export class ArtworkStorage {
     this.nextManifestSequence = reader.nextManifestSequence;
     const history = mapHistory(storedHistory, (stored) => this.restoreRevision(stored));
     const newestManifest = await readNewestManifest(this.host.fileStore, this.artworkId);
-    const isEarlierVersion = newestManifest.history.current !== manifest.history.current;
+    // A crash can leave one manifest unfinished. Skipping more than that means damage.
+    const skippedSaveCount = reader.nextManifestSequence - 1 - sequence;
+    const isEarlierVersion =
+      skippedSaveCount > 1 || newestManifest.history.current !== manifest.history.current;
     return { ...manifest, history, isEarlierVersion };
   }
 

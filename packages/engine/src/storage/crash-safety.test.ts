@@ -132,6 +132,16 @@ describe("opening", () => {
     expect(reopened.store.getState().isEarlierVersion).toBe(true);
   });
 
+  it("reports that it fell back past two truncated manifests", async () => {
+    const { editor, writtenPaths } = await saveTwoVersions();
+    const manifestPaths = writtenPaths.filter((path) => path.includes("/manifests/"));
+    for (const path of manifestPaths) FILE_FAULTS.truncated(editor.host.fileStore.files, path);
+
+    const reopened = await openFileCopy(editor);
+
+    expect(reopened.store.getState().isEarlierVersion).toBe(true);
+  });
+
   it("only shortens the history when an undo file is missing", async () => {
     const { editor } = await saveTwoVersions();
     const { fileStore } = editor.host;

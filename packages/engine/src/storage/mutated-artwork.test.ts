@@ -59,7 +59,12 @@ function ignoreRefusal(error) {
 }
 
 it("an artwork with damaged files opens with its pixels, or reports the damage", async () => {
+  const newestManifestPath = [...original.files.keys()].findLast((path) =>
+    path.includes("/manifests/"),
+  );
   await checkMutations(fileDamageArbitrary, async (host) => {
+    // A deleted manifest cannot be told from a save that never happened.
+    fc.pre(host.fileStore.files.has(newestManifestPath));
     const editor = await openArtworkEditor(host, original.id);
 
     const isIntact = Buffer.from(readCompositePixels(editor)).equals(original.pixels);

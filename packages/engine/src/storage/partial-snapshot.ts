@@ -53,9 +53,7 @@ export class PartialSnapshotReader {
   async readSnapshot(defaultTitle: string, task: TaskOptions): Promise<PartialSnapshot> {
     const manifest = await this.readNewestManifest();
     const revisions = await this.readRevisions();
-    const current =
-      manifest && (await this.readRecord(manifest.history.current, revisionRecordSchema));
-    const revision = current ?? revisions[0];
+    const revision = await this.findCurrentRevision(manifest, revisions[0]);
     if (!revision) throw new ArtworkDamagedError(this.artworkId, "no revision is readable");
 
     const layers: PartialSnapshot["layers"] = [];
@@ -97,6 +95,17 @@ export class PartialSnapshotReader {
     return revisions.sort(
       (first, second) => Date.parse(second.savedAt) - Date.parse(first.savedAt),
     );
+  }
+
+  /** A revision that is newer than `manifest` belongs to a save whose own manifest is lost. */
+  private async findCurrentRevision(
+    manifest: Manifest | null,
+    newestRevision: RevisionRecord | undefined,
+  ): Promise<RevisionRecord | undefined> {
+    if (manifest === null || newestRevision === undefined) return newestRevision;
+    if (Date.parse(newestRevision.savedAt) > Date.parse(manifest.savedAt)) return newestRevision;
+    const current = await this.readRecord(manifest.history.current, revisionRecordSchema);
+    return current ?? newestRevision;
   }
 
   private async readTileRecords(
