@@ -9,7 +9,7 @@ import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { readArtworkSnapshot } from "@filbert/engine/gallery/gallery";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
-import type { ChangeKind } from "@filbert/engine/import/psd/changes";
+import type { ChangeKind } from "@filbert/engine/import/psd/changes/change-log";
 import { createPsdArtwork } from "@filbert/engine/import/psd/create-psd-artwork";
 import { planPsdImport } from "@filbert/engine/import/psd/plan-import";
 import { readPsdDocument } from "@filbert/engine/import/psd/read-psd";

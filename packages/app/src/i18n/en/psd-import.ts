@@ -8,6 +8,7 @@ export const psdImportMessages = {
   importLayers_other: "Import {{count}} layers",
   importFlattened: "Import flattened picture",
   importPicture: "Import",
+  changeSentence: "{{change}}.",
   moreNames: "{{names}} and {{count}} more",
   sizeChange: "{{from.width}} × {{from.height}} px becomes {{to.width}} × {{to.height}} px",
   proLimits: "Pro keeps up to {{maxLayerCount}} layers and {{maxCanvasSidePx}} px.",
@@ -20,6 +21,7 @@ export const psdImportMessages = {
     effects: "Layer effects are left out",
     missingPixels: "Content that was saved without pixels is left out",
     hiddenLayer: "Hidden layers are left out of merges",
+    unknownData: "Data that Filbert doesn't recognize is left out",
     blendMode: "Blend modes change to the closest match",
     blendingOptions: "Advanced blending options are ignored",
     groupBlending: "Layers of a group may blend differently",
@@ -45,9 +47,12 @@ export const psdImportMessages = {
     layerComps: "Layer comps are left out",
     notes: "Notes are left out",
     guides: "Ruler guides and slices are left out",
+    markers: "Color samplers, counts and the measurement scale are left out",
     layerLock: "Locked layers are unlocked",
     layerLabel: "Layers lose their color labels and links",
     padded: "It's centered on the smallest canvas",
+    resolution: "The print resolution is left out",
+    fileInfo: "File info, such as the author and copyright, is left out",
   },
   refusals: {
     damaged: {

@@ -1,6 +1,7 @@
 import type { Artwork } from "@filbert/engine/artwork/artwork";
 import type { EngineHost } from "@filbert/engine/editor/engine-host";
 import type { ByteSource } from "@filbert/engine/formats/bytes";
+import { isMetadataChange, type PsdChange } from "@filbert/engine/import/psd/changes/change-log";
 import { createPsdArtwork } from "@filbert/engine/import/psd/create-psd-artwork";
 import { planPsdImport } from "@filbert/engine/import/psd/plan-import";
 import { PsdError } from "@filbert/engine/import/psd/psd-error";
@@ -9,6 +10,7 @@ import { readPsdDocument } from "@filbert/engine/import/psd/read-psd";
 import { t } from "i18next";
 
 import { showMessage } from "../../components/ui/dialog-requests";
+import { showToast } from "../../components/ui/toast";
 import type { RunWithProgress } from "../../export/use-long-action";
 import { getTierLimits } from "../../subscription/entitlement-store";
 import { requestImportMode } from "./mode-request";
@@ -21,6 +23,14 @@ function showRefusal({ reason }: PsdError): void {
       maxSide: MAX_PSD_SIDE.toLocaleString(),
     }),
   });
+}
+
+function showMetadataNotice(changes: readonly PsdChange[]): void {
+  if (changes.length === 0) return;
+  const sentences = changes.map(({ kind }) =>
+    t("psdImport.changeSentence", { change: t(`psdImport.changes.${kind}`) }),
+  );
+  showToast({ message: sentences.join(" ") });
 }
 
 /** Resolves with null when the artist declines the changes, or after showing why it is refused. */
@@ -36,11 +46,14 @@ export async function importPsdFile(
     );
     const layerNames = t("psdImport.layerNames", { returnObjects: true });
     const plan = planPsdImport(psd, { ...getTierLimits(), layerNames });
-    const mode = plan.changes.length === 0 ? "layers" : await requestImportMode(plan);
+    const keepsLayers = plan.changes.every(isMetadataChange);
+    const mode = keepsLayers ? "layers" : await requestImportMode(plan);
     if (mode === null) return null;
-    return await runWithProgress(t("import.importing"), (task) =>
+    const artwork = await runWithProgress(t("import.importing"), (task) =>
       createPsdArtwork(host, plan, { ...task, title, mode }),
     );
+    if (keepsLayers) showMetadataNotice(plan.changes);
+    return artwork;
   } catch (error) {
     if (!(error instanceof PsdError)) throw error;
     showRefusal(error);

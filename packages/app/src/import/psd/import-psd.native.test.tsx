@@ -26,6 +26,14 @@ test("a PSD that needs no change opens without a question", async () => {
   expect(await screen.findByRole("button", { name: "Layers" })).toBeOnTheScreen();
 });
 
+test("a PSD that loses only its author opens with a notice", async () => {
+  const imageResources = { xmpMetadata: "<dc:creator>Ada</dc:creator>" };
+
+  await startImport(writeTestPsd([createPsdLayer("Ink")], { imageResources }));
+
+  expect(await screen.findByText(/author and copyright, is left out\.$/)).toBeOnTheScreen();
+});
+
 test("declining the changes adds no artwork", async () => {
   const services = await startImport(writeTestPsd(fourLayers));
   await screen.findByText("This PSD needs 1 change");

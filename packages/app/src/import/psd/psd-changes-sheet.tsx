@@ -1,4 +1,4 @@
-import type { PsdChange } from "@filbert/engine/import/psd/changes";
+import type { PsdChange } from "@filbert/engine/import/psd/changes/change-log";
 import type { PsdImportPlan } from "@filbert/engine/import/psd/plan-import";
 import { t } from "i18next";
 

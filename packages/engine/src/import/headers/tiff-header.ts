@@ -17,8 +17,10 @@ const TAGS = {
   tileByteCounts: 325,
 };
 
-/** Returns the last value of each 16-bit and 32-bit field of the first directory, by tag. */
-function readLastValues(bytes: Uint8Array, view: DataView): Map<number, number> {
+/** The last value of each field by tag, or null for a field that is not of 16 or 32 bits. */
+type Directory = Map<number, number | null>;
+
+function readFirstDirectory(bytes: Uint8Array, view: DataView): Directory {
   const isLittleEndian = readText(bytes, 0, 2) === "II";
 
   function readShort(offset: number): number {
@@ -30,7 +32,7 @@ function readLastValues(bytes: Uint8Array, view: DataView): Map<number, number> 
   }
 
   const directoryOffset = readLong(4);
-  const values = new Map<number, number>();
+  const values: Directory = new Map();
   for (let index = 0; index < readShort(directoryOffset); index++) {
     const offset = directoryOffset + 2 + index * ENTRY_LENGTH;
     const valueLength = VALUE_LENGTHS[readShort(offset + 2)] ?? 0;
@@ -39,14 +41,14 @@ function readLastValues(bytes: Uint8Array, view: DataView): Map<number, number> 
     const endOffset = (byteCount <= 4 ? offset + 8 : readLong(offset + 8)) + byteCount;
     checkLength(bytes, endOffset);
     if (valueLength === 2) values.set(readShort(offset), readShort(endOffset - 2));
-    if (valueLength === 4) values.set(readShort(offset), readLong(endOffset - 4));
+    else values.set(readShort(offset), valueLength === 4 ? readLong(endOffset - 4) : null);
   }
   return values;
 }
 
 /** In a DNG file, the size can be that of a preview of the raw image. */
 export function parseTiff(bytes: Uint8Array, view: DataView): Size {
-  const values = readLastValues(bytes, view);
+  const values = readFirstDirectory(bytes, view);
 
   function getValue(name: keyof typeof TAGS): number {
     return values.get(TAGS[name]) ?? 0;
@@ -58,12 +60,19 @@ export function parseTiff(bytes: Uint8Array, view: DataView): Size {
 }
 
 /** EXIF data is a TIFF file without pixels. Malformed data is no reason to refuse its image. */
-export function readExifOrientation(exifBytes: Uint8Array): number {
+function readExifDirectory(exifBytes: Uint8Array): Directory {
   try {
-    const values = readLastValues(exifBytes, createDataView(exifBytes));
-    return values.get(TAGS.orientation) ?? UPRIGHT_ORIENTATION;
+    return readFirstDirectory(exifBytes, createDataView(exifBytes));
   } catch (error) {
     if (!(error instanceof RangeError)) throw error;
-    return UPRIGHT_ORIENTATION;
+    return new Map();
   }
+}
+
+export function readExifOrientation(exifBytes: Uint8Array): number {
+  return readExifDirectory(exifBytes).get(TAGS.orientation) ?? UPRIGHT_ORIENTATION;
+}
+
+export function listExifTags(exifBytes: Uint8Array): number[] {
+  return [...readExifDirectory(exifBytes).keys()];
 }

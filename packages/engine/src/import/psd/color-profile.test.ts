@@ -8,6 +8,7 @@ import { importTestPsd } from "./testing/test-psd";
 import { writeFlatPsd } from "./testing/write-psd";
 
 const graphics = await loadGraphics();
+const ICC_PROFILE_RESOURCE_ID = 1039;
 const D50_WHITE_POINT = "0000f6d6000100000000d32d";
 
 /** Returns an ICC version 2 profile whose only tag is a tone curve without entries, the identity. */
@@ -29,7 +30,7 @@ it("applies the tone curve of a grayscale profile", async () => {
   const bytes = writeFlatPsd({
     colorMode: COLOR_MODES.grayscale,
     samples: [[128]],
-    iccProfile: createLinearGrayProfile(),
+    resource: { id: ICC_PROFILE_RESOURCE_ID, data: createLinearGrayProfile() },
   });
 
   const editor = await importTestPsd(graphics, bytes);

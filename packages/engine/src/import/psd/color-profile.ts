@@ -7,6 +7,7 @@ import { computeCrc } from "../../formats/zip-entry";
 import type { Size } from "../../geometry/rect";
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
+import { openEncodedImage } from "../encoded-image";
 import { drawSrgbImage } from "../srgb-image";
 import { COLOR_MODES } from "./psd-header";
 
@@ -91,11 +92,7 @@ export function convertFromProfile(
   size: Size,
   profile: ColorProfile,
 ): SkImage {
-  const data = graphics.skia.Data.fromBytes(encodeUncompressedPng(pixels, size, profile));
-  const taggedImage = graphics.skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (taggedImage === null)
-    throw new Error(`Skia rejected a profile of ${profile.iccBytes.length} bytes`);
+  const taggedImage = openEncodedImage(graphics, encodeUncompressedPng(pixels, size, profile));
   try {
     return renderImage(graphics, size, (canvas) => drawSrgbImage(graphics, canvas, taggedImage));
   } finally {

@@ -1,7 +1,8 @@
 import type { Layer as PsdLayer, Psd } from "ag-psd";
 
 import { getClosestBlendMode } from "./blend-modes";
-import { type ChangeLog, detectLayerChanges } from "./changes";
+import type { ChangeLog } from "./changes/change-log";
+import { detectLayerChanges } from "./changes/layer-changes";
 import { getSourceContent } from "./layer-content";
 import { getMasks } from "./masks";
 import {

@@ -2,6 +2,8 @@
 // only the header and the section lengths, so that a bad file is refused before it is loaded.
 import { type ByteSource, createDataView } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
+import { readText } from "../headers/header-fields";
+import { decodeInteger } from "./field-reader";
 import { PsdError } from "./psd-error";
 import { COMPRESSION, getRowByteCount, getRowLengthSize, getRowOffsets } from "./row-slicer";
 
@@ -24,15 +26,18 @@ interface PsdHeader extends Size {
   readonly colorMode: number;
 }
 
-export interface LayerSection {
-  readonly startOffset: number;
-  readonly endOffset: number;
-  /** The size in bytes of the section's length fields. */
+/** Where each section starts, at its length field or, for the composite, its compression field. */
+export interface PsdLayout {
+  readonly resourcesOffset: number;
+  readonly layersOffset: number;
+  readonly compositeOffset: number;
+  /** The size in bytes of the layer section's length fields. */
   readonly lengthSize: number;
 }
 
-function hasPsdSignature(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(0, SIGNATURE.length)) === SIGNATURE;
+export function getColorChannelCount(colorMode: number = COLOR_MODES.rgb): number {
+  if (colorMode === COLOR_MODES.cmyk) return 4;
+  return colorMode === COLOR_MODES.rgb ? 3 : 1;
 }
 
 function assertByteCount({ byteCount }: ByteSource, minByteCount: number): void {
@@ -47,7 +52,8 @@ async function readRange(file: ByteSource, offset: number, length: number): Prom
 
 async function readHeader(file: ByteSource): Promise<PsdHeader> {
   const bytes = await readRange(file, 0, HEADER_BYTE_COUNT);
-  if (!hasPsdSignature(bytes)) throw new PsdError("damaged", `signature is not ${SIGNATURE}`);
+  if (readText(bytes, 0, 4) !== SIGNATURE)
+    throw new PsdError("damaged", `signature is not ${SIGNATURE}`);
   const view = createDataView(bytes);
   return {
     isLarge: view.getUint16(4) === PSB_VERSION,
@@ -73,8 +79,7 @@ function validateHeader({ width, height, colorMode }: PsdHeader): void {
 
 /** Returns the offset that follows the length-prefixed section at `offset`. */
 async function skipSection(file: ByteSource, offset: number, lengthSize: 4 | 8): Promise<number> {
-  const lengthBytes = await readRange(file, offset, lengthSize);
-  return offset + lengthSize + lengthBytes.reduce((length, byte) => length * 256 + byte, 0);
+  return offset + lengthSize + decodeInteger(await readRange(file, offset, lengthSize));
 }
 
 /** Returns the offset at which the composite, the last section of a PSD, should end. */
@@ -97,19 +102,19 @@ async function readEndOffset(
 }
 
 /**
- * Returns where the file's layers are. Rejects with PsdError when it is truncated, over a limit or
+ * Returns where the file's sections are. Rejects with PsdError when it is truncated, over a limit or
  * in an unsupported color mode.
  */
-export async function validatePsdFile(file: ByteSource): Promise<LayerSection> {
+export async function validatePsdFile(file: ByteSource): Promise<PsdLayout> {
   if (file.byteCount > MAX_PSD_BYTE_COUNT) {
     throw new PsdError("fileTooLarge", `byteCount ${file.byteCount} exceeds ${MAX_PSD_BYTE_COUNT}`);
   }
   const header = await readHeader(file);
   validateHeader(header);
   const resourcesOffset = await skipSection(file, HEADER_BYTE_COUNT, 4);
-  const startOffset = await skipSection(file, resourcesOffset, 4);
+  const layersOffset = await skipSection(file, resourcesOffset, 4);
   const lengthSize = header.isLarge ? 8 : 4;
-  const endOffset = await skipSection(file, startOffset, lengthSize);
-  assertByteCount(file, await readEndOffset(file, header, endOffset));
-  return { startOffset, endOffset, lengthSize };
+  const compositeOffset = await skipSection(file, layersOffset, lengthSize);
+  assertByteCount(file, await readEndOffset(file, header, compositeOffset));
+  return { resourcesOffset, layersOffset, compositeOffset, lengthSize };
 }

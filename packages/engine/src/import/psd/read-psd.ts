@@ -3,8 +3,15 @@ import { type ImageResources, type Layer as PsdLayer, type Psd, readPsd } from "
 import { type ByteSource, concatenateBytes, createDataView } from "../../formats/bytes";
 import type { TaskOptions } from "../../tasks/task";
 import { readAllBytes } from "../read-all-bytes";
+import {
+  createLayerKeys,
+  type ImageResource,
+  type LayerKeys,
+  listImageResources,
+  listLayerKeys,
+} from "./psd-blocks";
 import { PsdError, runDecoder } from "./psd-error";
-import { type LayerSection, MAX_PSD_SIDE, validatePsdFile } from "./psd-header";
+import { MAX_PSD_SIDE, type PsdLayout, validatePsdFile } from "./psd-header";
 import { getBoundsRect, hasBlankComposite } from "./rasters";
 
 /** Bounds what ag-psd allocates while it parses, which is mostly embedded patterns. */
@@ -20,7 +27,6 @@ const USED_RESOURCES: (keyof ImageResources)[] = [
   "iccProfile",
   "layerComps",
   "pixelAspectRatio",
-  "savedPaths",
   "slices",
   "timelineInformation",
   "versionInfo",
@@ -30,6 +36,8 @@ const USED_RESOURCES: (keyof ImageResources)[] = [
 
 export interface PsdDocument extends Psd {
   readonly hasUnreadableLayers: boolean;
+  readonly resourceBlocks: readonly ImageResource[];
+  readonly layerKeys: LayerKeys;
 }
 
 function validateLayerSizes(layer: PsdLayer): void {
@@ -51,14 +59,18 @@ function parsePsd(bytes: Uint8Array): Psd {
   });
 }
 
-function parseWithoutLayers(bytes: Uint8Array, section: LayerSection): Psd {
-  const { startOffset, endOffset, lengthSize } = section;
+function parseWithoutLayers(bytes: Uint8Array, layout: PsdLayout): Psd {
+  const { layersOffset, compositeOffset, lengthSize } = layout;
   const emptySection = new Uint8Array(lengthSize);
   const psd = parsePsd(
-    concatenateBytes([bytes.subarray(0, startOffset), emptySection, bytes.subarray(endOffset)]),
+    concatenateBytes([
+      bytes.subarray(0, layersOffset),
+      emptySection,
+      bytes.subarray(compositeOffset),
+    ]),
   );
   // The layer count follows two length fields, and is negative when the composite has alpha.
-  const globalAlpha = createDataView(bytes).getInt16(startOffset + 2 * lengthSize) < 0;
+  const globalAlpha = createDataView(bytes).getInt16(layersOffset + 2 * lengthSize) < 0;
   return {
     ...psd,
     rawCompositeDataInfo: { large: false, ...psd.rawCompositeDataInfo, globalAlpha },
@@ -66,13 +78,15 @@ function parseWithoutLayers(bytes: Uint8Array, section: LayerSection): Psd {
 }
 
 /** ag-psd rejects a whole file for one layer setting that it does not know. The composite remains. */
-function parseDocument(bytes: Uint8Array, layerSection: LayerSection): PsdDocument {
+function parseDocument(bytes: Uint8Array, layout: PsdLayout): PsdDocument {
+  const resourceBlocks = listImageResources(bytes, layout);
   try {
-    return { ...parsePsd(bytes), hasUnreadableLayers: false };
+    const layerKeys = listLayerKeys(bytes, layout);
+    return { ...parsePsd(bytes), resourceBlocks, layerKeys, hasUnreadableLayers: false };
   } catch (error) {
-    const psd = parseWithoutLayers(bytes, layerSection);
+    const psd = parseWithoutLayers(bytes, layout);
     if (hasBlankComposite(psd)) throw error;
-    return { ...psd, hasUnreadableLayers: true };
+    return { ...psd, resourceBlocks, layerKeys: createLayerKeys(), hasUnreadableLayers: true };
   }
 }
 
@@ -81,9 +95,9 @@ export async function readPsdDocument(
   file: ByteSource,
   task: TaskOptions = {},
 ): Promise<PsdDocument> {
-  const layerSection = await validatePsdFile(file);
+  const layout = await validatePsdFile(file);
   const bytes = await readAllBytes(file, task);
-  const psd = runDecoder(() => parseDocument(bytes, layerSection));
+  const psd = runDecoder(() => parseDocument(bytes, layout));
   psd.children?.forEach(validateLayerSizes);
   return psd;
 }

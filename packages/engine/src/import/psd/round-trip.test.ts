@@ -28,11 +28,22 @@ function getLayerProperties(editor) {
     .revision.layers.map(({ id: _id, bitmap: _bitmap, ...rest }) => rest);
 }
 
-it("restores every property of every layer", async () => {
+async function createEditorWithEveryProperty() {
   const editor = await createTestEditor(graphics, canvasSize);
   for (const blendMode of BLEND_MODES) addLayer(editor, blendMode, { blendMode });
   addLayer(editor, "lines", { name: "線画 🎨", opacity: 0.5, reference: true, alphaLock: true });
   addLayer(editor, "shade", { clipped: true, visible: false });
+  return editor;
+}
+
+it("lists no change", async () => {
+  const bytes = await exportPsd(await createEditorWithEveryProperty());
+
+  expect((await planTestImport(bytes)).changes).toEqual([]);
+});
+
+it("restores every property of every layer", async () => {
+  const editor = await createEditorWithEveryProperty();
 
   const importedEditor = await importTestPsd(graphics, await exportPsd(editor, "white"));
 

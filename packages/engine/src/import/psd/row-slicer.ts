@@ -1,8 +1,9 @@
 // ag-psd decodes a whole layer in one call, which would block Hermes for seconds. The rows of a
 // channel are independent, so a range of them is cut out and decoded as a shorter layer.
-import { unzlibSync, zlibSync } from "fflate";
+import { zlibSync } from "fflate";
 
 import { concatenateBytes, createDataView } from "../../formats/bytes";
+import { assertChannelLength, assertPackBitsRow, inflateChannel } from "./channel-checks";
 
 /** The remaining two methods are ZIP, with and without prediction. */
 export const COMPRESSION = { raw: 0, packBits: 1 };
@@ -52,18 +53,22 @@ function sliceFixedRows(data: Uint8Array, rowByteCount: number, ranges: readonly
   );
 }
 
-function assertChannelLength({ length }: Uint8Array, expectedLength: number): void {
-  if (length >= expectedLength) return;
-  throw new RangeError(`channel has ${length} bytes, expected ${expectedLength}`);
-}
-
 function createPackBitsSlicer(data: Uint8Array, layout: RowLayout): RowSlicer {
   const rowOffsets = getRowOffsets(data, layout);
   assertChannelLength(data, rowOffsets.at(-1) ?? 0);
+
+  function sliceRange({ start, end }: RowRange): Uint8Array {
+    for (let rowIndex = start; rowIndex < end; rowIndex++) {
+      const row = data.subarray(rowOffsets[rowIndex], rowOffsets[rowIndex + 1]);
+      assertPackBitsRow(row, getRowByteCount(layout));
+    }
+    return data.subarray(rowOffsets[start], rowOffsets[end]);
+  }
+
   return (ranges) =>
     concatenateBytes([
       sliceFixedRows(data, getRowLengthSize(layout), ranges),
-      ...ranges.map(({ start, end }) => data.subarray(rowOffsets[start], rowOffsets[end])),
+      ...ranges.map(sliceRange),
     ]);
 }
 
@@ -76,7 +81,7 @@ export function createRowSlicer(
   const rowByteCount = getRowByteCount(layout);
   const byteCount = rowByteCount * layout.rowCount;
   const isRaw = compression === COMPRESSION.raw;
-  const rows = isRaw ? data : unzlibSync(data, { out: new Uint8Array(byteCount) });
+  const rows = isRaw ? data : inflateChannel(data, byteCount);
   assertChannelLength(rows, byteCount);
   if (isRaw) return (ranges) => sliceFixedRows(rows, rowByteCount, ranges);
   // ag-psd reverses the prediction only in a ZIP stream, and level 0 makes one without compressing.
