@@ -4,6 +4,7 @@ import type { ByteSource } from "../formats/bytes";
 import type { Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import { type TaskOptions, throwIfCanceled } from "../tasks/task";
+import { openEncodedImage } from "./encoded-image";
 import {
   detectImageFormat,
   type ImageFormat,
@@ -11,8 +12,11 @@ import {
   parseImageHeader,
   SIGNATURE_BYTE_COUNT,
 } from "./headers/image-header";
-import { extractPngOrientation, verifyPngChecksums } from "./headers/png-header";
+import { extractPngOrientation } from "./headers/png-header";
 import { ImageImportError } from "./image-import-error";
+import { rejectJpegZeroRuns } from "./integrity/jpeg-zero-runs";
+import { isPartlyDecoded } from "./integrity/partial-decoding";
+import { verifyPngChecksums } from "./integrity/png-checksums";
 import { applyOrientation } from "./orientation";
 import { readAllBytes } from "./read-all-bytes";
 import { convertToSrgb } from "./srgb-image";
@@ -79,6 +83,7 @@ async function readImageFile(
   const header = parseImageHeader(bytes, format);
   checkImageSize(header);
   if (format === "png") await verifyPngChecksums(bytes, task);
+  if (format === "jpeg") rejectJpegZeroRuns(bytes);
   return { bytes, header };
 }
 
@@ -87,12 +92,7 @@ async function decodeToSrgb(
   bytes: Uint8Array,
   task: TaskOptions,
 ): Promise<SkImage> {
-  const data = graphics.skia.Data.fromBytes(bytes);
-  const encodedImage = graphics.skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (encodedImage === null) {
-    throw new ImageImportError("undecodable", `Skia cannot decode the ${bytes.length} bytes`);
-  }
+  const encodedImage = openEncodedImage(graphics, bytes);
   return convertToSrgb(graphics, encodedImage, task).finally(() => encodedImage.dispose());
 }
 
@@ -121,12 +121,22 @@ export async function decodeImageFile(
   const isScaledDown =
     Math.max(header.width, header.height) > Math.max(maxSize.width, maxSize.height);
   throwIfCanceled(task);
-  if (!isScaledDown && SKIA_FORMATS.includes(header.format)) {
-    const decodeBytes = header.format === "png" ? decodePng : decodeToSrgb;
-    return { image: await decodeBytes(graphics, bytes, task), isScaledDown };
+
+  async function decodePixels(): Promise<SkImage> {
+    if (!isScaledDown && SKIA_FORMATS.includes(header.format)) {
+      const decodeBytes = header.format === "png" ? decodePng : decodeToSrgb;
+      return decodeBytes(graphics, bytes, task);
+    }
+    // A photo is much slower to encode as PNG, and several times larger.
+    const outputFormat = header.isOpaquePhoto ? "jpeg" : "png";
+    const convertedBytes = await imageConverter.convertImage(file, { maxSize, outputFormat });
+    return decodeToSrgb(graphics, convertedBytes, task);
   }
-  // A photo is much slower to encode as PNG, and several times larger.
-  const outputFormat = header.isOpaquePhoto ? "jpeg" : "png";
-  const convertedBytes = await imageConverter.convertImage(file, { maxSize, outputFormat });
-  return { image: await decodeToSrgb(graphics, convertedBytes, task), isScaledDown };
+
+  const image = await decodePixels();
+  if (isPartlyDecoded(graphics, header, bytes, image)) {
+    image.dispose();
+    throw new ImageImportError("damaged", `${header.format} data does not cover the image`);
+  }
+  return { image, isScaledDown };
 }

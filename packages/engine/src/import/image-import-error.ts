@@ -3,6 +3,7 @@ type RefusalReason =
   | "notImage"
   | "psd"
   | "truncated"
+  | "damaged"
   | "fileTooLarge"
   | "imageTooLarge"
   | "undecodable";

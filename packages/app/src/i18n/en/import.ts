@@ -32,6 +32,10 @@ export const importMessages = {
       title: "This image is incomplete",
       message: "The file ends before the picture does. Download or export it again.",
     },
+    damaged: {
+      title: "This image is damaged",
+      message: "Part of the picture can't be read. Download or export it again.",
+    },
     fileTooLarge: {
       title: "This file is too large",
       message: "Filbert opens image files of up to {{maxMegabytes}} MB. Choose a smaller copy.",

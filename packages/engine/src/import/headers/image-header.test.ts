@@ -92,3 +92,20 @@ test.each([
 ])("%s is not an image", (_name, content) => {
   expect(detectImageFormat(Buffer.from(content))).toBeNull();
 });
+
+describe("a JPEG with restart markers", () => {
+  async function appendToScan(hex) {
+    const bytes = await encodeSample("jpeg");
+    return Buffer.concat([bytes.subarray(0, -2), Buffer.from(hex, "hex"), bytes.subarray(-2)]);
+  }
+
+  test("is accepted when they count up", async () => {
+    expect(parseImageHeader(await appendToScan("ffd001ffd101ffd201"), "jpeg").width).toBe(120);
+  });
+
+  test("is refused when one is missing", async () => {
+    const bytes = await appendToScan("ffd001ffd201");
+
+    expect(() => parseImageHeader(bytes, "jpeg")).toThrow("scan has marker 210");
+  });
+});
