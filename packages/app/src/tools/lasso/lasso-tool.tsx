@@ -8,6 +8,7 @@ import { makeMutable } from "react-native-reanimated";
 import { createStore } from "zustand";
 
 import type { CanvasTool, ToolContext } from "../../canvas/canvas-tool";
+import { createFrameTask } from "../../canvas/frame-task";
 import { OverlayPoints } from "../controls/overlay-points";
 import { RepeatableEdit } from "../repeatable-edit";
 import { TaskRunner } from "../task-runner";
@@ -26,10 +27,15 @@ export function createLassoTool(context: ToolContext): CanvasTool {
   const polygon = makeMutable<Point[]>([]);
   let trace = EMPTY_TRACE;
 
-  function setTrace(nextTrace: LassoTrace): void {
+  // Setting `polygon` copies every point to the UI thread, which is too slow to do for each sample.
+  const overlayTask = createFrameTask(() => {
     const { lassoShape } = useToolPreferences.getState();
-    trace = nextTrace;
     polygon.set(lassoShape === "color" ? [] : getTracePolygon(trace, lassoShape));
+  });
+
+  function setTrace(nextTrace: LassoTrace): void {
+    trace = nextTrace;
+    overlayTask.schedule();
   }
 
   function startSelection(getShape: (layerId: string) => SelectionShape): void {
@@ -74,6 +80,7 @@ export function createLassoTool(context: ToolContext): CanvasTool {
     },
     cancelPointer: () => setTrace(EMPTY_TRACE),
     commit: () => edit.finishEdit(),
+    dispose: () => overlayTask.cancel(),
     renderOverlay: (view) => (
       <OverlayPoints points={polygon} mode="polygon" widthPt={1.5} view={view} />
     ),
