@@ -5,7 +5,7 @@ import { renderStrokeImage } from "./stroke-image";
 /** Thin, and long enough to use the variants of a tip. */
 const STROKE_SIZE = { width: 256, height: 16 };
 
-/** Generates the brush's grain, program and tip, which would otherwise delay its first stroke. */
+/** Generates the brush's grain and tip, which would otherwise delay its first stroke. */
 export function preloadBrush(graphics: Graphics, brush: BrushPreset): void {
   renderStrokeImage(graphics, { ...STROKE_SIZE, brush, color: "black", pixelRatio: 1 }).dispose();
 }

@@ -4,6 +4,7 @@ import { intersectRects, type Rect, type Size, unionRects } from "../../geometry
 import { getTileIndexes } from "../../tiles/tile-grid";
 import type { TileSource } from "../../tiles/tile-source";
 import type { MaterialRenderer } from "../materials/material-renderer";
+import { addRectToRegion } from "./dirty-region";
 import { clearTile, drawTileSurface, type TileSurface, type TileSurfaces } from "./tile-surfaces";
 
 /** The changed part of each tile, by tile index. */
@@ -32,7 +33,7 @@ export class StrokeBuffer implements TileSource {
   readonly tileIndexes = new Set<number>();
   private readonly changedRects: DirtyRects = new Map();
   private readonly unreportedRects: DirtyRects = new Map();
-  private readonly unshadedRects: DirtyRects = new Map();
+  private readonly unshadedRegions = new Map<number, Rect[]>();
   /** Newest first. */
   private readonly checkpoints: Checkpoint[] = [];
 
@@ -43,20 +44,16 @@ export class StrokeBuffer implements TileSource {
     private readonly material: MaterialRenderer | null,
   ) {}
 
-  /** Records that `bounds`, in whole pixels, is about to change, and returns the tiles under it. */
-  editTiles(bounds: Rect): TileSurface[] {
-    const [checkpoint] = this.checkpoints;
-    return getTileIndexes(this.size, bounds).map((tileIndex) => {
-      const tile = this.dabSurfaces.getTile(tileIndex);
-      const rect = intersectRects(bounds, tile.rect) ?? tile.rect;
-      this.markChanged(tileIndex, rect);
-      if (checkpoint !== undefined) {
-        const { images, changedRects } = checkpoint;
-        if (!images.has(tileIndex)) images.set(tileIndex, tile.surface.makeImageSnapshot());
-        addDirtyRect(changedRects, tileIndex, rect);
+  /** Records that `region`, in whole pixels, is about to change, and returns the tiles under it. */
+  editTiles(region: readonly Rect[]): TileSurface[] {
+    const tiles: TileSurface[] = [];
+    for (const rect of region) {
+      for (const tileIndex of getTileIndexes(this.size, rect)) {
+        const tile = this.editTile(tileIndex, rect);
+        if (!tiles.includes(tile)) tiles.push(tile);
       }
-      return tile;
-    });
+    }
+    return tiles;
   }
 
   /** Returns what changed since the last call, as at most one rectangle per tile. */
@@ -90,9 +87,9 @@ export class StrokeBuffer implements TileSource {
 
   drawTile(canvas: SkCanvas, tileIndex: number): void {
     const dabTile = this.dabSurfaces.getTile(tileIndex);
-    const unshadedRect = this.unshadedRects.get(tileIndex);
-    this.unshadedRects.delete(tileIndex);
-    if (unshadedRect !== undefined) this.material?.shadeRect(tileIndex, dabTile, unshadedRect);
+    const region = this.unshadedRegions.get(tileIndex);
+    this.unshadedRegions.delete(tileIndex);
+    if (region !== undefined) this.material?.shadeRegion(tileIndex, dabTile, region);
     drawTileSurface(canvas, this.material?.shadedSurfaces.getTile(tileIndex) ?? dabTile);
   }
 
@@ -102,10 +99,25 @@ export class StrokeBuffer implements TileSource {
     this.material?.dispose();
   }
 
+  private editTile(tileIndex: number, bounds: Rect): TileSurface {
+    const tile = this.dabSurfaces.getTile(tileIndex);
+    const rect = intersectRects(bounds, tile.rect) ?? tile.rect;
+    this.markChanged(tileIndex, rect);
+    const checkpoint = this.checkpoints[0];
+    if (checkpoint !== undefined) {
+      const { images, changedRects } = checkpoint;
+      if (!images.has(tileIndex)) images.set(tileIndex, tile.surface.makeImageSnapshot());
+      addDirtyRect(changedRects, tileIndex, rect);
+    }
+    return tile;
+  }
+
   private markChanged(tileIndex: number, rect: Rect): void {
     this.tileIndexes.add(tileIndex);
     addDirtyRect(this.changedRects, tileIndex, rect);
     addDirtyRect(this.unreportedRects, tileIndex, rect);
-    addDirtyRect(this.unshadedRects, tileIndex, rect);
+    if (this.material === null) return;
+    const region = this.unshadedRegions.get(tileIndex) ?? [];
+    this.unshadedRegions.set(tileIndex, addRectToRegion(region, rect));
   }
 }

@@ -1,12 +1,15 @@
 import { StrokeBuffer } from "../buffer/stroke-buffer";
 import { TileSurfaces } from "../buffer/tile-surfaces";
+import { ColorMap } from "../materials/color-map";
 import { MaterialRenderer } from "../materials/material-renderer";
 import type { StrokeOptions } from "../stroke-options";
 import type { StrokeTarget } from "../stroke-target";
 import { type DabTransform, getSymmetryTransforms } from "../symmetry";
-import { ColorPickup, LayerSampler } from "./color-pickup";
+import { encodeCoverage } from "../tips/coverage-color";
+import { ColorPickup } from "./color-pickup";
 import type { Dab, DabRenderer } from "./dab";
 import type { DabMethod } from "./dab-method";
+import { LayerSampler } from "./layer-sampler";
 import { SmudgeRenderer } from "./smudge-renderer";
 import { StampRenderer } from "./stamp-renderer";
 import { SweepRenderer } from "./sweep-renderer";
@@ -17,7 +20,6 @@ interface PipelineStages {
   readonly renderer: DabRenderer;
   /** One for each symmetry copy, when the material picks up color. */
   readonly pickups?: readonly ColorPickup[];
-  readonly resources?: readonly { dispose(): void }[];
 }
 
 function createSmudgeStages(target: StrokeTarget, options: StrokeOptions): PipelineStages {
@@ -40,7 +42,7 @@ function createSweepStages(
   const isOpaque = material.kind === "flat" && material.opacity === 1;
   const materialRenderer = isOpaque ? null : new MaterialRenderer(graphics, size, options, null);
   const buffer = new StrokeBuffer(size, new TileSurfaces(graphics, size), materialRenderer);
-  const dabColor = isOpaque ? color : graphics.skia.Color("black");
+  const dabColor = isOpaque ? color : encodeCoverage(1);
   const renderer = new SweepRenderer(graphics, buffer, tip, dabColor);
   return { buffer, renderer };
 }
@@ -54,21 +56,15 @@ function createStampStages(
   const { material } = options.brush;
   const color = graphics.skia.Color(options.color);
   const strength = material.kind === "pigment" && options.tool === "paint" ? material.pickup : 0;
-  const colorSurfaces =
-    strength > 0 ? new TileSurfaces(graphics, size, ({ canvas }) => canvas.clear(color)) : null;
-  const materialRenderer = new MaterialRenderer(graphics, size, options, colorSurfaces);
+  const colorMap = strength > 0 ? new ColorMap(graphics, size, color) : null;
+  const materialRenderer = new MaterialRenderer(graphics, size, options, colorMap);
   const buffer = new StrokeBuffer(size, new TileSurfaces(graphics, size), materialRenderer);
-  const stages = {
-    buffer,
-    renderer: new StampRenderer(graphics, buffer, options),
-  };
-  if (colorSurfaces === null) return stages;
+  const renderer = new StampRenderer(graphics, buffer, options);
+  if (colorMap === null) return { buffer, renderer };
 
-  const paint = graphics.skia.Paint();
-  const sampler = new LayerSampler(target);
-  const context = { sampler, colorSurfaces, paint, color, strength };
+  const context = { sampler: new LayerSampler(target), colorMap, color, strength };
   const pickups = Array.from({ length: copyCount }, () => new ColorPickup(context));
-  return { ...stages, pickups, resources: [colorSurfaces, paint] };
+  return { buffer, renderer, pickups };
 }
 
 /** Draws dabs, and their symmetry copies, into a stroke buffer. */
@@ -94,7 +90,7 @@ export class DabPipeline {
   }
 
   dispose(): void {
-    const { buffer, renderer, resources = [] } = this.stages;
-    for (const resource of [renderer, buffer, ...resources]) resource.dispose();
+    this.stages.renderer.dispose();
+    this.stages.buffer.dispose();
   }
 }

@@ -74,7 +74,7 @@ export class SmudgeRenderer implements DabRenderer {
 
     const patch = this.copyMaskedPixels(sourceRect, sourceStamp);
     const destinationRect = { ...sourceRect, x: sourceRect.x + offsetX, y: sourceRect.y + offsetY };
-    for (const { canvas } of buffer.editTiles(destinationRect)) {
+    for (const { canvas } of buffer.editTiles([destinationRect])) {
       canvas.save();
       clipCanvas(canvas, destinationRect);
       canvas.drawImage(stamp.image, stamp.x, stamp.y, this.removePaint);

@@ -1,6 +1,5 @@
 import { BlendMode, type SkPaint } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import { interpolateValue } from "../../geometry/scalar";
 import { createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import type { BrushPreset } from "../brush-preset";
@@ -8,9 +7,10 @@ import { getBrushResources } from "../brush-resources";
 import type { StrokeBuffer } from "../buffer/stroke-buffer";
 import { getDitherValue } from "../random";
 import type { StrokeOptions } from "../stroke-options";
-import type { BrushTip } from "../tips/brush-tip";
 import type { TipCache } from "../tips/tip-cache";
-import { type Dab, type DabRenderer, getDabBounds } from "./dab";
+import { getTipThickness } from "../tips/tip-thickness";
+import type { Dab, DabRenderer } from "./dab";
+import { getDabRegion } from "./dab-bounds";
 
 /** Below this flow, source-over in 8 bits stalls far from full coverage, so dabs are added. */
 const ADDITIVE_FLOW_LIMIT = 0.2;
@@ -18,17 +18,6 @@ const ADDITIVE_FLOW_LIMIT = 0.2;
 const DITHER_AMPLITUDE = 3 / 255;
 /** Keeps the edge of a stroke whose dabs overlap many times from fading. */
 const MIN_ADDITIVE_GAIN = 0.45;
-/** Covers the difference between a dab's angle and that of its cached image. */
-const THICKNESS_MARGIN = 0.04;
-
-function getTipThickness(tip: BrushTip): number {
-  if (tip.shape === "nib") return tip.thickness + THICKNESS_MARGIN;
-  if (tip.shape !== "particles") return 1;
-  const [, maxParticleSize] = tip.particleSize;
-  return (
-    interpolateValue(tip.thickness, 1, maxParticleSize) + tip.particleLength + THICKNESS_MARGIN
-  );
-}
 
 /**
  * Returns the factor on each added dab's alpha with which one pass is as dense as one of blended
@@ -65,7 +54,7 @@ export class StampRenderer implements DabRenderer {
 
   drawDabs(dabs: readonly Dab[]): void {
     const { options, paint } = this;
-    const tiles = this.buffer.editTiles(getDabBounds(dabs, getTipThickness(options.brush.tip)));
+    const tiles = this.buffer.editTiles(getDabRegion(dabs, getTipThickness(options.brush.tip)));
     if (tiles.length === 0) return;
     for (const dab of dabs) {
       const alpha = this.getAlpha(dab);

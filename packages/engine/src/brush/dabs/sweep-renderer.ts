@@ -12,7 +12,8 @@ import type { TileSurface } from "../buffer/tile-surfaces";
 import type { BrushTip } from "../tips/brush-tip";
 import { getNibOutline } from "../tips/nib-outline";
 import { getConvexHull } from "./convex-hull";
-import { type Dab, type DabRenderer, getDabBounds } from "./dab";
+import type { Dab, DabRenderer } from "./dab";
+import { getDabBounds } from "./dab-bounds";
 
 /** Largest change of radius, in pixels, that a segment of constant width can stand for. */
 const MAX_RADIUS_STEP = 0.25;
@@ -102,7 +103,7 @@ export class SweepRenderer implements DabRenderer {
   // Each sweep is one convex shape: Skia's antialiasing leaves nicks where contours of a path cross.
   private drawSweep(start: Dab, end: Dab): void {
     const { builder, nib, paint } = this;
-    const tiles = this.buffer.editTiles(getDabBounds([start, end]));
+    const tiles = this.buffer.editTiles([getDabBounds([start, end])]);
     const radiusChange = Math.abs(getDiameter(end) - getDiameter(start)) / 2;
     if (nib !== null) {
       const corners = [...placeNib(nib, start), ...placeNib(nib, end)];

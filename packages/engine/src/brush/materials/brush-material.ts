@@ -21,7 +21,7 @@ export interface PigmentMaterial {
   readonly opacity: number;
   /** The fraction of the deposit that is fine enough to ignore the grain. */
   readonly dust: number;
-  /** How strongly the grain lightens and darkens the paint that covers it. */
+  /** How strongly the grain lightens and darkens opaque paint that has no dust. */
   readonly relief: number;
   /** How strongly the brush takes up the color under it. */
   readonly pickup: number;
@@ -48,4 +48,14 @@ interface GlowMaterial {
   readonly kind: "glow";
 }
 
-export type BrushMaterial = FlatMaterial | PigmentMaterial | WashMaterial | GlowMaterial;
+/** The stroke color, which the tip can lighten to white and shift in hue. */
+interface LightMaterial {
+  readonly kind: "light";
+}
+
+export type BrushMaterial =
+  | FlatMaterial
+  | PigmentMaterial
+  | WashMaterial
+  | GlowMaterial
+  | LightMaterial;

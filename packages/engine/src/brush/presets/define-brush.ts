@@ -72,6 +72,6 @@ export function defineSpecks(
   return { ...DEFAULT_SPECKS, ...parameters };
 }
 
-export function definePigment(parameters: Partial<PigmentMaterial> = {}): PigmentMaterial {
+export function definePigment(parameters: Partial<PigmentMaterial>): PigmentMaterial {
   return { ...DEFAULT_PIGMENT, ...parameters };
 }

@@ -1,5 +1,5 @@
 import { createPressureCurve } from "../pressure-curve";
-import { defineBrush, definePigment } from "./define-brush";
+import { defineBrush } from "./define-brush";
 
 export const EFFECT_BRUSHES = [
   defineBrush({
@@ -26,7 +26,7 @@ export const EFFECT_BRUSHES = [
     scatter: 0.32,
     pressureCurve: createPressureCurve(0.2),
     tip: { shape: "star" },
-    material: definePigment(),
+    material: { kind: "light" },
   }),
   defineBrush({
     id: "bokeh",
@@ -40,6 +40,6 @@ export const EFFECT_BRUSHES = [
     scatter: 0.3,
     pressureCurve: createPressureCurve(0.15),
     tip: { shape: "lens" },
-    material: definePigment(),
+    material: { kind: "light" },
   }),
 ];

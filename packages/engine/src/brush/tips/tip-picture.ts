@@ -12,6 +12,7 @@ import { recordPicture } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { getRandomValue } from "../random";
 import type { BrushTip, ParticleTip } from "./brush-tip";
+import { encodeCoverage } from "./coverage-color";
 import { getNibOutline } from "./nib-outline";
 import { createParticle } from "./particles";
 
@@ -23,14 +24,6 @@ interface TipContext {
   readonly canvas: SkCanvas;
   readonly paint: SkPaint;
   readonly variant: number;
-}
-
-/**
- * A tip has no color of its own. Alpha is coverage, and the color channels tell the material how to
- * vary the stroke color: red lightens it, green darkens it and blue shifts its hue.
- */
-function encodeCoverage(alpha: number, tone = 0, hueShift = 0): SkColor {
-  return Float32Array.of(Math.max(tone, 0), Math.max(-tone, 0), hueShift, alpha);
 }
 
 function drawGradientDisc(
@@ -148,6 +141,7 @@ export function recordTipPicture(graphics: Graphics, tip: BrushTip, variant: num
   const { skia } = graphics;
   return recordPicture(graphics, TIP_BOUNDS, (canvas) => {
     const paint = skia.Paint();
+    paint.setColor(encodeCoverage(1));
     drawTip({ skia, canvas, paint, variant }, tip);
     paint.dispose();
   });
