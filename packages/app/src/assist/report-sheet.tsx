@@ -8,6 +8,7 @@ import {
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { BackendUnreachableError } from "../backend/send-request";
 import { Button } from "../components/ui/button";
@@ -15,6 +16,7 @@ import { Sheet } from "../components/ui/sheet";
 import { Text } from "../components/ui/text";
 import { TextField } from "../components/ui/text-field";
 import { showToast } from "../components/ui/toast";
+import { useIsLandscape } from "../components/ui/use-is-landscape";
 import { useServices } from "../services/services-context";
 import { sendReport } from "./assist-api";
 import { ChoiceGrid } from "./choice-grid";
@@ -34,6 +36,9 @@ function getErrorKey(error: Error) {
 export function ReportSheet({ jobId, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const { backend } = useServices();
+  // The keyboard leaves little room, so the content above the note is hidden while it is open.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const areReasonsHidden = useIsLandscape() && isKeyboardVisible;
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [note, setNote] = useState("");
   const submission = useMutation({
@@ -72,14 +77,16 @@ export function ReportSheet({ jobId, onClose }: ReportSheetProps) {
       footer={footer}
       onClose={closeSheet}
     >
-      <Text tone="muted">{t("assist.report.description")}</Text>
-      <ChoiceGrid
-        label={t("assist.report.reason")}
-        values={REPORT_REASONS}
-        selectedValue={reason}
-        getLabel={(value) => t(`assist.report.reasons.${value}`)}
-        onChange={setReason}
-      />
+      {!isKeyboardVisible && <Text tone="muted">{t("assist.report.description")}</Text>}
+      {!areReasonsHidden && (
+        <ChoiceGrid
+          label={t("assist.report.reason")}
+          values={REPORT_REASONS}
+          selectedValue={reason}
+          getLabel={(value) => t(`assist.report.reasons.${value}`)}
+          onChange={setReason}
+        />
+      )}
       <TextField
         multiline
         label={t("assist.report.note")}

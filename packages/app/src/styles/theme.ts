@@ -82,14 +82,21 @@ const metrics = {
   fontFamily: { regular: "PlusJakartaSans_400Regular", medium: "PlusJakartaSans_500Medium" },
   iconStrokeWidth: 1.5,
   opacity: { disabled: 0.5, pressed: 0.75 },
-  shadow: {
-    floating: "0 2px 12px rgba(0, 0, 0, 0.16)",
-    paper: "0 1px 3px rgba(0, 0, 0, 0.14)",
-    thumb: "0 1px 3px rgba(0, 0, 0, 0.3)",
-  },
+};
+
+const lightShadows = {
+  floating: "0 2px 12px rgba(0, 0, 0, 0.16)",
+  paper: "0 1px 3px rgba(0, 0, 0, 0.14)",
+  thumb: "0 1px 3px rgba(0, 0, 0, 0.3)",
+};
+
+const darkShadows = {
+  ...lightShadows,
+  /** A shadow alone does not separate a dark capsule from the gray around the canvas. */
+  floating: `0 0 0 1px rgba(255, 255, 255, 0.1), ${lightShadows.floating}`,
 };
 
 export const themes = {
-  light: { ...metrics, colors: lightColors },
-  dark: { ...metrics, colors: darkColors },
+  light: { ...metrics, colors: lightColors, shadow: lightShadows },
+  dark: { ...metrics, colors: darkColors, shadow: darkShadows },
 };

@@ -37,6 +37,9 @@ export function TextField({
         accessibilityHint={error ?? hint}
         placeholderTextColor={launchTheme.colors.mutedText}
         cursorColor={launchTheme.colors.accentIcon}
+        // Without these two, the keyboard of a multiline field has no key that closes it on iOS.
+        returnKeyType={inputProps.multiline ? "done" : undefined}
+        submitBehavior="blurAndSubmit"
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
