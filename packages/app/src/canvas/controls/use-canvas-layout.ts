@@ -72,5 +72,5 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     if (isLandscape) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
     else viewportInsets.bottom = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION) + MARGIN_PT;
   }
-  return { isWide, sideControlsEdge, controlInsets, viewportInsets };
+  return { isLandscape, isWide, sideControlsEdge, controlInsets, viewportInsets };
 }

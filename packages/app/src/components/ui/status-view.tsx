@@ -95,5 +95,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.pill,
     padding: theme.space.lg,
   },
-  texts: { gap: theme.space.xs, maxWidth: 320 },
+  texts: { gap: theme.space.xs, maxWidth: 440 },
 }));
