@@ -43,7 +43,7 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
 
   return (
     <Animated.ScrollView {...scrollHandlers} ref={scrollRef} alwaysBounceVertical={false}>
-      <View role="radiogroup" style={styles.grid}>
+      <View role="radiogroup" aria-label={t("layers.blendMode")} style={styles.grid}>
         {BLEND_MODES.map((blendMode) => (
           <View key={blendMode} style={styles.cell}>
             <ToggleChip
