@@ -1,8 +1,9 @@
 import { StorageFullError } from "@filbert/engine/storage/file-store";
-import { TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
+import { roundProgress, TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import { showMessage } from "../components/ui/dialog-requests";
 import { ProgressDialog } from "../components/ui/progress-dialog";
@@ -20,7 +21,8 @@ interface LongAction {
 
 interface Progress {
   readonly title: string;
-  readonly fraction: number;
+  /** A store, so that a report renders only the dialog. */
+  readonly fractionStore: StoreApi<number>;
   readonly controller: AbortController;
 }
 
@@ -36,17 +38,12 @@ export function useLongAction() {
     operation: (task: TaskOptions) => Promise<Result>,
   ): Promise<Result> {
     const controller = new AbortController();
-    let shownPercent: number | null = null;
-
-    // A task reports after every time slice, and each update renders the whole screen.
-    function onProgress(fraction: number): void {
-      const percent = Math.floor(fraction * 100);
-      if (percent !== shownPercent) setProgress({ title, fraction, controller });
-      shownPercent = percent;
-    }
-
-    onProgress(0);
-    return operation({ signal: controller.signal, onProgress }).finally(() => setProgress(null));
+    const fractionStore = createStore(() => 0);
+    setProgress({ title, fractionStore, controller });
+    return operation({
+      signal: controller.signal,
+      onProgress: (fraction) => fractionStore.setState(roundProgress(fraction)),
+    }).finally(() => setProgress(null));
   }
 
   const { mutate, isPending } = useMutation({
@@ -63,13 +60,12 @@ export function useLongAction() {
     if (!isPending) mutate(action);
   }
 
-  const progressDialog = progress && (
-    <ProgressDialog
-      isOpen
-      title={progress.title}
-      fraction={progress.fraction}
-      onCancel={() => progress.controller.abort()}
-    />
+  return { startAction, progressDialog: progress && <ActionProgress {...progress} /> };
+}
+
+function ActionProgress({ title, fractionStore, controller }: Progress) {
+  const fraction = useStore(fractionStore);
+  return (
+    <ProgressDialog isOpen title={title} fraction={fraction} onCancel={() => controller.abort()} />
   );
-  return { startAction, progressDialog };
 }

@@ -1,6 +1,6 @@
 import { MissingReferenceLayerError } from "@filbert/engine/fill/sampling";
 import { StorageFullError } from "@filbert/engine/storage/file-store";
-import { TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
+import { roundProgress, TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
 import { TaskQueue } from "@filbert/engine/tasks/task-queue";
 import { t } from "i18next";
 import { createStore } from "zustand";
@@ -39,7 +39,7 @@ export class TaskRunner {
           signal,
           onProgress: (fraction) => {
             if (performance.now() - startMs > PROGRESS_DELAY_MS)
-              this.progressStore.setState(fraction);
+              this.progressStore.setState(roundProgress(fraction));
           },
         });
       } catch (error) {

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
-import { setBackgroundScheduler, yieldToEventLoop } from "./task";
+import { processInSlices, setBackgroundScheduler, yieldToEventLoop } from "./task";
 
 describe("yielding while timers are stopped", () => {
   beforeEach(() => {
@@ -24,5 +24,38 @@ describe("yielding while timers are stopped", () => {
     setBackgroundScheduler(setImmediate);
 
     await expect(pendingYield).resolves.toBeUndefined();
+  });
+});
+
+describe("processInSlices", () => {
+  let nowMs = 0;
+
+  beforeEach(() => {
+    vi.spyOn(performance, "now").mockImplementation(() => nowMs);
+  });
+
+  afterEach(() => vi.restoreAllMocks());
+
+  it("yields during a chain of tasks that are each shorter than a time slice", async () => {
+    const timerCallback = vi.fn();
+    setTimeout(timerCallback, 0);
+
+    for (let taskIndex = 0; taskIndex < 3; taskIndex++) {
+      await processInSlices([10], (durationMs) => void (nowMs += durationMs));
+    }
+
+    expect(timerCallback).toHaveBeenCalled();
+  });
+
+  it("reports progress while its items wait for other threads", async () => {
+    const onProgress = vi.fn();
+
+    async function waitForItem(durationMs) {
+      await yieldToEventLoop();
+      nowMs += durationMs;
+    }
+    await processInSlices([20, 20], waitForItem, { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 });

@@ -21,10 +21,16 @@ export function throwIfCanceled({ signal }: TaskOptions): void {
   if (signal?.aborted) throw new TaskCanceledError();
 }
 
+/** Rounds down to whole percent, so that a progress bar does not render after every time slice. */
+export function roundProgress(fraction: number): number {
+  return Math.floor(fraction * 100) / 100;
+}
+
 type Scheduler = (callback: () => void) => void;
 
 const pendingYields = new Set<() => void>();
 let backgroundScheduler: Scheduler | null = null;
+let sliceDeadlineMs: number | null = null;
 
 /**
  * Makes tasks resume through `scheduler` rather than a timer, until it is set to null. Android
@@ -39,6 +45,7 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => {
     function resumeTask(): void {
       pendingYields.delete(resumeTask);
+      sliceDeadlineMs = null;
       resolve();
     }
 
@@ -56,14 +63,29 @@ export function getSubtaskOptions(options: TaskOptions, start: number, end: numb
   };
 }
 
+/**
+ * Returns the deadline of the current time slice, starting one if needed. Tasks share a slice until
+ * the event loop's next turn, so that a chain of short tasks also yields.
+ */
+function joinTimeSlice(): number {
+  if (sliceDeadlineMs === null) {
+    sliceDeadlineMs = performance.now() + TIME_SLICE_MS;
+    void yieldToEventLoop();
+  }
+  return sliceDeadlineMs;
+}
+
 /** Returns a function that throws when canceled and, once per time slice, reports and yields. */
 export function createCheckpoint(options: TaskOptions): (fraction: number) => Promise<void> {
-  let sliceStartMs = performance.now();
+  let lastReportMs = performance.now();
   return async (fraction) => {
-    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (performance.now() - lastReportMs >= TIME_SLICE_MS) {
+      lastReportMs = performance.now();
       options.onProgress?.(fraction);
+    }
+    if (performance.now() >= joinTimeSlice()) {
       await yieldToEventLoop();
-      sliceStartMs = performance.now();
+      joinTimeSlice();
     }
     throwIfCanceled(options);
   };
