@@ -1,6 +1,5 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { getActiveLayer } from "@filbert/engine/editor/editor-state";
-import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -85,9 +84,7 @@ function OpacitySlider({ editor }: Pick<LayerControlsProps, "editor">) {
         tooltipSide="none"
         onChange={(opacity) => {
           setDraggedOpacity(opacity);
-          editor.previewRevision(
-            updateLayer(editor.store.getState().revision, layer.id, { opacity }),
-          );
+          editor.previewOpacity(layer.id, opacity);
         }}
         onCommit={(opacity) => {
           setDraggedOpacity(null);

@@ -12,7 +12,7 @@ import type { TileSource } from "../tiles/tile-source";
 import { compositeLayers, createTileDrawables } from "./composite-layers";
 import { PartialComposite } from "./partial-composite";
 import { renderCompositeTile } from "./render-composite";
-import { splitLayers } from "./split-layers";
+import { type LayerSplit, splitLayers } from "./split-layers";
 
 /**
  * Caches what is below and above the layer being painted, so that the cost of a stroke does not
@@ -22,6 +22,7 @@ export class CachingCompositor {
   private readonly belowComposite: PartialComposite;
   private readonly aboveComposite: PartialComposite;
   private paintedLayerId: string | null = null;
+  private splitsByRevision = new WeakMap<Revision, LayerSplit>();
 
   constructor(
     private readonly tileCache: TileCache,
@@ -34,9 +35,8 @@ export class CachingCompositor {
   /** Returns a function that composites an uncommitted operation over the artwork's background. */
   createPaintDrawer(revision: Revision, operation: PaintOperation): TileSource["drawTile"] {
     const { graphics } = this.tileCache;
-    const { below, middleLayers, above } = splitLayers(revision, operation.layerId);
+    const { below, middleLayers, above } = this.getLayerSplit(revision, operation.layerId);
     const paintedSource = createPaintedSource(this.tileCache, revision, operation);
-    this.paintedLayerId = operation.layerId;
 
     return (canvas, tileIndex) => {
       const bounds = getTileRect(revision, tileIndex);
@@ -66,7 +66,7 @@ export class CachingCompositor {
   renderTile(revision: Revision, tileIndex: number): SkImage | null {
     const { tileCache, background } = this;
     const paintedLayer = revision.layers.find(({ id }) => id === this.paintedLayerId);
-    const below = paintedLayer && splitLayers(revision, paintedLayer.id).below;
+    const below = paintedLayer && this.getLayerSplit(revision, paintedLayer.id).below;
     const belowImage = below && this.belowComposite.findImage(below, tileIndex);
     if (!belowImage) return renderCompositeTile(tileCache, revision, { background, tileIndex });
 
@@ -85,5 +85,14 @@ export class CachingCompositor {
   dispose(): void {
     this.belowComposite.dispose();
     this.aboveComposite.dispose();
+  }
+
+  /** Memoized, because a partial composite compares every layer when its revision is a new object. */
+  private getLayerSplit(revision: Revision, layerId: string): LayerSplit {
+    if (layerId !== this.paintedLayerId) this.splitsByRevision = new WeakMap();
+    this.paintedLayerId = layerId;
+    const split = this.splitsByRevision.get(revision) ?? splitLayers(revision, layerId);
+    this.splitsByRevision.set(revision, split);
+    return split;
   }
 }

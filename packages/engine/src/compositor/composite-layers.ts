@@ -47,7 +47,7 @@ function getLayerStyle(layer: Layer): DrawStyle {
   return { blendMode: SKIA_BLEND_MODES[layer.blendMode], opacity: layer.opacity };
 }
 
-interface CompositeOptions {
+interface LayerStack {
   readonly layers: readonly Layer[];
   readonly bounds: Rect;
   /** Returns null when the layer has no pixels inside `bounds`. */
@@ -58,7 +58,7 @@ interface CompositeOptions {
 export function compositeLayers(
   graphics: Graphics,
   canvas: SkCanvas,
-  { layers, bounds, getDrawable }: CompositeOptions,
+  { layers, bounds, getDrawable }: LayerStack,
 ): void {
   function getVisibleDrawable(layer: Layer): Drawable | null {
     return layer.visible && layer.opacity > 0 ? getDrawable(layer) : null;
@@ -87,7 +87,7 @@ export function createTileDrawables(
   canvas: SkCanvas,
   size: Size,
   tileIndex: number,
-): CompositeOptions["getDrawable"] {
+): LayerStack["getDrawable"] {
   const origin = getTileRect(size, tileIndex);
   return (layer) => {
     const tile = layer.bitmap.get(tileIndex);

@@ -1,8 +1,8 @@
 import type { SkCanvas, SkPicture } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Background } from "../artwork/artwork";
-import { isolateLayer, type Layer, type Revision } from "../artwork/revision";
-import { reduceImage } from "../graphics/downscale";
+import { getLayer, isolateLayer, type Layer, type Revision } from "../artwork/revision";
+import { getReductionFactor, reduceImage } from "../graphics/downscale";
 import {
   clipCanvas,
   type Drawable,
@@ -18,9 +18,25 @@ import { compositeLayers } from "./composite-layers";
 import { hasVisibleTile, renderCompositeTile } from "./render-composite";
 import { splitLayers } from "./split-layers";
 import { TileImages } from "./tile-images";
+import { sortByResidency } from "./tile-order";
 
 /** The share of the tile budget that the planes may take before their resolution is halved. */
 const MAX_BUDGET_FRACTION = 1 / 3;
+
+/** Planes follow a zoomed-out view only this far, since it can be zoomed in during the preview. */
+const MIN_SCREEN_SCALE = 1 / 2;
+
+/** What changes during a preview. */
+export interface PreviewTarget {
+  readonly layerId: string;
+  readonly property: "content" | "opacity";
+}
+
+interface LayerPreviewOptions extends PreviewTarget {
+  readonly background: Background;
+  /** In device pixels per artwork pixel. */
+  readonly viewScale: number;
+}
 
 /** Layers that are composited in advance into one set of images. */
 interface Plane {
@@ -29,47 +45,62 @@ interface Plane {
 }
 
 /**
- * Shows a revision with one layer's content replaced by recorded drawing commands. Nothing is
- * rasterized when that content changes: the GPU blends it with the planes at screen resolution.
+ * Shows a revision while one layer's content or opacity changes. Nothing is rasterized at a change:
+ * the GPU blends the layer with the planes at screen resolution.
  */
 export class LayerPreview {
+  /** The positions that can change, and the only ones that the planes cover. */
+  readonly tileIndexes: ReadonlySet<number>;
   private readonly belowPlane: Plane;
   private readonly abovePlane: Plane;
-  private readonly middleLayers: readonly Layer[];
-  private readonly middlePlanes = new Map<Layer, Plane>();
+  private readonly planesByLayerId = new Map<string, Plane>();
   private readonly planeImages = new Map<Plane, TileImages>();
   private readonly pendingTiles: { readonly plane: Plane; readonly tileIndex: number }[];
   private readonly reductionFactor: number;
+  private middleLayers: readonly Layer[];
   private content: SkPicture | null = null;
 
   constructor(
     private readonly tileCache: TileCache,
     private readonly revision: Revision,
-    private readonly background: Background,
-    readonly layerId: string,
+    private readonly options: LayerPreviewOptions,
   ) {
+    const { layerId, property, background, viewScale } = options;
+    const isContentPreview = property === "content";
     const { below, middleLayers, above } = splitLayers(revision, layerId);
     this.belowPlane = { revision: below, background };
     this.abovePlane = { revision: above, background: "transparent" };
     this.middleLayers = middleLayers;
-    for (const layer of middleLayers.filter(({ id, visible }) => visible && id !== layerId)) {
-      const layerRevision = isolateLayer(revision, layer.id);
-      this.middlePlanes.set(layer, { revision: layerRevision, background: "transparent" });
+    for (const { id, visible } of middleLayers) {
+      if (!visible || (isContentPreview && id === layerId)) continue;
+      this.planesByLayerId.set(id, {
+        revision: isolateLayer(revision, id),
+        background: "transparent",
+      });
     }
 
-    const planes = [this.belowPlane, this.abovePlane, ...this.middlePlanes.values()];
-    this.pendingTiles = planes.flatMap((plane) =>
-      getAllTileIndexes(revision)
-        .filter((tileIndex) => hasVisibleTile(plane.revision, tileIndex))
-        .map((tileIndex) => ({ plane, tileIndex })),
+    const tileIndexes = isContentPreview
+      ? getAllTileIndexes(revision)
+      : [...getLayer(revision, layerId).bitmap.keys()];
+    this.tileIndexes = new Set(tileIndexes);
+    const planes = [this.belowPlane, this.abovePlane, ...this.planesByLayerId.values()];
+    this.pendingTiles = sortByResidency(tileCache, revision, tileIndexes).flatMap((tileIndex) =>
+      planes
+        .filter((plane) => hasVisibleTile(plane.revision, tileIndex))
+        .map((plane) => ({ plane, tileIndex })),
     );
     const maxByteCount = tileCache.budgetBytes * MAX_BUDGET_FRACTION;
-    const excessRatio = Math.max(1, (this.pendingTiles.length * TILE_BYTE_COUNT) / maxByteCount);
-    this.reductionFactor = 2 ** Math.ceil(Math.log2(Math.sqrt(excessRatio)));
+    const budgetScale = Math.sqrt(maxByteCount / (this.pendingTiles.length * TILE_BYTE_COUNT));
+    const screenScale = Math.max(viewScale, MIN_SCREEN_SCALE);
+    this.reductionFactor = getReductionFactor(Math.min(1, budgetScale, screenScale));
   }
 
   get isReady(): boolean {
     return this.pendingTiles.length === 0;
+  }
+
+  hasTarget({ layerId, property }: PreviewTarget): boolean {
+    return layerId === this.options.layerId && property === this.options.property;
   }
 
   setContent(draw: DrawCallback): void {
@@ -78,11 +109,17 @@ export class LayerPreview {
     this.content = content;
   }
 
+  setOpacity(opacity: number): void {
+    this.middleLayers = this.middleLayers.map((layer) =>
+      layer.id === this.options.layerId ? { ...layer, opacity } : layer,
+    );
+  }
+
   /** Composites plane tiles until none is left or `performance.now()` passes `deadlineMs`. */
   renderPlanes(deadlineMs: number): void {
     const { tileCache, reductionFactor } = this;
     do {
-      const pendingTile = this.pendingTiles.pop();
+      const pendingTile = this.pendingTiles.shift();
       if (pendingTile === undefined) return;
       const { plane, tileIndex } = pendingTile;
       catchTileReadError(() => {
@@ -93,20 +130,21 @@ export class LayerPreview {
     } while (performance.now() < deadlineMs);
   }
 
+  /** Draws only the background outside `tileIndexes`. */
   drawComposite(canvas: SkCanvas, isSmooth: boolean): void {
     const { graphics } = this.tileCache;
     const bounds = getCanvasRect(this.revision);
     clipCanvas(canvas, bounds);
     // The group keeps blend modes from mixing with the checkerboard under the artwork.
     drawGroup(graphics, canvas, { bounds }, () => {
-      canvas.drawColor(graphics.skia.Color(this.background));
-      this.getPlaneImages(this.belowPlane).drawImages(canvas, this.revision, isSmooth);
+      canvas.drawColor(graphics.skia.Color(this.options.background));
+      this.getPlaneImages(this.belowPlane).drawImages(canvas, this.revision, { isSmooth });
       compositeLayers(graphics, canvas, {
         layers: this.middleLayers,
         bounds,
         getDrawable: (layer) => this.getDrawable(canvas, layer, isSmooth),
       });
-      this.getPlaneImages(this.abovePlane).drawImages(canvas, this.revision, isSmooth);
+      this.getPlaneImages(this.abovePlane).drawImages(canvas, this.revision, { isSmooth });
     });
   }
 
@@ -116,11 +154,11 @@ export class LayerPreview {
   }
 
   private getDrawable(canvas: SkCanvas, layer: Layer, isSmooth: boolean): Drawable {
-    const plane = this.middlePlanes.get(layer);
+    const plane = this.planesByLayerId.get(layer.id);
     const bounds = getCanvasRect(this.revision);
     return (style) => {
       drawGroup(this.tileCache.graphics, canvas, { ...style, bounds }, () => {
-        if (plane) this.getPlaneImages(plane).drawImages(canvas, this.revision, isSmooth);
+        if (plane) this.getPlaneImages(plane).drawImages(canvas, this.revision, { isSmooth });
         else if (this.content) canvas.drawPicture(this.content);
       });
     };

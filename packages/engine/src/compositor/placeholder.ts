@@ -16,9 +16,9 @@ export class Placeholder {
 
   constructor(private readonly graphics: Graphics) {}
 
-  setContent(size: Size, tileIndexes: ReadonlySet<number>, draw: DrawCallback): void {
+  setContent(size: Size, tileIndexes: readonly number[], draw: DrawCallback): void {
     this.clearContent();
-    if (tileIndexes.size === 0) return;
+    if (tileIndexes.length === 0) return;
     this.picture = recordPicture(this.graphics, getCanvasRect(size), draw);
     this.tileIndexes = new Set(tileIndexes);
   }

@@ -3,8 +3,13 @@ import { describe, expect, it, vi } from "vitest";
 
 import { getImageSize, readImagePixels } from "../graphics/images";
 import { TaskCanceledError } from "../tasks/task";
-import { paintRect } from "../testing/paint-rect";
-import { getAlphaChannel, getMaxDifference, readCompositePixels } from "../testing/pixels";
+import { createRectOperation, paintRect } from "../testing/paint-rect";
+import {
+  getAlphaChannel,
+  getMaxDifference,
+  readCompositePixels,
+  readScreenPixels,
+} from "../testing/pixels";
 import { createTestEditor } from "../testing/test-editor";
 import { paintSoftDisc, paintStripes } from "../testing/test-layers";
 import { renderComposite, ScaledComposite } from "./scaled-composite";
@@ -76,20 +81,21 @@ describe("renderComposite", () => {
 describe("ScaledComposite", () => {
   async function renderThenEdit() {
     const editor = await createTestEditor(graphics, ODD_RECT);
-    const options = { background: "transparent", maxSide: 100 };
+    const options = { background: "transparent", maxSide: 500 };
     const composite = new ScaledComposite(editor.tileCache, options);
     paintRect(editor, ODD_RECT, "red");
-    await composite.render(editor.store.getState().revision);
-    paintRect(editor, { x: 300, y: 10, width: 50, height: 50 }, "white", { mode: "erase" });
+    await composite.renderImage(editor.store.getState().revision);
+    paintRect(editor, { x: 512, y: 10, width: 50, height: 50 }, "white", { mode: "erase" });
+    await editor.flush();
     return { editor, composite, revision: editor.store.getState().revision };
   }
 
   it("renders a later revision as a new composite would", async () => {
     const { editor, composite, revision } = await renderThenEdit();
 
-    const pixels = readImagePixels(graphics, await composite.render(revision));
+    const pixels = readImagePixels(graphics, await composite.renderImage(revision));
 
-    const expectedPixels = readImagePixels(graphics, await renderArtwork(editor, { maxSide: 100 }));
+    const expectedPixels = readImagePixels(graphics, await renderArtwork(editor, { maxSide: 500 }));
     expect(getMaxDifference(pixels, expectedPixels)).toBe(0);
   });
 
@@ -97,8 +103,65 @@ describe("ScaledComposite", () => {
     const { editor, composite, revision } = await renderThenEdit();
     const getImage = vi.spyOn(editor.tileCache, "getImage");
 
-    await composite.render(revision);
+    await composite.renderImage(revision);
 
     expect(getImage).toHaveBeenCalledTimes(1);
+  });
+
+  it("resamples nothing when the revision is unchanged", async () => {
+    const { composite, revision } = await renderThenEdit();
+    const image = await composite.renderImage(revision);
+    const makeShader = vi.spyOn(Object.getPrototypeOf(image), "makeShaderOptions");
+
+    await composite.renderImage(revision);
+
+    expect(makeShader).not.toHaveBeenCalled();
+  });
+});
+
+describe("with the screen as its cache", () => {
+  async function createShownEditor(background = "transparent") {
+    const editor = await createTestEditor(graphics, { ...ODD_RECT, background });
+    paintRect(editor, ODD_RECT, "rgba(255, 0, 0, 0.4)");
+    readScreenPixels(editor);
+    await editor.flush();
+    return editor;
+  }
+
+  async function readAlphaValues(editor) {
+    const image = await renderArtwork(editor, { cache: editor.screen });
+    return [...new Set(getAlphaChannel(readImagePixels(graphics, image)))];
+  }
+
+  it("reads no layer's tile", async () => {
+    const editor = await createShownEditor();
+    const getImage = vi.spyOn(editor.tileCache, "getImage");
+
+    await renderArtwork(editor, { cache: editor.screen });
+
+    expect(getImage).not.toHaveBeenCalled();
+  });
+
+  it("includes an edit that the screen does not show yet", async () => {
+    const editor = await createShownEditor();
+
+    paintRect(editor, ODD_RECT, "blue");
+
+    expect(await readAlphaValues(editor)).toEqual([255]);
+  });
+
+  it("leaves out an uncommitted stroke", async () => {
+    const editor = await createShownEditor();
+
+    editor.previewPaint(createRectOperation(editor, ODD_RECT, "blue"), ODD_RECT);
+    readScreenPixels(editor);
+
+    expect(await readAlphaValues(editor)).toEqual([102]);
+  });
+
+  it("leaves out the screen's background", async () => {
+    const editor = await createShownEditor("white");
+
+    expect(await readAlphaValues(editor)).toEqual([102]);
   });
 });

@@ -17,12 +17,15 @@ import {
   createSoftDiscOperation,
   paintSoftDisc,
   paintStripes,
+  updateActiveLayer,
 } from "../testing/test-layers";
 import { drawBitmap } from "../tiles/draw-bitmap";
+import { TILE_BYTE_COUNT } from "../tiles/tile";
 
 const graphics = await loadGraphics();
 
 const CANVAS_RECT = { x: 0, y: 0, width: 512, height: 512 };
+const LAYER_IDS = ["wash", "base", "shading", "ink"];
 const STRIP_RECT = { x: 0, y: 0, width: 320, height: 64 };
 
 /** A view that is centered on the corner where four tiles meet. */
@@ -39,10 +42,10 @@ function createCenteredView({ viewScale, degrees = 0, side = 32 }) {
   };
 }
 
-/** Makes each time slice end after one tile. */
-function shortenTimeSlices() {
-  let nowMs = 0;
-  vi.spyOn(performance, "now").mockImplementation(() => (nowMs += 100));
+/** Makes each time slice end after one tile: each reading advances the clock by `clockStepMs`. */
+function shortenTimeSlices(clockStepMs = 100) {
+  let nowMs = performance.now();
+  vi.spyOn(performance, "now").mockImplementation(() => (nowMs += clockStepMs));
 }
 
 async function createLayeredEditor() {
@@ -109,6 +112,21 @@ describe("refresh", () => {
     expect(getImage).toHaveBeenCalledTimes(1);
   });
 
+  it("reads only the evicted tile when the cache is full", async () => {
+    const editor = await createTestEditor(graphics);
+    paintRect(editor, CANVAS_RECT, "red");
+    await editor.flush();
+    readScreenPixels(editor);
+    const { tileCache, host } = editor;
+    tileCache.reserveBytes(tileCache.budgetBytes - tileCache.byteCount + TILE_BYTE_COUNT);
+    const readFileSync = vi.spyOn(host.fileStore, "readFileSync");
+
+    updateActiveLayer(editor, { opacity: 0.5 });
+    readScreenPixels(editor);
+
+    expect(readFileSync).toHaveBeenCalledTimes(1);
+  });
+
   it("asks for another frame while tiles are pending", async () => {
     const editor = await createTestEditor(graphics);
     paintRect(editor, CANVAS_RECT, "red");
@@ -135,22 +153,23 @@ describe("refresh", () => {
 });
 
 describe("previews", () => {
-  const layerIds = ["wash", "base", "shading", "ink"];
+  it.each(LAYER_IDS)(
+    "a stroke on the %s layer looks as it does once committed",
+    async (layerId) => {
+      const editor = await createLayeredEditor();
+      const disc = { x: 250, y: 30, radius: 25 };
+      const operation = createSoftDiscOperation(editor, disc, "red", { layerId });
+      readScreenPixels(editor);
 
-  it.each(layerIds)("a stroke on the %s layer looks as it does once committed", async (layerId) => {
-    const editor = await createLayeredEditor();
-    const disc = { x: 250, y: 30, radius: 25 };
-    const operation = createSoftDiscOperation(editor, disc, "red", { layerId });
-    readScreenPixels(editor);
+      editor.previewPaint(operation, { x: 225, y: 5, width: 50, height: 50 });
+      const previewPixels = readScreenPixels(editor);
+      editor.commitStroke(operation);
 
-    editor.previewPaint(operation, { x: 225, y: 5, width: 50, height: 50 });
-    const previewPixels = readScreenPixels(editor);
-    editor.commitStroke(operation);
+      expect(getMaxDifference(previewPixels, readCompositePixels(editor))).toBeLessThanOrEqual(2);
+    },
+  );
 
-    expect(getMaxDifference(previewPixels, readCompositePixels(editor))).toBeLessThanOrEqual(2);
-  });
-
-  it.each(layerIds)("the %s layer drawn live composites as its own pixels do", async (layerId) => {
+  it.each(LAYER_IDS)("the %s layer drawn live composites as its own pixels do", async (layerId) => {
     const editor = await createLayeredEditor();
     const { revision } = editor.store.getState();
     const { bitmap } = getLayer(revision, layerId);
@@ -201,15 +220,91 @@ describe("previews", () => {
 
     expect(getMaxDifference(pixels, readCompositePixels(editor))).toBe(0);
   });
+});
 
-  it("a previewed revision is shown without being committed", async () => {
+describe("opacity preview", () => {
+  it.each(LAYER_IDS)("of the %s layer looks as it does once committed", async (layerId) => {
+    const editor = await createLayeredEditor();
+
+    editor.previewOpacity(layerId, 0.3);
+    const previewPixels = readScreenPixels(editor);
+    editor.commit(updateLayer(editor.store.getState().revision, layerId, { opacity: 0.3 }));
+
+    expect(getMaxDifference(previewPixels, readCompositePixels(editor))).toBeLessThanOrEqual(2);
+  });
+
+  it("leaves the positions outside the layer as they are", async () => {
     const editor = await createTestEditor(graphics, STRIP_RECT);
-    paintRect(editor, STRIP_RECT, "red");
-    const { revision, activeLayerId } = editor.store.getState();
+    paintRect(editor, STRIP_RECT, "rgba(255, 0, 0, 0.4)");
+    addLayer(editor, "top");
+    paintRect(editor, { x: 0, y: 0, width: 10, height: 10 }, "blue");
 
-    editor.previewRevision(updateLayer(revision, activeLayerId, { opacity: 0.2 }));
+    editor.previewOpacity("top", 0);
 
-    expect(new Set(getAlphaChannel(readScreenPixels(editor)))).toEqual(new Set([51]));
-    expect(editor.store.getState().revision).toBe(revision);
+    expect(new Set(getAlphaChannel(readScreenPixels(editor)))).toEqual(new Set([102]));
+  });
+
+  it("reads no tile after its first value", async () => {
+    const editor = await createLayeredEditor();
+    editor.previewOpacity("base", 0.3);
+    readScreenPixels(editor);
+    const getImage = vi.spyOn(editor.tileCache, "getImage");
+
+    editor.previewOpacity("base", 0.6);
+    readScreenPixels(editor);
+
+    expect(getImage).not.toHaveBeenCalled();
+  });
+});
+
+describe("recordNextFrame", () => {
+  async function createShownEditor() {
+    const editor = await createTestEditor(graphics);
+    editor.screen.recordNextFrame(1);
+    return editor;
+  }
+
+  /** Returns whether each frame had a picture, until no compositing is pending. */
+  function recordFrames({ screen }) {
+    const frames = [];
+    while (!screen.isCurrent) frames.push(screen.recordNextFrame(1) !== null);
+    return frames;
+  }
+
+  it("shows a change only when all of its tiles are composited", async () => {
+    const editor = await createShownEditor();
+    paintRect(editor, CANVAS_RECT, "red");
+    shortenTimeSlices(20);
+
+    expect(recordFrames(editor)).toEqual([false, false, false, true]);
+  });
+
+  it("shows a slow change in parts", async () => {
+    const editor = await createShownEditor();
+    paintRect(editor, CANVAS_RECT, "red");
+    shortenTimeSlices(1000);
+
+    expect(recordFrames(editor)).toEqual([true, true, true, true]);
+  });
+
+  it("does not delay a stroke while other tiles are pending", async () => {
+    const editor = await createShownEditor();
+    const dabRect = { x: 0, y: 0, width: 10, height: 10 };
+    paintRect(editor, CANVAS_RECT, "red");
+    shortenTimeSlices(20);
+
+    editor.previewPaint(createRectOperation(editor, dabRect, "blue"), dabRect);
+
+    expect(recordFrames(editor)).not.toContain(false);
+  });
+
+  it("does not delay the thumbnail of an artwork that was just opened", async () => {
+    const editor = await createTestEditor(graphics);
+    paintRect(editor, CANVAS_RECT, "red");
+    shortenTimeSlices(20);
+
+    const reopened = await reopenEditor(editor);
+
+    expect(recordFrames(reopened)).toEqual([true, false, false, true]);
   });
 });

@@ -2,60 +2,41 @@ import type { SkImage, SkPicture } from "@shopify/react-native-skia/lib/module/s
 
 import type { Background } from "../artwork/artwork";
 import type { Revision } from "../artwork/revision";
-import {
-  areSizesEqual,
-  intersectRects,
-  type Rect,
-  roundRectOut,
-  unionRects,
-} from "../geometry/rect";
-import { clipCanvas, copyImage, type DrawCallback, recordPicture } from "../graphics/drawing";
-import { renderImage } from "../graphics/images";
+import { areSizesEqual, type Rect } from "../geometry/rect";
+import { type DrawCallback, recordPicture } from "../graphics/drawing";
 import type { PaintOperation } from "../paint/paint-operation";
 import { TIME_SLICE_MS } from "../tasks/task";
 import type { TileCache } from "../tiles/tile-cache";
-import { getCanvasRect, getClippedTileRect, getTileIndexes } from "../tiles/tile-grid";
-import { catchTileReadError } from "../tiles/tile-read-error";
-import type { TileSource } from "../tiles/tile-source";
-import { LayerPreview } from "./layer-preview";
-import { CachingCompositor } from "./caching-compositor";
-import { Placeholder } from "./placeholder";
-import { getChangedTileIndexes } from "./revision-diff";
-import { TileImages } from "./tile-images";
+import { getCanvasRect } from "../tiles/tile-grid";
+import { LayerPreview, type PreviewTarget } from "./layer-preview";
+import type { CompositeCache } from "./render-composite";
+import { ScreenTiles } from "./screen-tiles";
 
 /** From this many device pixels per artwork pixel, pixels are drawn as sharp squares. */
 export const NEAREST_SAMPLING_MIN_SCALE = 4;
 
-/** A stroke that is shown in part looks torn, so its frames may take longer than a time slice. */
-const PAINT_TIME_SLICE_MS = 50;
+/** A change that takes longer than this to composite is shown in parts, at this interval. */
+const MAX_FRAME_DELAY_MS = 500;
 
 /**
- * The composite that the canvas shows, as one image per tile position. Changes only mark positions
- * and notify; `recordPicture` does the compositing, one time slice per frame.
+ * The picture that the canvas shows. A change only marks positions and notifies, and each recording
+ * then composites for one time slice.
  */
-export class ScreenComposite {
+export class ScreenComposite implements CompositeCache {
   private readonly listeners = new Set<() => void>();
-  private readonly images: TileImages;
-  private readonly placeholder: Placeholder;
-  private readonly compositor: CachingCompositor;
-  private readonly staleTileIndexes = new Set<number>();
-  private readonly dirtyPaintRects = new Map<number, Rect>();
-  /** Positions that show a stroke preview or lack an unreadable tile, until the next revision. */
-  private readonly provisionalTileIndexes = new Set<number>();
-  private revision: Revision;
-  private operation: PaintOperation | null = null;
+  private readonly tiles: ScreenTiles;
   private layerPreview: LayerPreview | null = null;
+  /** When an incomplete picture is shown anyway. Null while no frame is being skipped. */
+  private frameDeadlineMs: number | null = null;
+  private viewScale = 1;
 
   constructor(
     private readonly tileCache: TileCache,
-    revision: Revision,
+    private revision: Revision,
     private readonly background: Background,
   ) {
-    this.images = new TileImages(tileCache);
-    this.placeholder = new Placeholder(tileCache.graphics);
-    this.compositor = new CachingCompositor(tileCache, background);
-    this.revision = { ...revision, layers: [] };
-    this.showRevision(revision);
+    this.tiles = new ScreenTiles(tileCache, background);
+    this.tiles.setRevision(revision);
   }
 
   /** `listener` is called when a new picture is due. It must not record one synchronously. */
@@ -64,153 +45,120 @@ export class ScreenComposite {
     return () => this.listeners.delete(listener);
   }
 
-  /** Whether the last recorded picture was final. */
+  /** Whether no compositing is pending. */
   get isCurrent(): boolean {
-    if (this.layerPreview !== null) return this.layerPreview.isReady;
-    return this.staleTileIndexes.size === 0 && this.dirtyPaintRects.size === 0;
+    return this.tiles.isCurrent && (this.layerPreview?.isReady ?? true);
   }
 
   /**
-   * Returns the composite in artwork coordinates, for the caller to dispose. `viewScale` is in
-   * device pixels per artwork pixel. Positions where no layer has a tile are not drawn.
+   * Returns the composite so far, in artwork coordinates, for the caller to dispose. `viewScale` is
+   * in device pixels per artwork pixel. Positions where no layer has a tile are not drawn.
    */
   recordPicture(viewScale: number): SkPicture {
-    if (this.layerPreview === null) this.renderTiles();
-    else this.layerPreview.renderPlanes(performance.now() + TIME_SLICE_MS);
-    if (!this.isCurrent) this.notifyListeners();
-
-    const isSmooth = viewScale < NEAREST_SAMPLING_MIN_SCALE;
-    return recordPicture(this.tileCache.graphics, getCanvasRect(this.revision), (canvas) => {
-      if (this.layerPreview?.isReady) {
-        this.layerPreview.drawComposite(canvas, isSmooth);
-      } else {
-        this.placeholder.drawTiles(canvas, this.revision);
-        this.images.drawImages(canvas, this.revision, isSmooth);
-      }
-    });
+    this.renderSlice();
+    return this.recordImages(viewScale);
   }
 
-  /** Shows what `draw` draws in place of the stale positions, until each is composited. */
+  /** Like `recordPicture`, but returns null until a change can be shown all at once. */
+  recordNextFrame(viewScale: number): SkPicture | null {
+    this.viewScale = viewScale;
+    this.renderSlice();
+    if (!this.isCurrent && this.tiles.paintSource === null) {
+      this.frameDeadlineMs ??= performance.now() + MAX_FRAME_DELAY_MS;
+      if (performance.now() < this.frameDeadlineMs) return null;
+    }
+    this.frameDeadlineMs = null;
+    return this.recordImages(viewScale);
+  }
+
+  findImage(revision: Revision, background: Background, tileIndex: number): SkImage | null {
+    return background === this.background ? this.tiles.findImage(revision, tileIndex) : null;
+  }
+
+  /** Shows what `draw` draws in place of the pending positions, until each is composited. */
   showPlaceholder(draw: DrawCallback): void {
-    this.placeholder.setContent(this.revision, this.staleTileIndexes, draw);
-    for (const tileIndex of this.staleTileIndexes) this.images.setImage(tileIndex, null);
+    this.tiles.setPlaceholder(draw);
+    this.frameDeadlineMs = performance.now();
   }
 
   /** Shows `revision` and ends any preview. */
   showRevision(revision: Revision): void {
-    this.endPaintPreview();
-    if (!areSizesEqual(this.revision, revision)) this.discardImages();
-    const changedIndexes = getChangedTileIndexes(this.revision, revision);
-    for (const tileIndex of changedIndexes) this.staleTileIndexes.add(tileIndex);
+    const shownPreview = this.getShownPreview();
+    // The previous picture cannot stay on a canvas of another size.
+    if (!areSizesEqual(this.revision, revision)) this.frameDeadlineMs = performance.now();
     this.revision = revision;
-    this.endLayerPreview();
+    this.tiles.setRevision(revision);
+    // The tiles predate the preview, so a committed edit would flash back to them.
+    if (shownPreview !== null) {
+      this.tiles.setPlaceholder(
+        (canvas) => shownPreview.drawComposite(canvas, true),
+        shownPreview.tileIndexes,
+      );
+    }
+    this.disposeLayerPreview();
     this.notifyListeners();
   }
 
   showPaint(revision: Revision, operation: PaintOperation, dirtyRect: Rect): void {
-    if (revision !== this.revision || operation.source !== this.operation?.source) {
+    if (revision !== this.revision || operation.source !== this.tiles.paintSource) {
       this.showRevision(revision);
     }
-    this.operation = operation;
-    const pixelRect = roundRectOut(dirtyRect);
-    for (const tileIndex of getTileIndexes(revision, pixelRect)) {
-      const rect = intersectRects(pixelRect, getClippedTileRect(revision, tileIndex));
-      if (rect === null) continue;
-      const previousRect = this.dirtyPaintRects.get(tileIndex) ?? rect;
-      this.dirtyPaintRects.set(tileIndex, unionRects(previousRect, rect));
-      this.provisionalTileIndexes.add(tileIndex);
-    }
+    this.tiles.setPaint(operation, dirtyRect);
     this.notifyListeners();
   }
 
   showLayerContent(revision: Revision, layerId: string, draw: DrawCallback): void {
-    if (revision !== this.revision || layerId !== this.layerPreview?.layerId) {
-      this.showRevision(revision);
-    }
-    this.layerPreview ??= new LayerPreview(this.tileCache, revision, this.background, layerId);
-    this.layerPreview.setContent(draw);
+    this.getLayerPreview(revision, { layerId, property: "content" }).setContent(draw);
+    this.notifyListeners();
+  }
+
+  showLayerOpacity(revision: Revision, layerId: string, opacity: number): void {
+    this.getLayerPreview(revision, { layerId, property: "opacity" }).setOpacity(opacity);
     this.notifyListeners();
   }
 
   dispose(): void {
-    this.endPaintPreview();
-    this.endLayerPreview();
-    this.discardImages();
-    this.compositor.dispose();
+    this.disposeLayerPreview();
+    this.tiles.dispose();
   }
 
   private notifyListeners(): void {
     for (const listener of this.listeners) listener();
   }
 
-  private discardImages(): void {
-    this.images.deleteImages();
-    this.placeholder.clearContent();
-    this.staleTileIndexes.clear();
-    this.revision = { ...this.revision, layers: [] };
-  }
-
-  private endPaintPreview(): void {
-    for (const tileIndex of this.provisionalTileIndexes) this.staleTileIndexes.add(tileIndex);
-    this.provisionalTileIndexes.clear();
-    this.dirtyPaintRects.clear();
-    this.operation = null;
-  }
-
-  private endLayerPreview(): void {
-    const { layerPreview } = this;
-    this.layerPreview = null;
-    // The images predate the preview, so a committed edit would flash back to them.
-    if (layerPreview?.isReady) {
-      this.showPlaceholder((canvas) => layerPreview.drawComposite(canvas, true));
-    }
-    layerPreview?.dispose();
-  }
-
-  private renderTiles(): void {
-    const startMs = performance.now();
-    if (this.operation !== null) {
-      const drawTile = this.compositor.createPaintDrawer(this.revision, this.operation);
-      for (const [tileIndex, dirtyRect] of this.dirtyPaintRects) {
-        this.updateImage(tileIndex, () => this.renderPaintedTile(tileIndex, dirtyRect, drawTile));
-        if (performance.now() - startMs > PAINT_TIME_SLICE_MS) return;
-      }
-    }
-    for (const tileIndex of this.staleTileIndexes) {
-      this.updateImage(tileIndex, () => this.compositor.renderTile(this.revision, tileIndex));
-      if (performance.now() - startMs > TIME_SLICE_MS) return;
-    }
-  }
-
-  private renderPaintedTile(
-    tileIndex: number,
-    dirtyRect: Rect,
-    drawTile: TileSource["drawTile"],
-  ): SkImage {
-    const { graphics } = this.tileCache;
-    const tileRect = getClippedTileRect(this.revision, tileIndex);
-    const backgroundColor = graphics.skia.Color(this.background);
-    const previousImage = this.images.getImage(tileIndex);
-    return renderImage(graphics, tileRect, (canvas) => {
-      if (previousImage === null) canvas.clear(backgroundColor);
-      else copyImage(graphics, canvas, previousImage);
-      canvas.translate(-tileRect.x, -tileRect.y);
-      clipCanvas(canvas, this.staleTileIndexes.has(tileIndex) ? tileRect : dirtyRect);
-      canvas.clear(backgroundColor);
-      drawTile(canvas, tileIndex);
+  private getLayerPreview(revision: Revision, target: PreviewTarget): LayerPreview {
+    if (revision !== this.revision || !this.layerPreview?.hasTarget(target))
+      this.showRevision(revision);
+    const { tileCache, background, viewScale } = this;
+    this.layerPreview ??= new LayerPreview(tileCache, revision, {
+      ...target,
+      background,
+      viewScale,
     });
+    return this.layerPreview;
   }
 
-  private updateImage(tileIndex: number, renderTile: () => SkImage | null): void {
-    catchTileReadError(
-      () => this.images.setImage(tileIndex, renderTile()),
-      () => {
-        this.images.setImage(tileIndex, null);
-        this.provisionalTileIndexes.add(tileIndex);
-      },
-    );
-    this.staleTileIndexes.delete(tileIndex);
-    this.dirtyPaintRects.delete(tileIndex);
-    this.placeholder.deleteTile(tileIndex);
+  private getShownPreview(): LayerPreview | null {
+    return this.isCurrent ? this.layerPreview : null;
+  }
+
+  private disposeLayerPreview(): void {
+    this.layerPreview?.dispose();
+    this.layerPreview = null;
+  }
+
+  private renderSlice(): void {
+    if (this.tiles.isCurrent) this.layerPreview?.renderPlanes(performance.now() + TIME_SLICE_MS);
+    else this.tiles.renderTiles();
+    if (!this.isCurrent) this.notifyListeners();
+  }
+
+  private recordImages(viewScale: number): SkPicture {
+    const isSmooth = viewScale < NEAREST_SAMPLING_MIN_SCALE;
+    const preview = this.getShownPreview();
+    return recordPicture(this.tileCache.graphics, getCanvasRect(this.revision), (canvas) => {
+      preview?.drawComposite(canvas, isSmooth);
+      this.tiles.drawTiles(canvas, { isSmooth, excludedIndexes: preview?.tileIndexes });
+    });
   }
 }

@@ -1,7 +1,7 @@
 import { getClippingBase, type Layer, type Revision } from "../artwork/revision";
 import { getLayerIndex } from "../layers/layer-commands";
 
-interface LayerSplit {
+export interface LayerSplit {
   /** The layers under the edited layer's clipping group. */
   readonly below: Revision;
   /** That group, and the layers above it up to the last group that is not Normal. */

@@ -6,6 +6,11 @@ import { TILE_BYTE_COUNT } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getTileRect } from "../tiles/tile-grid";
 
+export interface TileDrawOptions {
+  readonly isSmooth: boolean;
+  readonly excludedIndexes?: ReadonlySet<number>;
+}
+
 /** Owns composited images by tile index, and counts them against the tile cache's budget. */
 export class TileImages {
   private readonly images = new Map<number, SkImage>();
@@ -43,12 +48,13 @@ export class TileImages {
    * Draws in artwork coordinates. Tile edges are not antialiased, so that neighbors cover each
    * device pixel exactly once, and a tile's mipmaps equal that part of the whole image's mipmaps.
    */
-  drawImages(canvas: SkCanvas, size: Size, isSmooth: boolean): void {
+  drawImages(canvas: SkCanvas, size: Size, { isSmooth, excludedIndexes }: TileDrawOptions): void {
     const factor = this.reductionFactor;
     const paint = createPaint(this.tileCache.graphics);
     canvas.save();
     canvas.scale(factor, factor);
     for (const [tileIndex, image] of this.images) {
+      if (excludedIndexes?.has(tileIndex)) continue;
       const { x, y } = getTileRect(size, tileIndex);
       const origin = { x: x / factor, y: y / factor };
       drawImageWithPaint(canvas, image, paint, { origin, isSmooth });

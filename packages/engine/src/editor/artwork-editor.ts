@@ -59,9 +59,9 @@ export class ArtworkEditor {
       saveStatus: "saved",
       hasDamagedTiles: false,
     }));
-    const thumbnailWriter = new ThumbnailWriter(host, tileCache, artwork);
-    this.autosave = new Autosave(this.store, storage, tileCache, thumbnailWriter);
     this.screen = new ScreenComposite(tileCache, history.current, artwork.background);
+    const thumbnailWriter = new ThumbnailWriter(host, tileCache, artwork, this.screen);
+    this.autosave = new Autosave(this.store, storage, tileCache, thumbnailWriter);
     this.layerThumbnails = new LayerThumbnails(tileCache);
     tileCache.onTileDamaged = () => this.store.setState({ hasDamagedTiles: true });
     try {
@@ -178,8 +178,8 @@ export class ArtworkEditor {
     this.autosave.postponeIdleWork();
   }
 
-  previewRevision(revision: Revision): void {
-    this.screen.showRevision(revision);
+  previewOpacity(layerId: string, opacity: number): void {
+    this.screen.showLayerOpacity(this.revision, layerId, opacity);
   }
 
   /** Shows what `draw` records, in artwork coordinates, in place of the layer's pixels. */

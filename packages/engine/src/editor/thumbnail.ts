@@ -2,6 +2,7 @@ import type { SkCanvas } from "@shopify/react-native-skia/lib/module/skia/types"
 
 import type { Artwork, Background } from "../artwork/artwork";
 import type { Revision } from "../artwork/revision";
+import type { CompositeCache } from "../compositor/render-composite";
 import { ScaledComposite } from "../compositor/scaled-composite";
 import { fitSize, type Size } from "../geometry/rect";
 import { drawImage } from "../graphics/drawing";
@@ -41,15 +42,16 @@ export class ThumbnailWriter {
     private readonly host: EngineHost,
     tileCache: TileCache,
     private readonly artwork: Pick<Artwork, "id" | "background">,
+    cache?: CompositeCache,
   ) {
-    const options = { background: artwork.background, maxSide: THUMBNAIL_MAX_SIDE };
+    const options = { background: artwork.background, cache, maxSide: THUMBNAIL_MAX_SIDE };
     this.composite = new ScaledComposite(tileCache, options);
   }
 
   /** Returns the relative path of a new file, so that no image cache can hold a stale copy. */
   async writeThumbnail(revision: Revision): Promise<string> {
     const { graphics, fileStore, createId } = this.host;
-    const image = await this.composite.render(revision);
+    const image = await this.composite.renderImage(revision);
     const bytes = await graphics.encodePng(image).finally(() => image.dispose());
     const path = getThumbnailPath(createId());
     await writeFile(fileStore, getArtworkPath(this.artwork.id, path), bytes);

@@ -1,4 +1,5 @@
 import {
+  BlendMode,
   FilterMode,
   MipmapMode,
   type SkImage,
@@ -6,18 +7,16 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../geometry/rect";
-import { processInSlices, type TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
-import { getAllTileIndexes, getClippedTileRect } from "../tiles/tile-grid";
 import { createPaint } from "./drawing";
 import type { Graphics } from "./graphics";
 import { renderImage } from "./images";
 
 /** Returns the part `rect` of `image` scaled bilinearly to `size`, extending its edge pixels. */
-function sampleImage(graphics: Graphics, image: SkImage, size: Size, rect: Rect): SkImage {
+export function sampleImage(graphics: Graphics, image: SkImage, size: Size, rect: Rect): SkImage {
   const { Clamp } = TileMode;
   const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None);
-  const paint = createPaint(graphics);
+  const paint = createPaint(graphics, { blendMode: BlendMode.Src });
   paint.setShader(shader);
   const result = renderImage(graphics, rect, (canvas) => {
     canvas.translate(-rect.x, -rect.y);
@@ -42,37 +41,4 @@ export function reduceImage(graphics: Graphics, image: SkImage, factor: number):
 /** Returns the largest power of two by which a tile can be reduced without going below `scale`. */
 export function getReductionFactor(scale: number): number {
   return Math.min(TILE_SIZE, 2 ** Math.floor(Math.log2(1 / scale)));
-}
-
-/**
- * Scales the part of `image` inside `sourceSize` to `outputSize`, at least half as large. Each
- * pixel averages 2×2 bilinear samples, because a single sample can fall beside a thin line.
- */
-export async function resampleImage(
-  graphics: Graphics,
-  image: SkImage,
-  options: TaskOptions & { readonly sourceSize: Size; readonly outputSize: Size },
-): Promise<SkImage> {
-  const { sourceSize, outputSize } = options;
-  const sampleGrid = { width: outputSize.width * 2, height: outputSize.height * 2 };
-  const scaledSize = {
-    width: (sampleGrid.width * image.width()) / sourceSize.width,
-    height: (sampleGrid.height * image.height()) / sourceSize.height,
-  };
-  const surface = graphics.createSurface(outputSize.width, outputSize.height);
-  const canvas = surface.getCanvas();
-
-  function resampleBlock(blockIndex: number): void {
-    const rect = getClippedTileRect(sampleGrid, blockIndex);
-    const block = reduceImage(graphics, sampleImage(graphics, image, scaledSize, rect), 2);
-    canvas.drawImage(block, rect.x / 2, rect.y / 2);
-    block.dispose();
-  }
-
-  try {
-    await processInSlices(getAllTileIndexes(sampleGrid), resampleBlock, options);
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
 }

@@ -22,7 +22,7 @@ export class LayerThumbnails {
         this.composites.get(layer.id) ?? new ScaledComposite(this.tileCache, THUMBNAIL_OPTIONS);
       this.composites.set(layer.id, composite);
       const layerRevision = isolateLayer({ ...revision, layers: [layer] }, layer.id);
-      const image = await composite.render(layerRevision, task);
+      const image = await composite.renderImage(layerRevision, task);
       const base64 = image.encodeToBase64();
       image.dispose();
       return `data:image/png;base64,${base64}`;

@@ -81,6 +81,11 @@ export class TileCache {
     return image;
   }
 
+  /** Whether `getImage` would return without reading a file. */
+  isInMemory(tile: Tile): boolean {
+    return this.storedImages.has(tile.id) || this.unstoredImages.has(tile.id);
+  }
+
   isStored(tile: Tile): boolean {
     return this.getEntry(tile).file !== null;
   }

@@ -4,7 +4,6 @@ import { ScaledComposite } from "../compositor/scaled-composite";
 import type { ArtworkEditor } from "../editor/artwork-editor";
 import type { EditorState } from "../editor/editor-state";
 import { lockArtwork } from "../editor/open-editors";
-import { flattenOntoWhite } from "../export/export-image";
 import { getArtworkPath } from "../storage/artwork-paths";
 import { writeFile } from "../storage/write-file";
 import { yieldToEventLoop } from "../tasks/task";
@@ -20,16 +19,20 @@ function countDueFrames({ artwork }: EditorState): number {
 
 /** Captures a frame every STROKES_PER_FRAME strokes, until the returned function is called. */
 export function startTimelapseRecording(editor: ArtworkEditor): () => void {
-  const { graphics, fileStore } = editor.host;
+  const { fileStore } = editor.host;
   const { id, background } = editor.store.getState().artwork;
-  const composite = new ScaledComposite(editor.tileCache, { background, maxSide: MAX_FRAME_SIDE });
+  const composite = new ScaledComposite(editor.tileCache, {
+    background,
+    cache: editor.screen,
+    maxSide: MAX_FRAME_SIDE,
+    isOpaque: true,
+  });
   let latestCapture = Promise.resolve();
 
   async function captureFrame({ artwork, revision }: EditorState): Promise<void> {
-    // Input is handled between the steps, so that a capture does not pause painting.
+    // The stroke that made the frame due is committed without waiting for the first time slice.
     await yieldToEventLoop();
-    const image = flattenOntoWhite(graphics, await composite.render(revision));
-    await yieldToEventLoop();
+    const image = await composite.renderImage(revision);
     const bytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
     image.dispose();
     const path = getArtworkPath(id, getFramePath(artwork, artwork.strokeCount));

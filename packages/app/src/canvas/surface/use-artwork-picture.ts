@@ -18,7 +18,8 @@ export function useArtworkPicture(view: SharedValue<ViewTransform>): SharedValue
   const [{ picture, replacePicture }] = useState(createSharedPicture);
   const [{ schedule: scheduleRedraw, cancel: cancelRedraw }] = useState(() =>
     createFrameTask(() => {
-      replacePicture(editor.screen.recordPicture(view.get().scale * pixelRatio));
+      const nextPicture = editor.screen.recordNextFrame(view.get().scale * pixelRatio);
+      if (nextPicture !== null) replacePicture(nextPicture);
       // Tiles are decoded when first drawn, so only a complete picture proves that the artwork opens.
       if (editor.screen.isCurrent) recordOpenArtwork(editor.store.getState().artwork.id);
     }),
