@@ -75,6 +75,7 @@ async function writePsd({ editor, file, task }: ExportJob, options: ExportOption
     background: options.isTransparent ? "transparent" : "white",
     backgroundName: t("export.backgroundLayerName"),
     artworkBackground: artwork.background,
+    cache: editor.screen,
   });
   await file.writeBytes(bytes);
 }

@@ -1,79 +1,108 @@
 // A PSD channel is a table of compressed row lengths followed by the PackBits-compressed rows.
-// PackBits runs can be concatenated, so a layer is compressed one tile at a time and then joined.
-// No layer is ever uncompressed in memory, and empty or repeated tiles are compressed once.
+// PackBits runs can be concatenated, so an image is compressed one tile at a time and then joined.
 import { type LayerRawData, type PixelData, readPsd, writePsd } from "ag-psd";
 
 import type { Size } from "../geometry/rect";
 import { concatenateBytes, countBytes, createDataView } from "./bytes";
 
-/** Alpha, red, green and blue, in the order in which ag-psd writes them. */
-const CHANNEL_IDS = [-1, 0, 1, 2];
+/** In the order in which ag-psd writes a layer's channels. */
+const LAYER_CHANNEL_NAMES = ["alpha", "red", "green", "blue"] as const;
+const CHANNEL_IDS = { alpha: -1, red: 0, green: 1, blue: 2 };
 const RGB_COLOR_MODE = 3;
 const PACKBITS_COMPRESSION = 1;
 const ROW_LENGTH_BYTES = 2;
 
-/** The compressed data of each channel of a rectangle of pixels. */
-export type CompressedChannels = readonly Uint8Array[];
+export type ChannelName = (typeof LAYER_CHANNEL_NAMES)[number];
 
-/** A row of tiles, all of one height. */
-export interface TileRow {
-  readonly height: number;
-  readonly tiles: readonly CompressedChannels[];
+interface CompressedChannel {
+  readonly lengthTable: Uint8Array;
+  readonly rows: Uint8Array;
 }
 
-export function compressChannels(imageData: PixelData): CompressedChannels {
+/** A rectangle of pixels: a tile, or a strip, which has the full width of its image. */
+export type CompressedPixels = Readonly<Record<ChannelName, CompressedChannel>>;
+
+function mapChannels(getChannel: (name: ChannelName) => CompressedChannel): CompressedPixels {
+  return {
+    alpha: getChannel("alpha"),
+    red: getChannel("red"),
+    green: getChannel("green"),
+    blue: getChannel("blue"),
+  };
+}
+
+export function compressPixels(imageData: PixelData): CompressedPixels {
   // ag-psd exposes its compressor only through a whole document.
   const buffer = writePsd(
     { width: 1, height: 1, children: [{ imageData }] },
     { noBackground: true },
   );
   const { children } = readPsd(buffer, { useRawData: true, skipCompositeImageData: true });
-  return children?.[0]?.rawData?.channels.flatMap(({ data }) => (data ? [data] : [])) ?? [];
+  const tableByteCount = imageData.height * ROW_LENGTH_BYTES;
+  return mapChannels((name) => {
+    const data = children?.[0]?.rawData?.channels.find(({ id }) => id === CHANNEL_IDS[name])?.data;
+    if (data === undefined) throw new Error(`ag-psd wrote no ${name} channel`);
+    return { lengthTable: data.subarray(0, tableByteCount), rows: data.subarray(tableByteCount) };
+  });
 }
 
-/** Returns a function that returns the channel's next compressed row at each call. */
-function createRowReader(tile: CompressedChannels, channelIndex: number, height: number) {
-  const channel = tile[channelIndex];
-  if (channel === undefined) throw new Error(`tile has no channel at index ${channelIndex}`);
-  const rowLengths = createDataView(channel);
-  let rowIndex = 0;
-  let endOffset = height * ROW_LENGTH_BYTES;
-  return (): Uint8Array => {
-    const startOffset = endOffset;
-    endOffset += rowLengths.getUint16(rowIndex++ * ROW_LENGTH_BYTES);
-    return channel.subarray(startOffset, endOffset);
-  };
-}
-
-function joinChannel(tileRows: readonly TileRow[], channelIndex: number): Uint8Array {
-  const lengthTables: Uint8Array[] = [];
-  const rowBlocks: Uint8Array[] = [];
-  for (const { height, tiles } of tileRows) {
-    const rowReaders = tiles.map((tile) => createRowReader(tile, channelIndex, height));
-    const rows = Array.from({ length: height }, () => rowReaders.map((readRow) => readRow()));
-    const lengthTable = new Uint8Array(height * ROW_LENGTH_BYTES);
-    const view = createDataView(lengthTable);
-    rows.forEach((row, rowIndex) => view.setUint16(rowIndex * ROW_LENGTH_BYTES, countBytes(row)));
-    lengthTables.push(lengthTable);
-    rowBlocks.push(concatenateBytes(rows.flat()));
+function joinChannels(channels: readonly CompressedChannel[], height: number): CompressedChannel {
+  const lengthTable = new Uint8Array(height * ROW_LENGTH_BYTES);
+  const lengths = createDataView(lengthTable);
+  const rows = new Uint8Array(countBytes(channels.map((channel) => channel.rows)));
+  const readers = channels.map((channel) => ({
+    lengths: createDataView(channel.lengthTable),
+    rows: channel.rows,
+    offset: 0,
+  }));
+  let offset = 0;
+  for (let tableOffset = 0; tableOffset < lengthTable.length; tableOffset += ROW_LENGTH_BYTES) {
+    const rowOffset = offset;
+    for (const reader of readers) {
+      const length = reader.lengths.getUint16(tableOffset);
+      rows.set(reader.rows.subarray(reader.offset, reader.offset + length), offset);
+      reader.offset += length;
+      offset += length;
+    }
+    lengths.setUint16(tableOffset, offset - rowOffset);
   }
-  return concatenateBytes([...lengthTables, ...rowBlocks]);
+  return { lengthTable, rows };
 }
 
-export function joinTileRows(tileRows: readonly TileRow[]): LayerRawData {
-  const channels = CHANNEL_IDS.map((id, channelIndex) => ({
-    id,
+/** Joins tiles of equal `height`, from left to right, into a strip. */
+export function joinTiles(tiles: readonly CompressedPixels[], height: number): CompressedPixels {
+  return mapChannels((name) =>
+    joinChannels(
+      tiles.map((tile) => tile[name]),
+      height,
+    ),
+  );
+}
+
+/** Returns the named channels as a PSD stores them: every length table, and then every row. */
+export function getChannelChunks(
+  strips: readonly CompressedPixels[],
+  names: readonly ChannelName[],
+): Uint8Array[] {
+  const channels = names.flatMap((name) => strips.map((strip) => strip[name]));
+  return [...channels.map(({ lengthTable }) => lengthTable), ...channels.map(({ rows }) => rows)];
+}
+
+/** Joins strips, from top to bottom, into a layer. */
+export function createLayerData(strips: readonly CompressedPixels[]): LayerRawData {
+  const channels = LAYER_CHANNEL_NAMES.map((name) => ({
+    id: CHANNEL_IDS[name],
     compression: PACKBITS_COMPRESSION,
-    data: joinChannel(tileRows, channelIndex),
+    data: concatenateBytes(getChannelChunks(strips, [name])),
   }));
   return { colorMode: RGB_COLOR_MODE, bitsPerChannel: 8, large: false, channels };
 }
 
 /** Returns the channels of an opaque white layer. */
 export function createWhiteChannels({ width, height }: Size): LayerRawData {
-  const data = new Uint8Array(width * CHANNEL_IDS.length).fill(255);
-  const row = { height: 1, tiles: [compressChannels({ width, height: 1, data })] };
-  return joinTileRows(Array.from({ length: height }, () => row));
+  const data = new Uint8Array(width * LAYER_CHANNEL_NAMES.length).fill(255);
+  const row = compressPixels({ width, height: 1, data });
+  return createLayerData(Array.from({ length: height }, () => row));
 }
 
 /** Whether `rawData` is, byte for byte, what createWhiteChannels returns for `size`. */

@@ -120,6 +120,15 @@ it("stores white under the composite's transparent pixels", async () => {
   expect([...imageData.data.subarray(-4)]).toEqual([255, 255, 255, 0]);
 });
 
+it("keeps the color of a translucent composite", async () => {
+  const editor = await createTestEditor(graphics, canvasSize);
+  paintRect(editor, cornerRect, "rgba(255, 0, 0, 0.4)");
+
+  const { imageData } = await exportPsd(editor);
+
+  expect([...imageData.data.subarray(0, 4)]).toEqual([255, 0, 0, 102]);
+});
+
 it("stops when canceled", async () => {
   const editor = await createTestEditor(graphics, canvasSize);
 

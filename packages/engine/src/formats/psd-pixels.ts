@@ -1,0 +1,106 @@
+// Compresses a layer or the composite tile by tile, so that neither is ever uncompressed in memory.
+import { AlphaType } from "@shopify/react-native-skia/lib/module/skia/types";
+import type { Layer as PsdLayer } from "ag-psd";
+
+import type { Revision } from "../artwork/revision";
+import { type CompositeOptions, renderCompositeRegion } from "../compositor/render-composite";
+import { type Rect, type Size, unionRects } from "../geometry/rect";
+import type { DrawCallback } from "../graphics/drawing";
+import type { Graphics } from "../graphics/graphics";
+import { readSurfacePixels, renderToSurface } from "../graphics/images";
+import { createCheckpoint, type TaskOptions } from "../tasks/task";
+import { type Bitmap, TILE_SIZE } from "../tiles/tile";
+import type { TileCache } from "../tiles/tile-cache";
+import { getCanvasRect, getClippedTileRect, getTileIndexes } from "../tiles/tile-grid";
+import { type CompressedPixels, compressPixels, createLayerData, joinTiles } from "./psd-channels";
+
+function compressDrawing(graphics: Graphics, size: Size, draw: DrawCallback): CompressedPixels {
+  const data = renderToSurface(graphics, size, draw, (surface) =>
+    readSurfacePixels(surface, size, AlphaType.Unpremul),
+  );
+  return compressPixels({ width: size.width, height: size.height, data });
+}
+
+/** Returns one strip for each row of tiles in `bounds`, whose origin is a tile's corner. */
+async function compressStrips(
+  canvasSize: Size,
+  bounds: Rect,
+  compressTile: (tileIndex: number) => CompressedPixels,
+  task: TaskOptions,
+): Promise<CompressedPixels[]> {
+  const passCheckpoint = createCheckpoint(task);
+  const strips: CompressedPixels[] = [];
+  for (let offset = 0; offset < bounds.height; offset += TILE_SIZE) {
+    const height = Math.min(TILE_SIZE, bounds.height - offset);
+    const tiles: CompressedPixels[] = [];
+    for (const tileIndex of getTileIndexes(canvasSize, {
+      ...bounds,
+      y: bounds.y + offset,
+      height,
+    })) {
+      await passCheckpoint(offset / bounds.height);
+      tiles.push(compressTile(tileIndex));
+    }
+    strips.push(joinTiles(tiles, height));
+  }
+  return strips;
+}
+
+/** Returns the pixels of a PSD layer, cropped to the bitmap's tiles. */
+export async function compressBitmap(
+  tileCache: TileCache,
+  canvasSize: Size,
+  bitmap: Bitmap,
+  task: TaskOptions,
+): Promise<PsdLayer> {
+  if (bitmap.size === 0) return {};
+  // An empty or repeated tile is compressed once.
+  const compressedTiles = new Map<string, CompressedPixels>();
+
+  function compressTile(tileIndex: number): CompressedPixels {
+    const tile = bitmap.get(tileIndex);
+    const size = getClippedTileRect(canvasSize, tileIndex);
+    const key = `${tile?.id ?? "transparent"} ${size.width}×${size.height}`;
+    const pixels =
+      compressedTiles.get(key) ??
+      compressDrawing(tileCache.graphics, size, (canvas) => {
+        if (tile !== undefined) canvas.drawImage(tileCache.getImage(tile), 0, 0);
+      });
+    compressedTiles.set(key, pixels);
+    return pixels;
+  }
+
+  const tileRects = [...bitmap.keys()].map((index) => getClippedTileRect(canvasSize, index));
+  const bounds = tileRects.reduce(unionRects);
+  const rawData = createLayerData(await compressStrips(canvasSize, bounds, compressTile, task));
+  tileCache.evictStoredTiles();
+  const { x, y, width, height } = bounds;
+  return { left: x, top: y, right: x + width, bottom: y + height, rawData };
+}
+
+/** Returns the composite's strips. A PSD mattes their color with white, for viewers that ignore alpha. */
+export function compressComposite(
+  tileCache: TileCache,
+  revision: Revision,
+  options: CompositeOptions & TaskOptions,
+): Promise<CompressedPixels[]> {
+  const { graphics } = tileCache;
+
+  function compressTile(tileIndex: number): CompressedPixels {
+    const rect = getClippedTileRect(revision, tileIndex);
+    const image = renderCompositeRegion(tileCache, revision, { ...options, rect });
+    tileCache.evictStoredTiles();
+    const mattedPixels = compressDrawing(graphics, rect, (canvas) => {
+      canvas.clear(graphics.skia.Color("white"));
+      canvas.drawImage(image, 0, 0);
+    });
+    const { alpha } =
+      options.background === "white"
+        ? mattedPixels
+        : compressDrawing(graphics, rect, (canvas) => canvas.drawImage(image, 0, 0));
+    image.dispose();
+    return { ...mattedPixels, alpha };
+  }
+
+  return compressStrips(revision, getCanvasRect(revision), compressTile, options);
+}
