@@ -5,7 +5,7 @@ import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 import { drawLetterboxedImage } from "@filbert/engine/timelapse/letterbox";
 import type { Timelapse } from "@filbert/engine/timelapse/timelapse";
 import { Canvas, Group, Picture, type SkPicture } from "@shopify/react-native-skia";
-import { memo, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { createSharedPicture } from "../canvas/surface/shared-picture";
 import { useServices } from "../services/services-context";
@@ -30,11 +30,7 @@ async function loadSkiaPicture(
 }
 
 /** Loads one picture at a time, and skips those that playback has passed by then. */
-export const TimelapsePicture = memo(function TimelapsePicture({
-  timelapse,
-  pictureIndex,
-  scale,
-}: TimelapsePictureProps) {
+export function TimelapsePicture({ timelapse, pictureIndex, scale }: TimelapsePictureProps) {
   const { graphics } = useServices();
   const [{ picture, replacePicture }] = useState(createSharedPicture);
   const [queue] = useState(() => new TaskQueue());
@@ -61,4 +57,4 @@ export const TimelapsePicture = memo(function TimelapsePicture({
       </Group>
     </Canvas>
   );
-});
+}

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
 
 import { IconButton } from "../components/ui/icon-button";
 import { SegmentedControl } from "../components/ui/segmented-control";
@@ -14,7 +15,7 @@ import { SliderTrack } from "../components/ui/slider";
 import { Text } from "../components/ui/text";
 import { PreviewLayout } from "../components/ui/preview-layout";
 import { TimelapsePicture } from "./timelapse-picture";
-import { usePlayback } from "./use-playback";
+import { type Playback, usePlayback } from "./use-playback";
 
 const SPEEDS = [1, 2, 4, 8];
 
@@ -26,23 +27,16 @@ interface TimelapsePlayerProps {
 
 export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePlayerProps) {
   const { t } = useTranslation();
-  const { pictureCount } = timelapse;
-  const frameCount = getHistoryFrameCount(pictureCount);
   const [speed, setSpeed] = useState(1);
-  const { frameIndex, isPlaying, togglePlayback, seekToFrame } = usePlayback(frameCount, speed);
-  const pictureIndex = getPictureIndex(pictureCount, frameIndex);
-
-  function formatPosition(position: number): string {
-    const number = getPictureIndex(pictureCount, position) + 1;
-    return t("timelapse.frameNumber", { number, total: pictureCount });
-  }
+  const playback = usePlayback(getHistoryFrameCount(timelapse.pictureCount), speed);
+  const { isPlaying, togglePlayback } = playback;
 
   return (
     <PreviewLayout
       pictureSize={timelapse.size}
       pictureLabel={t("timelapse.replay")}
       renderPicture={(scale) => (
-        <TimelapsePicture timelapse={timelapse} pictureIndex={pictureIndex} scale={scale} />
+        <CurrentPicture timelapse={timelapse} playback={playback} scale={scale} />
       )}
       caption={t("timelapse.strokeCount", { count: strokeCount })}
       actions={actions}
@@ -53,15 +47,7 @@ export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePl
           label={t(isPlaying ? "timelapse.pause" : "timelapse.play")}
           onPress={togglePlayback}
         />
-        <SliderTrack
-          label={t("timelapse.position")}
-          value={frameIndex}
-          minimum={0}
-          maximum={frameCount - 1}
-          step={1}
-          formatValue={formatPosition}
-          onChange={seekToFrame}
-        />
+        <PositionSlider timelapse={timelapse} playback={playback} />
       </View>
       <SegmentedControl
         label={t("timelapse.speed")}
@@ -78,6 +64,44 @@ export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePl
         </Text>
       )}
     </PreviewLayout>
+  );
+}
+
+interface PlaybackProps {
+  readonly timelapse: Timelapse;
+  readonly playback: Playback;
+}
+
+function CurrentPicture({
+  timelapse,
+  playback,
+  scale,
+}: PlaybackProps & { readonly scale: number }) {
+  const pictureIndex = useStore(playback.store, ({ position }) =>
+    getPictureIndex(timelapse.pictureCount, Math.floor(position)),
+  );
+  return <TimelapsePicture timelapse={timelapse} pictureIndex={pictureIndex} scale={scale} />;
+}
+
+function PositionSlider({ timelapse: { pictureCount }, playback }: PlaybackProps) {
+  const { t } = useTranslation();
+  const frameIndex = useStore(playback.store, ({ position }) => Math.floor(position));
+
+  function formatPosition(position: number): string {
+    const number = getPictureIndex(pictureCount, position) + 1;
+    return t("timelapse.frameNumber", { number, total: pictureCount });
+  }
+
+  return (
+    <SliderTrack
+      label={t("timelapse.position")}
+      value={frameIndex}
+      minimum={0}
+      maximum={getHistoryFrameCount(pictureCount) - 1}
+      step={1}
+      formatValue={formatPosition}
+      onChange={playback.seekToFrame}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { FRAME_RATE } from "@filbert/engine/timelapse/timeline";
 import { useEffect, useState } from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 interface PlaybackState {
   /** In video frames. Fractional while playing. */
@@ -7,13 +8,21 @@ interface PlaybackState {
   readonly isPlaying: boolean;
 }
 
+export interface Playback {
+  /** The position changes at every frame, so only the components that show it subscribe. */
+  readonly store: StoreApi<PlaybackState>;
+  readonly isPlaying: boolean;
+  togglePlayback(): void;
+  seekToFrame(frameIndex: number): void;
+}
+
 /** Plays from the first video frame at once, and stops on the last one. */
-export function usePlayback(frameCount: number, speed: number) {
+export function usePlayback(frameCount: number, speed: number): Playback {
   const lastFrameIndex = frameCount - 1;
-  const [{ position, isPlaying }, setState] = useState<PlaybackState>({
-    position: 0,
-    isPlaying: true,
-  });
+  const [store] = useState(() =>
+    createStore<PlaybackState>(() => ({ position: 0, isPlaying: true })),
+  );
+  const isPlaying = useStore(store, (state) => state.isPlaying);
 
   useEffect(() => {
     if (!isPlaying) return;
@@ -22,28 +31,29 @@ export function usePlayback(frameCount: number, speed: number) {
     function advancePosition(timeMs: number): void {
       const elapsedSeconds = (timeMs - (previousTimeMs ?? timeMs)) / 1000;
       previousTimeMs = timeMs;
-      setState((state) => {
+      requestId = requestAnimationFrame(advancePosition);
+      store.setState((state) => {
         if (!state.isPlaying) return state;
-        const nextPosition = Math.min(
+        const position = Math.min(
           state.position + elapsedSeconds * FRAME_RATE * speed,
           lastFrameIndex,
         );
-        return { position: nextPosition, isPlaying: nextPosition < lastFrameIndex };
+        return { position, isPlaying: position < lastFrameIndex };
       });
-      requestId = requestAnimationFrame(advancePosition);
     }
 
     let requestId = requestAnimationFrame(advancePosition);
     return () => cancelAnimationFrame(requestId);
-  }, [isPlaying, speed, lastFrameIndex]);
+  }, [store, isPlaying, speed, lastFrameIndex]);
 
   function togglePlayback(): void {
-    setState({ position: position === lastFrameIndex ? 0 : position, isPlaying: !isPlaying });
+    const { position } = store.getState();
+    store.setState({ position: position === lastFrameIndex ? 0 : position, isPlaying: !isPlaying });
   }
 
   function seekToFrame(frameIndex: number): void {
-    setState({ position: frameIndex, isPlaying: false });
+    store.setState({ position: frameIndex, isPlaying: false });
   }
 
-  return { frameIndex: Math.floor(position), isPlaying, togglePlayback, seekToFrame };
+  return { store, isPlaying, togglePlayback, seekToFrame };
 }
