@@ -1,5 +1,5 @@
 import { getDistance, type Point } from "./point";
-import { clampValue, interpolateValue } from "./scalar";
+import { interpolateValue } from "./scalar";
 
 export type Segment = readonly [start: Point, end: Point];
 
@@ -34,12 +34,15 @@ function interpolateSegment([start, end]: Segment, fraction: number): Point {
 }
 
 export function getSegmentDistance(point: Point, segment: Segment): number {
-  const [start, end] = segment;
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
-  const fraction = projection === 0 ? 0 : projection / (deltaX ** 2 + deltaY ** 2);
-  return getDistance(point, interpolateSegment(segment, clampValue(fraction, 0, 1)));
+  // A selection's outline calls this 100,000 times, so it allocates no iterator or point.
+  const start = segment[0];
+  const deltaX = segment[1].x - start.x;
+  const deltaY = segment[1].y - start.y;
+  const offsetX = point.x - start.x;
+  const offsetY = point.y - start.y;
+  const projection = offsetX * deltaX + offsetY * deltaY;
+  const fraction = projection <= 0 ? 0 : Math.min(1, projection / (deltaX ** 2 + deltaY ** 2));
+  return Math.hypot(offsetX - fraction * deltaX, offsetY - fraction * deltaY);
 }
 
 /** Returns `pointCount` points at equal arc lengths, including both ends of `points`. */

@@ -11,14 +11,21 @@ import type { TileSource } from "./tile-source";
 
 const TILE_DIMENSIONS = { width: TILE_SIZE, height: TILE_SIZE };
 
+/** Coprime to TILE_SIZE, so that the sampled pixels spread over every column. */
+const SAMPLING_STRIDE = 97;
+
+function hasVisiblePixel(pixels: Int32Array, stride: number): boolean {
+  for (let index = 0; index < pixels.length; index += stride) {
+    if (pixels[index] !== 0) return true;
+  }
+  return false;
+}
+
 function isTransparent(surface: SkSurface): boolean {
   const bytes = readSurfacePixels(surface, TILE_DIMENSIONS);
   const pixels = new Int32Array(bytes.buffer, bytes.byteOffset, TILE_SIZE * TILE_SIZE);
-  // Hermes has no JIT, so this avoids a callback per pixel.
-  for (let index = 0; index < pixels.length; index++) {
-    if (pixels[index] !== 0) return false;
-  }
-  return true;
+  // Hermes has no JIT, so a sparse pass, which finds almost any stroke, precedes the full one.
+  return !hasVisiblePixel(pixels, SAMPLING_STRIDE) && !hasVisiblePixel(pixels, 1);
 }
 
 class BitmapBuilder {

@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import type { Rect, Size } from "../geometry/rect";
+import { rotatePoint } from "../geometry/rotation";
 import { clampValue } from "../geometry/scalar";
 import { normalizeAngle, type Pinch } from "./pinch";
 
@@ -28,20 +29,16 @@ export const IDENTITY_VIEW: ViewTransform = {
 export function mapCanvasToScreen(view: ViewTransform, point: Point): Point {
   "worklet";
   const x = (view.isMirrored ? -point.x : point.x) * view.scale;
-  const y = point.y * view.scale;
-  const cosine = Math.cos(view.rotation);
-  const sine = Math.sin(view.rotation);
-  return { x: view.origin.x + x * cosine - y * sine, y: view.origin.y + x * sine + y * cosine };
+  const offset = rotatePoint({ x, y: point.y * view.scale }, view.rotation);
+  return { x: view.origin.x + offset.x, y: view.origin.y + offset.y };
 }
 
 export function mapScreenToCanvas(view: ViewTransform, point: Point): Point {
   "worklet";
   const offsetX = (point.x - view.origin.x) / view.scale;
   const offsetY = (point.y - view.origin.y) / view.scale;
-  const cosine = Math.cos(view.rotation);
-  const sine = Math.sin(view.rotation);
-  const x = offsetX * cosine + offsetY * sine;
-  return { x: view.isMirrored ? -x : x, y: offsetY * cosine - offsetX * sine };
+  const { x, y } = rotatePoint({ x: offsetX, y: offsetY }, -view.rotation);
+  return { x: view.isMirrored ? -x : x, y };
 }
 
 /** Converts a direction on the screen, in radians, to the same direction on the canvas. */
