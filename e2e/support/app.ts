@@ -1,12 +1,12 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
-function disableGestureHint() {
+export function disableGestureHint() {
   const state = { isGestureHintEnabled: false };
   localStorage.canvas ??= JSON.stringify({ formatVersion: 1, state });
 }
 
 /** Playwright's `test`, which also fails on an uncaught error in the page. */
-export const test = baseTest.extend({
+export const test = baseTest.extend<{ isGestureHintEnabled: boolean }>({
   // The hint of a fresh install covers pixels that tests read.
   isGestureHintEnabled: [false, { option: true }],
   page: async ({ page, isGestureHintEnabled }, runTest) => {

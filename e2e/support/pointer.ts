@@ -62,7 +62,7 @@ export async function dragPointer(
   [first, ...others]: Point[],
   options?: PointerOptions,
 ) {
-  await sendPointer(page, "down", first, options);
+  await sendPointer(page, "down", first!, options);
   for (const point of others) await sendPointer(page, "move", point, options);
 }
 

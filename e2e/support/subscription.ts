@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 
 export async function activatePro(page: Page) {
-  await page.evaluate(() => window.devControls.billing.activatePlan("monthly"));
+  await page.evaluate(() => window.devControls!.billing.activatePlan("monthly"));
 }
 
 export async function expirePro(page: Page) {
-  await page.evaluate(() => window.devControls.billing.expirePlan());
+  await page.evaluate(() => window.devControls!.billing.expirePlan());
 }
 
 export function getPaywallHeading(page: Page) {
