@@ -33,12 +33,20 @@ test.each([
   { color: "#ff0000", changes: { hue: 120 }, expectedColor: [0, 255, 0] },
   { color: "#ff0000", changes: { hue: -60 }, expectedColor: [255, 0, 255] },
   { color: "#3264c8", changes: { hue: 180 }, expectedColor: [200, 150, 50] },
+  { color: "#3264c8", changes: { hue: 40 }, expectedColor: [100, 50, 200] },
+  { color: "#3264c8", changes: { hue: -80 }, expectedColor: [50, 200, 100] },
   { color: "#808080", changes: { hue: 90, saturation: 100 }, expectedColor: [128, 128, 128] },
   { color: "#c86432", changes: { saturation: -100 }, expectedColor: [125, 125, 125] },
   { color: "#649678", changes: { saturation: 100 }, expectedColor: [75, 175, 115] },
   { color: "#c86432", changes: { brightness: -50 }, expectedColor: [100, 50, 25] },
   { color: "#c86432", changes: { brightness: 100 }, expectedColor: [255, 255, 255] },
   { color: "#c86432", changes: { isInverted: true }, expectedColor: [55, 155, 205] },
+  {
+    color: "#c86432",
+    changes: { isInverted: true, brightness: 20 },
+    expectedColor: [95, 175, 215],
+  },
+  { color: "#ff0000", changes: { isInverted: true, hue: 60 }, expectedColor: [0, 0, 255] },
 ])("$changes turns $color into $expectedColor", async ({ color, changes, expectedColor }) => {
   const editor = await createTestEditor(graphics, size);
   paintRect(editor, { x: 10, y: 10, width: 20, height: 20 }, color);
@@ -88,6 +96,25 @@ test("blur follows the Gaussian across a tile edge into an empty tile", async ()
   const expectedAlphas = [216, 130, 125, 42];
   const alphas = [235, 255, 256, 275].map((x) => readLayerPixel(editor, x, 150)[3]);
   expect(getMaxDifference(alphas, expectedAlphas)).toBeLessThanOrEqual(3);
+});
+
+test("a wide blur in a selection takes in the pixels around it", async () => {
+  const editor = await createTestEditor(graphics, size);
+  paintRect(editor, { ...canvasRect, width: 256 }, "black");
+  await selectRect(editor, { x: 270, y: 140, width: 20, height: 20 });
+
+  await adjustLayer(editor, { blurRadius: 40 });
+
+  expect(Math.abs(readLayerPixel(editor, 275, 150)[3] - 42)).toBeLessThanOrEqual(3);
+});
+
+test("a wide blur also applies the color adjustments", async () => {
+  const editor = await createTestEditor(graphics, size);
+  paintRect(editor, canvasRect, "#ff0000");
+
+  await adjustLayer(editor, { blurRadius: 100, hue: 120, brightness: -20 });
+
+  expect(readLayerPixel(editor, 399, 299)).toEqual([0, 204, 0, 255]);
 });
 
 test("blur leaves no dark fringe", async () => {

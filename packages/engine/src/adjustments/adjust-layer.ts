@@ -1,28 +1,19 @@
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  TileMode,
-} from "@shopify/react-native-skia/lib/module/skia/types";
+import { BlendMode, type SkCanvas } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { getLayer, type Revision } from "../artwork/revision";
-import { inflateRect } from "../geometry/rect";
-import { createPaint, drawGroup, drawImage } from "../graphics/drawing";
-import type { Graphics } from "../graphics/graphics";
+import { inflateRect, intersectRects } from "../geometry/rect";
+import { drawGroup, drawImage } from "../graphics/drawing";
 import { applyPaintInSlices } from "../paint/apply-paint";
 import { drawSelectedEdit } from "../selection/draw-selected-edit";
 import type { EditTarget } from "../selection/edit-target";
-import type { TaskOptions } from "../tasks/task";
+import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
 import type { TileCache } from "../tiles/tile-cache";
 import { getCanvasRect, getTileIndexes, getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
 import { type ContentImage, renderContentImage } from "../transform/content-image";
-import { type Adjustments, hasColorAdjustment, isNeutral } from "./adjustments";
-import { createColorShader } from "./color-shader";
-
-/** Skia's Gaussian kernel extends three standard deviations. */
-const BLUR_EXTENT_SIGMAS = 3;
+import { drawAdjustedImage } from "./adjusted-image";
+import { type Adjustments, getBlurExtent, isNeutral } from "./adjustments";
+import { drawReducedBlur, getBlurReductionFactor, reduceContent } from "./reduced-blur";
 
 export interface AdjustableContent extends EditTarget, ContentImage {}
 
@@ -39,42 +30,6 @@ export async function loadAdjustableContent(
   return content && { ...target, ...content };
 }
 
-function getBlurSigma({ blurRadius }: Adjustments): number {
-  return blurRadius / 2;
-}
-
-function getBlurExtent(adjustments: Adjustments): number {
-  return Math.ceil(BLUR_EXTENT_SIGMAS * getBlurSigma(adjustments));
-}
-
-function drawAdjustedImage(
-  graphics: Graphics,
-  canvas: SkCanvas,
-  { image, bounds }: ContentImage,
-  { adjustments, isSmooth }: { readonly adjustments: Adjustments; readonly isSmooth: boolean },
-): void {
-  const imageShader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    isSmooth ? FilterMode.Linear : FilterMode.Nearest,
-    isSmooth ? MipmapMode.Linear : MipmapMode.None,
-  );
-  const colorShader = hasColorAdjustment(adjustments)
-    ? createColorShader(graphics, imageShader, adjustments)
-    : null;
-  const sigma = getBlurSigma(adjustments);
-  const blurFilter =
-    sigma > 0 ? graphics.skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal) : null;
-  const paint = createPaint(graphics);
-  paint.setShader(colorShader ?? imageShader);
-  paint.setImageFilter(blurFilter);
-  canvas.save();
-  canvas.translate(bounds.x, bounds.y);
-  canvas.drawRect(inflateRect({ ...bounds, x: 0, y: 0 }, getBlurExtent(adjustments)), paint);
-  canvas.restore();
-  for (const resource of [paint, blurFilter, colorShader, imageShader]) resource?.dispose();
-}
-
 /** Draws the layer as `applyAdjustments` would leave it, in a few calls that the GPU can replay. */
 export function drawAdjustmentPreview(
   tileCache: TileCache,
@@ -85,7 +40,7 @@ export function drawAdjustmentPreview(
   const { graphics } = tileCache;
   const { revision, layerId, image, bounds } = content;
   function drawUnlocked(): void {
-    drawAdjustedImage(graphics, canvas, content, { adjustments, isSmooth: true });
+    drawAdjustedImage(graphics, canvas, content, { adjustments, sampling: "trilinear" });
   }
   function drawAlphaLocked(): void {
     drawImage(graphics, canvas, image, { origin: bounds, isSmooth: true });
@@ -97,15 +52,16 @@ export function drawAdjustmentPreview(
   drawSelectedEdit(tileCache, canvas, content, drawAdjusted);
 }
 
-/** Returns the content's own revision when the adjustments are neutral. */
-export async function applyAdjustments(
+/** Replaces the selected pixels that `adjustments` can change with what `drawTile` draws. */
+function replacePixels(
   tileCache: TileCache,
-  content: AdjustableContent,
-  adjustments: Adjustments,
-  options: TaskOptions = {},
+  { revision, layerId, selection }: EditTarget,
+  {
+    adjustments,
+    drawTile,
+  }: { readonly adjustments: Adjustments; readonly drawTile: TileSource["drawTile"] },
+  options: TaskOptions,
 ): Promise<Revision> {
-  const { revision, layerId, selection } = content;
-  if (isNeutral(adjustments)) return revision;
   const { bitmap } = getLayer(revision, layerId);
   const blurExtent = getBlurExtent(adjustments);
   const tileIndexes = [...bitmap.keys()].flatMap((tileIndex) =>
@@ -115,8 +71,7 @@ export async function applyAdjustments(
     tileIndexes: new Set(tileIndexes),
     // Without blur, a tile that is shared between positions is adjusted once and stays shared.
     getTileKey: blurExtent > 0 ? undefined : (tileIndex) => bitmap.get(tileIndex)?.id ?? "",
-    drawTile: (canvas) =>
-      drawAdjustedImage(tileCache.graphics, canvas, content, { adjustments, isSmooth: false }),
+    drawTile,
   };
   return applyPaintInSlices(
     tileCache,
@@ -124,4 +79,55 @@ export async function applyAdjustments(
     { layerId, source, mode: "replace", opacity: 1, selection: selection?.mask ?? null },
     options,
   );
+}
+
+async function applyWithReducedBlur(
+  tileCache: TileCache,
+  content: AdjustableContent,
+  adjustments: Adjustments,
+  options: TaskOptions,
+): Promise<Revision> {
+  const { graphics } = tileCache;
+  const { revision, selection, bounds } = content;
+  const rect = intersectRects(
+    bounds,
+    inflateRect(selection?.bounds ?? bounds, getBlurExtent(adjustments)),
+  );
+  if (rect === null) return revision;
+  const reduceOptions = getSubtaskOptions(options, 0, 0.3);
+  const reduced = await reduceContent(graphics, content, { adjustments, rect }, reduceOptions);
+  function drawTile(canvas: SkCanvas, tileIndex: number): void {
+    const { blurRadius } = adjustments;
+    drawReducedBlur(graphics, canvas, reduced, {
+      blurRadius,
+      rect: getTileRect(revision, tileIndex),
+    });
+  }
+  try {
+    const blurOptions = getSubtaskOptions(options, 0.3, 1);
+    return await replacePixels(tileCache, content, { adjustments, drawTile }, blurOptions);
+  } finally {
+    reduced.image.dispose();
+  }
+}
+
+/** Returns the content's own revision when the adjustments are neutral. */
+export async function applyAdjustments(
+  tileCache: TileCache,
+  content: AdjustableContent,
+  adjustments: Adjustments,
+  options: TaskOptions = {},
+): Promise<Revision> {
+  if (isNeutral(adjustments)) return content.revision;
+  if (getBlurReductionFactor(adjustments) > 1) {
+    return applyWithReducedBlur(tileCache, content, adjustments, options);
+  }
+  function drawTile(canvas: SkCanvas): void {
+    drawAdjustedImage(tileCache.graphics, canvas, content, {
+      adjustments,
+      sampling: "nearest",
+      blendMode: BlendMode.Src,
+    });
+  }
+  return replacePixels(tileCache, content, { adjustments, drawTile }, options);
 }

@@ -25,10 +25,24 @@ export const NEUTRAL_ADJUSTMENTS: Adjustments = {
   isInverted: false,
 };
 
-export function hasColorAdjustment({ hue, saturation, brightness, isInverted }: Adjustments) {
-  return hue !== 0 || saturation !== 0 || brightness !== 0 || isInverted;
+/** Skia's Gaussian kernel extends three standard deviations. */
+const BLUR_EXTENT_SIGMAS = 3;
+
+export function isNeutral({
+  hue,
+  saturation,
+  brightness,
+  blurRadius,
+  isInverted,
+}: Adjustments): boolean {
+  return hue === 0 && saturation === 0 && brightness === 0 && blurRadius === 0 && !isInverted;
 }
 
-export function isNeutral(adjustments: Adjustments): boolean {
-  return !hasColorAdjustment(adjustments) && adjustments.blurRadius === 0;
+export function getBlurSigma({ blurRadius }: Adjustments): number {
+  return blurRadius / 2;
+}
+
+/** Returns how far the blur spreads a pixel, in whole pixels. */
+export function getBlurExtent(adjustments: Adjustments): number {
+  return Math.ceil(BLUR_EXTENT_SIGMAS * getBlurSigma(adjustments));
 }
