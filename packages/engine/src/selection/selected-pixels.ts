@@ -16,7 +16,7 @@ interface SelectedPixels {
 }
 
 /** Returns the tiles of `mask` that have any pixel without full coverage. */
-async function findPartialTiles(
+export async function findPartialTiles(
   tileCache: TileCache,
   size: Size,
   mask: Bitmap,

@@ -101,6 +101,19 @@ test("the selection follows its pixels", async () => {
   expect(editor.store.getState().selection.bounds).toEqual(square);
 });
 
+test("the tiles inside a rotated selection share one tile", async () => {
+  const size = { width: 1024, height: 768 };
+  const editor = await createTestEditor(graphics, size);
+  paintRect(editor, { x: 500, y: 380, width: 10, height: 10 }, "red");
+  await selectRect(editor, { x: 0, y: 0, ...size });
+
+  await transformContent(editor, (start) => ({ ...start, rotation: 0.2 }));
+
+  const { mask } = editor.store.getState().selection;
+  const sharedIndexes = [...mask.keys()].filter((index) => mask.get(index) === mask.get(5));
+  expect(sharedIndexes).toEqual([5, 6]);
+});
+
 test("a layer with alpha lock moves", async () => {
   const editor = await createMarkedEditor();
   const { revision, layerId } = getEditTarget(editor);

@@ -1,5 +1,5 @@
 import type { Point } from "../geometry/point";
-import type { Rect, Size } from "../geometry/rect";
+import { getPointBounds, type Rect, type Size } from "../geometry/rect";
 import { rotatePoint } from "../geometry/rotation";
 
 const QUARTER_TURN_RADIANS = Math.PI / 2;
@@ -30,6 +30,13 @@ export function getAnchorPoint(placement: Placement, anchor: Point): Point {
   return { x: center.x + offset.x, y: center.y + offset.y };
 }
 
+/** Returns a canvas position relative to the content's center, in the content's own pixels. */
+export function getContentOffset(placement: Placement, point: Point): Point {
+  const { center, scaleX, scaleY, rotation } = placement;
+  const { x, y } = rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -rotation);
+  return { x: x / scaleX, y: y / scaleY };
+}
+
 export const CORNER_ANCHORS: readonly Point[] = [
   { x: -1, y: -1 },
   { x: 1, y: -1 },
@@ -39,6 +46,16 @@ export const CORNER_ANCHORS: readonly Point[] = [
 
 export function getCorners(placement: Placement): Point[] {
   return CORNER_ANCHORS.map((anchor) => getAnchorPoint(placement, anchor));
+}
+
+/** Returns the bounds of what `placement` takes to `rect`, for content that was at `bounds`. */
+export function getSourceBounds(placement: Placement, bounds: Rect, rect: Rect): Rect {
+  const { center } = createPlacement(bounds);
+  const sourceCorners = getCorners(createPlacement(rect)).map((corner) => {
+    const offset = getContentOffset(placement, corner);
+    return { x: center.x + offset.x, y: center.y + offset.y };
+  });
+  return getPointBounds(sourceCorners);
 }
 
 /** Whether the box is on the canvas, to the nearest pixel. */

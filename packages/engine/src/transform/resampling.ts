@@ -15,6 +15,9 @@ const CUBIC = { b: 0, c: 0.5 };
 /** Below this scale, a cubic filter skips source pixels and thin lines break up. */
 const MIN_CUBIC_SCALE = 0.5;
 
+/** `cubic` keeps pixels sharp, `bilinear` suffices for a mask, and `trilinear` suits any zoom. */
+export type ResamplingFilter = "cubic" | "bilinear" | "trilinear";
+
 /**
  * Box-filters `image` by powers of two along each axis on which `placement` shrinks it below
  * `MIN_CUBIC_SCALE`. Returns null when there is no such axis. The caller disposes the result.
@@ -50,12 +53,12 @@ function getReductionFactor(length: number, reducedLength: number): number {
   return 2 ** Math.ceil(Math.log2(length / reducedLength));
 }
 
-/** Draws `image` over the box of `placement`. `trilinear` suits a view at any zoom. */
+/** Draws `image` over the box of `placement`. */
 export function drawPlacedImage(
   graphics: Graphics,
   canvas: SkCanvas,
   { image, placement }: { readonly image: SkImage; readonly placement: Placement },
-  filter: "trilinear" | "cubic",
+  filter: ResamplingFilter,
 ): void {
   const paint = createPaint(graphics);
   paint.setAntiAlias(!isPixelExact(placement));
@@ -65,10 +68,12 @@ export function drawPlacedImage(
     getReductionFactor(placement.size.width, image.width()),
     getReductionFactor(placement.size.height, image.height()),
   );
-  if (filter === "cubic" && !isPixelExact(placement)) {
+  if (filter === "trilinear" || isPixelExact(placement)) {
+    drawImageWithPaint(canvas, image, paint, { isSmooth: filter === "trilinear" });
+  } else if (filter === "cubic") {
     canvas.drawImageCubic(image, 0, 0, CUBIC.b, CUBIC.c, paint);
   } else {
-    drawImageWithPaint(canvas, image, paint, { isSmooth: filter === "trilinear" });
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
   }
   canvas.restore();
   paint.dispose();

@@ -1,6 +1,6 @@
 import { getDistance, type Point } from "../geometry/point";
 import { rotatePoint } from "../geometry/rotation";
-import { CORNER_ANCHORS, getAnchorPoint, type Placement } from "./placement";
+import { CORNER_ANCHORS, getAnchorPoint, getContentOffset, type Placement } from "./placement";
 
 const HANDLE_HIT_RADIUS_PT = 22;
 const ROTATION_HANDLE_OFFSET_PT = 44;
@@ -21,18 +21,11 @@ export type TransformHandle =
   | { readonly kind: "rotate" }
   | { readonly kind: "scale"; readonly anchor: Point };
 
-/** Returns `point` relative to the box's center, along the box's unflipped axes. */
-function getLocalOffset({ center, rotation }: Placement, point: Point): Point {
-  return rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -rotation);
-}
-
 /** Whether `point` is in the box after scaling the box by `fraction` about its center. */
 export function isInsideBox(placement: Placement, point: Point, fraction = 1): boolean {
-  const { size, scaleX, scaleY } = placement;
-  const { x, y } = getLocalOffset(placement, point);
-  return (
-    Math.max(Math.abs(x / scaleX) / size.width, Math.abs(y / scaleY) / size.height) <= fraction / 2
-  );
+  const { width, height } = placement.size;
+  const { x, y } = getContentOffset(placement, point);
+  return Math.max(Math.abs(x) / width, Math.abs(y) / height) <= fraction / 2;
 }
 
 /** `viewScale` is in screen points per canvas pixel. */
