@@ -3,7 +3,11 @@ import { JsiSkApi } from "@shopify/react-native-skia/lib/module/skia/web";
 import { JsiSkSurface } from "@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface";
 import type { CanvasKit } from "canvaskit-wasm";
 
-/** Skia on CanvasKit, with premultiplied surfaces as on the phone. */
+import { applyNativeSkiaRules } from "./native-skia-rules";
+
+applyNativeSkiaRules();
+
+/** Skia on CanvasKit, with the phone's premultiplied surfaces and argument rules. */
 export function createCanvasKitGraphics(canvasKit: CanvasKit): Graphics {
   // CanvasKit.MakeSurface is always unpremultiplied, but a derived surface takes an alpha type.
   const parentSurface = canvasKit.MakeSurface(1, 1);

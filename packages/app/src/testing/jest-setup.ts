@@ -12,7 +12,19 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 // expo-router's test library installs Reanimated's mock, whose shared values lack `get` and `set`.
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+jest.mock("react-native-reanimated/mock", () =>
+  require("./worklet-checks").addWorkletChecks(jest.requireActual("react-native-reanimated"), [
+    "useAnimatedReaction",
+    "useAnimatedStyle",
+    "useDerivedValue",
+  ]),
+);
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-gesture-handler", () =>
+  require("./worklet-checks").addWorkletChecks(jest.requireActual("react-native-gesture-handler"), [
+    "usePanGesture",
+  ]),
+);
 // Metro bundles these packages' source. In their CommonJS builds, worklets capture whole modules.
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
 jest.mock("reanimated-color-picker", () => jest.requireActual("reanimated-color-picker/lib/src"));
@@ -23,6 +35,9 @@ const { MakeRadialGradient } = Shader;
 const CanvasKitArray = Matrix.identity().constructor;
 Shader.MakeRadialGradient = (center, radius, colors, ...parameters) =>
   MakeRadialGradient(center, radius, CanvasKitArray.from(colors), ...parameters);
+
+// Hermes has no PluralRules, so i18next uses its built-in English rule on the phone.
+delete Intl.PluralRules;
 
 globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
 
