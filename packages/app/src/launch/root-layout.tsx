@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { OverlayProvider } from "../components/ui/overlay-provider";
 import { launchThemeName } from "../styles/launch-theme";
+import { useFatalErrorRecovery } from "./fatal-errors";
 import { InitializationBoundary } from "./initialization-boundary";
 import { RootStack } from "./root-stack";
 
@@ -20,6 +21,7 @@ function createQueryClient(): QueryClient {
 }
 
 export function RootLayout() {
+  useFatalErrorRecovery();
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>

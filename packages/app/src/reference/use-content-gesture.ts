@@ -7,19 +7,18 @@ import {
   mapScreenToCanvas,
   type ViewTransform,
 } from "@filbert/engine/view/view-transform";
-import type { PanGesture } from "react-native-gesture-handler";
 import { type DerivedValue, useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useStore } from "zustand";
 
 import { useToolController } from "../canvas/artwork-editor-context";
-import { useInputGesture } from "../canvas/surface/use-input-gesture";
+import { type InputGesture, useInputGesture } from "../canvas/surface/use-input-gesture";
 import type { EyedropperSampler } from "../canvas/tools/eyedropper-sampler";
 import { useServices } from "../services/services-context";
 import { FITTED_VIEW, getContentTransform, pinchContent } from "./reference-view";
 
 interface ContentGesture {
-  readonly gesture: PanGesture;
+  readonly gesture: InputGesture;
   readonly transform: DerivedValue<ViewTransform>;
 }
 

@@ -26,6 +26,8 @@ export interface AdapterState {
   readonly pose: StylusPose;
   /** Whether a pose was reported since the gesture began or the stylus last lifted. */
   readonly isPoseReported: boolean;
+  /** The pose of a stylus that only the probe gesture can read. It replaces the pan gesture's pose. */
+  readonly probePose: StylusPose | undefined;
 }
 
 export interface AdapterTransition {

@@ -26,7 +26,7 @@ interface PanUpdate {
   readonly position: Point | undefined;
 }
 
-/** One callback of react-native-gesture-handler's pan gesture, or the hold timer. */
+/** One callback of react-native-gesture-handler's pan gesture, the stylus probe or the hold timer. */
 export type PanCallback =
   | {
       readonly type: "touchesDown" | "touchesMove" | "touchesUp";
@@ -34,7 +34,8 @@ export type PanCallback =
     }
   | { readonly type: "begin"; readonly pose: StylusPose | undefined }
   | PanUpdate
-  | { readonly type: "touchesCancel" | "finalize" | "tick" };
+  | { readonly type: "probeBegin" | "probeUpdate"; readonly pose: StylusPose | undefined }
+  | { readonly type: "touchesCancel" | "finalize" | "probeFinalize" | "tick" };
 
 export const INITIAL_ADAPTER_STATE: AdapterState = {
   contacts: [],
@@ -42,6 +43,7 @@ export const INITIAL_ADAPTER_STATE: AdapterState = {
   isContactUntracked: false,
   pose: DEFAULT_STYLUS_POSE,
   isPoseReported: false,
+  probePose: undefined,
 };
 
 function resolvePose(reported: StylusPose | undefined, previous: StylusPose): StylusPose {
@@ -105,7 +107,8 @@ function updatePose(
 
 function updateGesture(state: AdapterState, update: PanUpdate, timeMs: number): AdapterTransition {
   "worklet";
-  const { pose, position } = update;
+  const { position } = update;
+  const pose = state.probePose ?? update.pose;
   if (!state.isContactUntracked) return updatePose(state, pose, timeMs);
   if (position === undefined) return cancelContacts(state);
   const touches = state.contacts.map(({ id }) => ({ id, ...position }));
@@ -129,6 +132,16 @@ function applyCallback(
       return beginGesture(state, callback.pose, timeMs);
     case "update":
       return updateGesture(state, callback, timeMs);
+    case "probeBegin":
+      return updatePose(
+        { ...state, probePose: callback.pose, isPoseReported: false },
+        callback.pose,
+        timeMs,
+      );
+    case "probeUpdate":
+      return { state: { ...state, probePose: callback.pose }, events: [] };
+    case "probeFinalize":
+      return { state: { ...state, probePose: undefined }, events: [] };
     case "tick":
       return { state, events: [{ type: "tick", timeMs }] };
     case "touchesCancel":

@@ -1,7 +1,6 @@
-import type { InputCommand } from "@filbert/engine/input/input-event";
+import type { InputCommand, PointerSample } from "@filbert/engine/input/input-event";
 import { measurePinch } from "@filbert/engine/view/pinch";
 import { applyPinch, IDENTITY_VIEW, type ViewTransform } from "@filbert/engine/view/view-transform";
-import type { PanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useStore } from "zustand";
@@ -11,16 +10,23 @@ import { toggleCanvasMode } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
 import { showFingerNotice, trackStylus } from "./palm-rejection";
 import type { CanvasView } from "./use-canvas-view";
-import { useInputGesture } from "./use-input-gesture";
+import { type InputGesture, useInputGesture } from "./use-input-gesture";
 
 /** Applies pinches to the view on the UI thread, and sends other commands to the JavaScript thread. */
 export function useCanvasGesture(
   controller: ToolController,
   { view, fitScale, isFitted }: CanvasView,
-): PanGesture {
+): InputGesture {
   const canToolPinch = useStore(controller.store, ({ tool }) => tool.beginPinch !== undefined);
   const pinchStartView = useSharedValue(IDENTITY_VIEW);
   const isViewPinch = useSharedValue(false);
+
+  function beginFingerHold(sample: PointerSample, commandView: ViewTransform): void {
+    // Any other tool would treat the finger as a drag, which palm rejection forbids.
+    if (controller.store.getState().tool.holdPointer === undefined) return;
+    controller.handleStrokeCommand({ type: "beginStroke", sample }, commandView);
+    controller.handleStrokeCommand({ type: "holdStroke", sample, hasMoved: false }, commandView);
+  }
 
   function dispatchCommand(command: InputCommand, commandView: ViewTransform): void {
     trackStylus(command);
@@ -33,6 +39,8 @@ export function useCanvasGesture(
         return toggleCanvasMode("isFullScreen");
       case "rejectFinger":
         return showFingerNotice();
+      case "holdFinger":
+        return beginFingerHold(command.sample, commandView);
       case "beginPinch":
         return controller.beginPinch(command.start, commandView, () => isViewPinch.set(true));
       case "updatePinch":

@@ -6,11 +6,22 @@ import {
 import type { InputCommand } from "@filbert/engine/input/input-event";
 import { INITIAL_INPUT_STATE, reduceInput } from "@filbert/engine/input/pointer-machine";
 import { useEffect } from "react";
-import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
+import { Platform } from "react-native";
+import {
+  type ComposedGesture,
+  type PanGesture,
+  usePanGesture,
+  useSimultaneousGestures,
+} from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
-import { scheduleOnUI } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+
+import { reportFatalError } from "../../launch/fatal-errors";
+import { useStylusProbe } from "./use-stylus-probe";
 
 const TICK_INTERVAL_MS = 40;
+
+export type InputGesture = PanGesture | ComposedGesture;
 
 type Timer = SharedValue<ReturnType<typeof setInterval> | null>;
 
@@ -26,12 +37,12 @@ export function useInputGesture(
   canFingerPaint: boolean,
   handleCommand: (command: InputCommand) => void,
   testID = "canvas-gesture",
-): PanGesture {
+): InputGesture {
   const adapterState = useSharedValue(INITIAL_ADAPTER_STATE);
   const inputState = useSharedValue(INITIAL_INPUT_STATE);
   const tickTimer: Timer = useSharedValue<Timer["value"]>(null);
 
-  function handleCallback(callback: PanCallback): void {
+  function processCallback(callback: PanCallback): void {
     "worklet";
     const adapted = adaptPanCallback(adapterState.get(), callback, performance.now());
     adapterState.set(adapted.state);
@@ -42,10 +53,20 @@ export function useInputGesture(
     }
   }
 
+  function handleCallback(callback: PanCallback): void {
+    "worklet";
+    try {
+      processCallback(callback);
+    } catch (error) {
+      // In a release build, an error that leaves a worklet terminates the app.
+      scheduleOnRN(reportFatalError, error);
+    }
+  }
+
   useEffect(() => () => scheduleOnUI(stopTimer, tickTimer), [tickTimer]);
 
   // `maxPointers` is unset, because exceeding it cancels the gesture when a palm lands.
-  return usePanGesture({
+  const pan = usePanGesture({
     testID,
     minDistance: 0,
     onTouchesDown: (event) =>
@@ -68,4 +89,7 @@ export function useInputGesture(
       handleCallback({ type: "finalize" });
     },
   });
+  const stylusProbe = useStylusProbe(adapterState, handleCallback, `${testID}-probe`);
+  const panWithProbe = useSimultaneousGestures(pan, stylusProbe);
+  return Platform.OS === "android" ? panWithProbe : pan;
 }

@@ -1,0 +1,23 @@
+import { useEffect, useState } from "react";
+
+export function reportFatalError(error: unknown): void {
+  ErrorUtils.getGlobalHandler()(error, true);
+}
+
+/**
+ * Rethrows, while rendering, an uncaught error of a timer, frame or event callback. React Native
+ * would terminate the app. The error boundary instead unmounts the canvas, which saves its artwork.
+ */
+export function useFatalErrorRecovery(): void {
+  const [fatalError, setFatalError] = useState<Error | null>(null);
+
+  // The handler outlives the component, so that a second error does not interrupt that save.
+  useEffect(() => {
+    ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
+      console.error(error);
+      if (isFatal) setFatalError(new Error("uncaught error outside rendering", { cause: error }));
+    });
+  }, []);
+
+  if (fatalError !== null) throw fatalError;
+}

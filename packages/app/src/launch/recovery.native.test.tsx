@@ -1,0 +1,130 @@
+import { ScreenComposite } from "@filbert/engine/compositor/screen-composite";
+import { readCompositePixel } from "@filbert/engine/testing/pixels";
+import { openFileCopy } from "@filbert/engine/testing/test-editor";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
+
+import { toggleCanvasMode } from "../canvas/canvas-store";
+import * as drawingSurface from "../canvas/surface/drawing-surface";
+import {
+  dragStylus,
+  getGestureConfig,
+  liftStylus,
+  renderCanvas,
+} from "../canvas/testing/canvas-input";
+import { pressButton } from "../components/ui/testing/press-button";
+
+const BLACK = [0, 0, 0, 255];
+
+function throwTestError() {
+  throw new Error("test error");
+}
+
+function failRender() {
+  jest.spyOn(drawingSurface, "DrawingSurface").mockImplementation(throwTestError);
+  toggleCanvasMode("isFullScreen");
+}
+
+function failGestureWorklet() {
+  getGestureConfig().onTouchesMove({ changedTouches: null });
+}
+
+function failFrameCallback() {
+  // React Native passes an error of a frame callback to ErrorUtils, which its Jest mock does not.
+  jest.spyOn(globalThis, "requestAnimationFrame").mockImplementation((callback) =>
+    setTimeout(() => {
+      try {
+        callback();
+      } catch (error) {
+        ErrorUtils.reportFatalError(error);
+      }
+    }),
+  );
+  jest.spyOn(ScreenComposite.prototype, "recordPicture").mockImplementation(throwTestError);
+  emitAppEvent("change", "active");
+}
+
+function emitAppEvent(eventType, payload?) {
+  const calls = AppState.addEventListener.mock.calls.filter(([type]) => type === eventType);
+  for (const [, listener] of calls) listener(payload);
+}
+
+/** Opens a canvas with a stroke that is drawn on the screen, and neither committed nor saved. */
+async function renderUnsavedStroke() {
+  const canvas = await renderCanvas();
+  await dragStylus();
+  await waitFor(() => expect(canvas.editor.screen.isCurrent).toBe(true));
+  await act(() => new Promise(requestAnimationFrame));
+  return canvas;
+}
+
+async function expectStrokeInFiles(editor) {
+  await waitFor(async () =>
+    expect(readCompositePixel(await openFileCopy(editor), 200, 100)).toEqual(BLACK),
+  );
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("an error", () => {
+  beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
+
+  test.each([
+    ["rendering", failRender],
+    ["a gesture worklet", failGestureWorklet],
+    ["a frame callback", failFrameCallback],
+  ])("in %s shows the recovery screen and saves the stroke under way", async (_, causeError) => {
+    const { editor } = await renderUnsavedStroke();
+
+    await act(causeError);
+
+    expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
+    await expectStrokeInFiles(editor);
+  });
+
+  test("keeps a stroke that did not fit on the disk, and saves it once there is room", async () => {
+    const { editor, services } = await renderUnsavedStroke();
+    services.fileStore.isFull = true;
+    await liftStylus();
+    await waitFor(() => expect(editor.store.getState().saveStatus).toBe("storageFull"));
+
+    await act(failRender);
+    services.fileStore.isFull = false;
+
+    await expectStrokeInFiles(editor);
+  });
+
+  test("that the canvas would throw again does not keep the artist from the Gallery", async () => {
+    await renderUnsavedStroke();
+    await act(failRender);
+
+    await pressButton("Try again");
+
+    expect(await screen.findByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  });
+});
+
+test.each(["inactive", "background"])(
+  "becoming %s saves the stroke under way",
+  async (appState) => {
+    const { editor } = await renderUnsavedStroke();
+
+    await act(() => emitAppEvent("change", appState));
+
+    await expectStrokeInFiles(editor);
+  },
+);
+
+test("a memory warning keeps the pixels that are not saved yet", async () => {
+  const { editor, services } = await renderUnsavedStroke();
+  const evictStoredTiles = jest.spyOn(editor.tileCache, "evictStoredTiles");
+  services.fileStore.isFull = true;
+  await liftStylus();
+
+  await act(() => emitAppEvent("memoryWarning"));
+
+  expect(evictStoredTiles).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  expect(readCompositePixel(editor, 200, 100)).toEqual(BLACK);
+});
