@@ -3,8 +3,8 @@ import { File, type FileHandle, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
 
 import type { DocumentPicker, PickedFile } from "../../export/output-services";
-import { classifyWriteError } from "./file-store";
 import { deviceTemporaryFiles } from "./temporary-files";
+import { classifyWriteError } from "./write-errors";
 
 function createPickedFile(handle: FileHandle, onClose: () => void): PickedFile {
   return {

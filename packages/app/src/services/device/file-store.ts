@@ -1,33 +1,9 @@
-import {
-  type DirectoryEntry,
-  type FileStore,
-  StorageFullError,
-} from "@filbert/engine/storage/file-store";
+import type { DirectoryEntry, FileStore } from "@filbert/engine/storage/file-store";
 import { processInSlices } from "@filbert/engine/tasks/task";
 import { Directory, File, Paths } from "expo-file-system";
 
-/** The platforms report a full disk in localized text only, so free space identifies it. */
-const LOW_STORAGE_BYTE_COUNT = 16 * 1024 * 1024;
-
-/** Returns a StorageFullError when `byteCount` bytes did not fit, and otherwise `error`. */
-export function classifyWriteError(error: unknown, path: string, byteCount: number): unknown {
-  const isFull = Paths.availableDiskSpace < byteCount + LOW_STORAGE_BYTE_COUNT;
-  return isFull ? new StorageFullError(path, { cause: error }) : error;
-}
-
-async function writeNewFile(file: File, bytes: Uint8Array): Promise<void> {
-  // iOS cannot open a file that does not exist.
-  file.create({ intermediates: true });
-  const handle = file.open();
-  try {
-    await handle.writeBytes(bytes);
-  } finally {
-    handle.close();
-  }
-  if (file.size !== bytes.length) {
-    throw new Error(`${file.uri} has ${file.size} bytes after writing ${bytes.length}`);
-  }
-}
+import { appendBytes } from "./append-bytes";
+import { classifyWriteError } from "./write-errors";
 
 function toDirectoryEntry(item: Directory | File): DirectoryEntry {
   if (item instanceof Directory) return { name: item.name, isDirectory: true, byteCount: 0 };
@@ -40,7 +16,9 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
     readFileSync: (path) => new File(rootDirectory, path).bytesSync(),
     async createFile(path, bytes) {
       try {
-        await writeNewFile(new File(rootDirectory, path), bytes);
+        const file = new File(rootDirectory, path);
+        file.create({ intermediates: true });
+        await appendBytes(file, bytes);
       } catch (error) {
         throw classifyWriteError(error, path, bytes.length);
       }

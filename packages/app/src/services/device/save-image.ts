@@ -4,7 +4,7 @@ import { File } from "expo-file-system";
 import { type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import type { ImageEncodingRequest } from "../../export/output-services";
-import { classifyWriteError } from "./file-store";
+import { classifyWriteError } from "./write-errors";
 
 const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
 const TRAILER_CHECKS = { png: hasPngTrailer, jpeg: hasJpegTrailer };

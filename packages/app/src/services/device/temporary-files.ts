@@ -1,30 +1,14 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import type { TemporaryFile, TemporaryFiles } from "../../export/output-services";
-import { classifyWriteError } from "./file-store";
+import { appendBytes } from "./append-bytes";
+import { classifyWriteError } from "./write-errors";
 
 const ROOT_DIRECTORY_NAME = "output";
 /** How long the app that received a shared file has to read it. On iOS it receives a copy. */
 const STALE_AGE_MS = Platform.OS === "android" ? 60 * 60 * 1000 : 0;
-/** Native code copies what it writes, so a large buffer is written in parts. */
-const MAX_WRITE_BYTES = 4 * 1024 * 1024;
-
-async function appendBytes(file: File, bytes: Uint8Array): Promise<void> {
-  const expectedSize = file.size + bytes.length;
-  const handle = file.open(FileMode.Append);
-  try {
-    for (let offset = 0; offset < bytes.length; offset += MAX_WRITE_BYTES) {
-      await handle.writeBytes(bytes.slice(offset, offset + MAX_WRITE_BYTES));
-    }
-  } finally {
-    handle.close();
-  }
-  if (file.size !== expectedSize) {
-    throw new Error(`${file.uri} has ${file.size} bytes after a write, expected ${expectedSize}`);
-  }
-}
 
 function createFile(fileName: string): TemporaryFile {
   // deleteStaleFiles reads the creation time from the directory's name.
