@@ -96,6 +96,24 @@ test("Add as layer does not navigate again after Back", async () => {
   expect(navigationSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
 
+test("a result that cannot be downloaded offers a retry", async () => {
+  const { artworkId } = await renderStudioAssist();
+
+  await showJob(artworkId, "done");
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("Report asks for a reason", async () => {
+  const { services, artworkId } = await renderStudioAssist();
+  jest.spyOn(services.fileStore, "getUri").mockReturnValue("file:///result.png");
+  await showJob(artworkId, "downloaded");
+
+  await userEvent.press(screen.getByRole("button", { name: "Report" }));
+
+  expect(await screen.findByRole("radio", { name: "Offensive" })).toBeOnTheScreen();
+});
+
 test("the device uploads a PNG from a file", async () => {
   const form = { append: jest.fn() };
 

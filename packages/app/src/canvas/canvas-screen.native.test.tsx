@@ -143,6 +143,26 @@ test("the view fits the canvas again when a crop is undone", async () => {
   expect(readCompositePixel(editor, 200, 100)).toEqual(BLACK);
 });
 
+// These canvases are laid out, so each tool's overlay renders and its worklets are checked.
+test.each([
+  [["Fill"], "More options"],
+  [["Lasso"], "Freehand"],
+  [["More", "Transform"], "Flip horizontally"],
+  [["More", "Symmetry"], "Recenter"],
+  [["More", "Guides"], "Grid"],
+  [["More", "Crop and rotate"], "Apply"],
+  [["More", "Full screen"], "Exit full screen"],
+])("pressing %j shows %s", async (buttonNames, expectedLabel) => {
+  const { services } = await renderCanvas();
+  await act(async () => services.billing.activatePlan("monthly"));
+  await dragStylus();
+  await liftStylus();
+
+  for (const name of buttonNames) await pressButton(name);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 test("Back closes a sheet that stayed open under the Paywall", async () => {
   const pressBack = installBackButton();
   await renderCanvas();

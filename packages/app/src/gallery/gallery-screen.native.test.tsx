@@ -149,3 +149,11 @@ test("a new canvas has the swapped sides and the chosen background", async () =>
   const [{ artwork }] = await listArtworks(services);
   expect(artwork).toMatchObject({ width: 1920, height: 1080, background: "transparent" });
 });
+
+test("the Sort sheet marks the current order", async () => {
+  await renderWithArtwork();
+
+  await pressButton("Sort");
+
+  expect(await screen.findByRole("radio", { name: "Last edited" })).toBeChecked();
+});

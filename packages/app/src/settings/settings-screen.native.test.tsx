@@ -64,3 +64,11 @@ test("a screen reader can raise the pressure sensitivity", async () => {
 
   expect(slider).toHaveAccessibilityValue({ text: "110%" });
 });
+
+test("Delete my data starts with the artworks kept", async () => {
+  await renderApp({ url: "/settings" });
+
+  await pressButton("Delete my data");
+
+  expect(await screen.findByRole("switch", { name: "Keep my artworks" })).toBeChecked();
+});
