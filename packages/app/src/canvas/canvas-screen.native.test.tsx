@@ -150,7 +150,7 @@ test.each([
   [["More", "Transform"], "Flip horizontally"],
   [["More", "Symmetry"], "Recenter"],
   [["More", "Guides"], "Grid"],
-  [["More", "Crop and rotate"], "Apply"],
+  [["More", "Crop and rotate"], "Keep ratio"],
   [["More", "Full screen"], "Exit full screen"],
 ])("pressing %j shows %s", async (buttonNames, expectedLabel) => {
   const { services } = await renderCanvas();
