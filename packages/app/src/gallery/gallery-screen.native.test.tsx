@@ -155,5 +155,5 @@ test("the Sort sheet marks the current order", async () => {
 
   await pressButton("Sort");
 
-  expect(await screen.findByRole("radio", { name: "Last edited" })).toBeChecked();
+  expect(await screen.findByRole("button", { name: "Last edited" })).toBeSelected();
 });
