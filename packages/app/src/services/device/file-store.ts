@@ -1,6 +1,6 @@
 import type { DirectoryEntry, FileStore } from "@filbert/engine/storage/file-store";
 import { processInSlices } from "@filbert/engine/tasks/task";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 
 import { appendBytes } from "./append-bytes";
 import { classifyWriteError } from "./write-errors";
