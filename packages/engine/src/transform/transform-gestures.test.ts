@@ -38,6 +38,12 @@ test.each([
     expectedBox: [130, 90, 200, 100],
   },
   {
+    effect: "nearly straight down keeps the x position",
+    start: [200, 150],
+    end: [210, 450],
+    expectedBox: [100, 400, 200, 100],
+  },
+  {
     effect: "a corner scales uniformly",
     start: [300, 200],
     end: [550, 200],

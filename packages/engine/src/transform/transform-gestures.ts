@@ -7,6 +7,7 @@ import type { TransformHandle } from "./transform-handles";
 
 const ROTATION_SNAP_STEP_RADIANS = Math.PI / 4;
 const ROTATION_SNAP_RADIANS = (2 * Math.PI) / 180;
+const AXIS_SNAP_SLOPE = Math.tan((3 * Math.PI) / 180);
 /** Two fingers never keep their exact distance, and any change of scale would resample a move. */
 const PINCH_SCALE_SNAP = 0.03;
 const MAX_SCALE = 64;
@@ -14,6 +15,13 @@ const MAX_SCALE = 64;
 function snapRotation(rotation: number): number {
   const snapped = Math.round(rotation / ROTATION_SNAP_STEP_RADIANS) * ROTATION_SNAP_STEP_RADIANS;
   return Math.abs(rotation - snapped) <= ROTATION_SNAP_RADIANS ? snapped : rotation;
+}
+
+function snapToAxis({ x, y }: Point): Point {
+  return {
+    x: Math.abs(x) <= AXIS_SNAP_SLOPE * Math.abs(y) ? 0 : x,
+    y: Math.abs(y) <= AXIS_SNAP_SLOPE * Math.abs(x) ? 0 : y,
+  };
 }
 
 /** Limits `factor` so that each scaled side stays between 1 px and `MAX_SCALE` times its length. */
@@ -59,8 +67,10 @@ export function dragHandle(
   const { center, rotation } = placement;
   const delta = { x: end.x - start.x, y: end.y - start.y };
   switch (handle.kind) {
-    case "move":
-      return { ...placement, center: { x: center.x + delta.x, y: center.y + delta.y } };
+    case "move": {
+      const offset = snapToAxis(delta);
+      return { ...placement, center: { x: center.x + offset.x, y: center.y + offset.y } };
+    }
     case "scale":
       return dragAnchor(placement, handle.anchor, delta);
     case "rotate": {
