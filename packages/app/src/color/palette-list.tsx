@@ -2,12 +2,13 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { promptForText } from "../components/ui/dialog-requests";
 import { Row } from "../components/ui/row";
 import { useServices } from "../services/services-context";
 import { useColorStore } from "./color-store";
-import { PaletteSection, SavedPalette } from "./palette-section";
-import { addPalette, MAX_PALETTE_NAME_LENGTH, usePaletteStore } from "./palette-store";
+import { promptForPaletteName } from "./palette-name";
+import { PaletteSection } from "./palette-section";
+import { addPalette, usePaletteStore } from "./palette-store";
+import { SavedPalette } from "./saved-palette";
 import { SwatchGrid } from "./swatch-grid";
 
 const STARTER_COLORS = [
@@ -27,12 +28,10 @@ export function PaletteList() {
   const palettes = usePaletteStore((state) => state.palettes);
 
   async function createPalette() {
-    const name = await promptForText({
-      title: t("color.palettes.create"),
-      label: t("color.palettes.name"),
-      initialValue: t("color.palettes.defaultName", { number: palettes.length + 1 }),
-      maxLength: MAX_PALETTE_NAME_LENGTH,
-    });
+    const name = await promptForPaletteName(
+      t("color.palettes.create"),
+      t("color.palettes.defaultName", { number: palettes.length + 1 }),
+    );
     if (name !== null)
       addPalette({ id: createId(), name, colors: [useColorStore.getState().color] });
   }

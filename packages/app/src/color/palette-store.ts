@@ -3,8 +3,6 @@ import { z } from "zod";
 import { createPersistedStore } from "../state/persisted-store";
 import { hexColorSchema } from "./hex-color";
 
-export const MAX_PALETTE_NAME_LENGTH = 40;
-
 export const paletteSchema = z.object({
   id: z.string(),
   name: z.string(),

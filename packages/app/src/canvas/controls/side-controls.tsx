@@ -14,8 +14,8 @@ import { SliderTrack } from "../../components/ui/slider";
 import { formatPercent } from "../../components/ui/slider-scale";
 import { useCanvasStore } from "../canvas-store";
 import { isBrushTool, type ToolController } from "../tool-controller";
-import { PalmGuard } from "./palm-guard";
 import { BrushPreview, type BrushPreviewProps } from "./brush-preview";
+import { PalmGuard } from "./palm-guard";
 
 /** Gives sizes under 64 px half of the track. */
 const SIZE_EXPONENT = 3;

@@ -1,21 +1,18 @@
 import { getVisibleGuide } from "@filbert/engine/guides/guide-commands";
-import type { LucideIcon } from "lucide-react-native";
 import Magnet from "lucide-react-native/icons/magnet";
 import Settings from "lucide-react-native/icons/settings-2";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
-import { Icon } from "../../components/ui/icon";
-import { Text } from "../../components/ui/text";
 import { useIsGuideSnapEnabled } from "../../guides/guide-state";
 import { commitSelection } from "../../tools/lasso/selection-actions";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../canvas-store";
 import { isBrushTool, type ToolController } from "../tool-controller";
-import { PalmGuard } from "./palm-guard";
+import { StatusChip } from "./status-chip";
 
 /** Shows each mode that changes how the canvas looks or paints. */
 export function StatusChips({ controller }: { readonly controller: ToolController }) {
@@ -92,51 +89,11 @@ function GuideChips({ controller }: { readonly controller: ToolController }) {
   );
 }
 
-interface StatusChipProps {
-  readonly label: string;
-  /** The icon and accessibility label of what a press does. */
-  readonly icon: LucideIcon;
-  readonly actionLabel: string;
-  readonly isActive?: boolean;
-  readonly onPress: () => void;
-}
-
-function StatusChip({ icon, label, actionLabel, isActive, onPress }: StatusChipProps) {
-  return (
-    <PalmGuard>
-      <Pressable
-        role="button"
-        aria-label={actionLabel}
-        onPress={onPress}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-      >
-        <View style={styles.chip}>
-          <Text variant="captionLabel">{label}</Text>
-          <Icon icon={icon} tone={isActive ? "accent" : "muted"} size={14} />
-        </View>
-      </Pressable>
-    </PalmGuard>
-  );
-}
-
 const styles = StyleSheet.create((theme) => ({
   row: {
     columnGap: theme.space.sm,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-  },
-  target: { justifyContent: "center", minHeight: theme.size.control },
-  pressed: { opacity: theme.opacity.pressed },
-  chip: {
-    alignItems: "center",
-    backgroundColor: theme.colors.floating,
-    borderRadius: theme.radius.pill,
-    boxShadow: theme.shadow.floating,
-    flexDirection: "row",
-    gap: theme.space.xs,
-    minHeight: 28,
-    paddingLeft: theme.space.md,
-    paddingRight: theme.space.sm,
   },
 }));
