@@ -16,7 +16,8 @@ export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
 /** The width from which the toolbar fits between the top bar's capsules. */
 const WIDE_MIN_WIDTH_PT = 600;
 export const LANDSCAPE_OPTIONS_WIDTH_PT = 344;
-const EXPANDED_BAR_EXTENT_PT = 224;
+const EXPANDED_FILL_BAR_EXTENT_PT = 200;
+const EXPANDED_LASSO_BAR_EXTENT_PT = 264;
 const CROP_BAR_EXTENT_PT = 120;
 /** Leaves room to extend the canvas, and keeps its handles out of the system's edge gestures. */
 const CROP_MARGIN_PT = 36;
@@ -60,7 +61,10 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
   }
   if (hasRightOptions) viewportInsets.right += LANDSCAPE_OPTIONS_WIDTH_PT + MARGIN_PT;
-  if (isBarExpanded && !isLandscape) viewportInsets.bottom += EXPANDED_BAR_EXTENT_PT;
+  if (isBarExpanded && !isLandscape) {
+    viewportInsets.bottom +=
+      toolId === "lasso" ? EXPANDED_LASSO_BAR_EXTENT_PT : EXPANDED_FILL_BAR_EXTENT_PT;
+  }
   if (toolId === "crop") {
     for (const edge of ["top", "right", "bottom", "left"] as const) {
       viewportInsets[edge] += CROP_MARGIN_PT;
