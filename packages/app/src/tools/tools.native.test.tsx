@@ -1,4 +1,5 @@
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
+import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { selectRect } from "@filbert/engine/selection/testing/select-rect";
 import { paintRect } from "@filbert/engine/testing/paint-rect";
 import { readLayerPixel, readScreenPixels } from "@filbert/engine/testing/pixels";
@@ -40,6 +41,29 @@ async function expectHalves(editor, expectedPixels) {
     expect([10, 50].map((x) => readLayerPixel(editor, x, 10))).toEqual(expectedPixels),
   );
 }
+
+async function setFillReference(editor, reference) {
+  const { revision, activeLayerId } = editor.store.getState();
+  await act(() => editor.commit(updateLayer(revision, activeLayerId, { reference })));
+}
+
+test("Fill starts with the reference layer as its source", async () => {
+  await setFillReference(await renderSelection(), true);
+
+  await pressButtons("Fill", "More options");
+
+  expect(screen.getByRole("radio", { name: "Reference" })).toBeChecked();
+});
+
+test("Fill returns to the active layer when the reference layer is gone", async () => {
+  const editor = await renderSelection();
+  await setFillReference(editor, true);
+  await pressButtons("Fill", "More options");
+
+  await setFillReference(editor, false);
+
+  expect(screen.getByRole("radio", { name: "This layer" })).toBeChecked();
+});
 
 test("Clear erases the selected pixels", async () => {
   const editor = await renderSelection();

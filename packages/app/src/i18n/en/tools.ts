@@ -21,6 +21,8 @@ export const toolsMessages = {
       visibleLayers: "All layers",
       referenceLayer: "Reference",
     },
+    wholeLayer: "Filled the whole layer.",
+    stopAtLines: "Stop at lines",
     missingReference:
       "There is no reference layer yet. In Layers, turn on Fill reference for your line art.",
   },

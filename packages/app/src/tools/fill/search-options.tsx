@@ -13,6 +13,7 @@ import { SegmentedControl } from "../../components/ui/segmented-control";
 import { InlineSlider } from "../controls/inline-slider";
 import type { RepeatableEdit } from "../repeatable-edit";
 import { SEARCH_SETTING_MAXIMUMS, useToolPreferences } from "../tool-preferences";
+import { useReferenceSampling } from "./use-reference-sampling";
 
 interface SearchOptionsProps {
   /** The last tap, whose result follows the settings until it is kept. */
@@ -27,6 +28,7 @@ export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
   const hasResult = useStore(edit.store, (lastEdit) => lastEdit !== null);
   const isExpanded = useCanvasStore((state) => state.isBarExpanded);
   useEffect(() => () => useCanvasStore.setState({ isBarExpanded: false }), []);
+  useReferenceSampling();
 
   function updateSettings(settings: Partial<typeof preferences>): void {
     useToolPreferences.setState(settings);
