@@ -3,7 +3,7 @@ import { beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand";
 
 import { useCanvasPreferences } from "./canvas-preferences";
-import { resetCanvasStore } from "./canvas-store";
+import { resetCanvasStore, useCanvasStore } from "./canvas-store";
 import { ToolController } from "./tool-controller";
 
 const SAMPLE = { x: 30, y: 40, kind: "finger", timeMs: 0, pressure: 1, azimuthAngle: 0 };
@@ -22,7 +22,14 @@ function createTestController(toolOverrides = {}) {
   const calls = [];
   const onError = vi.fn();
   function createTool(toolId) {
-    const methods = ["beginPointer", "movePointer", "endPointer", "commit", "dispose"];
+    const methods = [
+      "beginPointer",
+      "movePointer",
+      "endPointer",
+      "cancelPointer",
+      "commit",
+      "dispose",
+    ];
     const entries = methods.map((name) => [name, () => void calls.push(`${toolId}.${name}`)]);
     return { ...Object.fromEntries(entries), ...toolOverrides };
   }
@@ -69,6 +76,32 @@ test.each([
   await waitForMicrotasks();
 
   expect(useCanvasPreferences.getState().isGestureHintEnabled).toBe(isEnabled);
+});
+
+test("a stroke closes an open sheet", async () => {
+  const { controller, sendStroke } = createTestController();
+  controller.openSheet("color");
+
+  sendStroke("beginStroke");
+  await waitForMicrotasks();
+
+  expect(useCanvasStore.getState().openSheet).toBeNull();
+});
+
+test.each([
+  { name: "a tap beside a sheet paints nothing", distance: 9, expectedCall: "paint.cancelPointer" },
+  { name: "a drag beside a sheet paints", distance: 10, expectedCall: "paint.endPointer" },
+])("$name", async ({ distance, expectedCall }) => {
+  const { controller, calls, sendStroke } = createTestController();
+  const sample = { ...SAMPLE, x: SAMPLE.x + distance };
+  controller.openSheet("color");
+
+  sendStroke("beginStroke");
+  controller.handleStrokeCommand({ type: "extendStroke", sample }, IDENTITY_VIEW);
+  sendStroke("endStroke");
+  await waitForMicrotasks();
+
+  expect(calls.at(-1)).toBe(expectedCall);
 });
 
 test("a change of tool ends the stroke and keeps the rest of it from the next tool", async () => {

@@ -11,8 +11,9 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { Services } from "../services/services";
 import { dismissGestureHint } from "./canvas-preferences";
-import { type CanvasSheet, useCanvasStore } from "./canvas-store";
+import { type CanvasSheet, closeSheet, useCanvasStore } from "./canvas-store";
 import type { CanvasTool, ToolContext, ToolId, ToolPointer } from "./canvas-tool";
+import { SheetDismissal } from "./sheet-dismissal";
 
 type StrokeCommand = Extract<InputCommand, { type: `${string}Stroke` }>;
 
@@ -58,6 +59,7 @@ export class ToolController {
   readonly pointerDownStore = createStore(() => false);
   private readonly options: ToolControllerOptions;
   private readonly queue = new TaskQueue();
+  private readonly sheetDismissal = new SheetDismissal();
   private isPinchCaptured = false;
 
   constructor(options: ToolControllerOptions) {
@@ -80,6 +82,7 @@ export class ToolController {
     this.runAfterCommit(() => {
       const previous = this.store.getState();
       if (toolId === previous.toolId) return;
+      closeSheet();
       if (isBrushTool(toolId)) useCanvasStore.setState({ brushTool: toolId });
       this.store.setState({
         toolId,
@@ -114,6 +117,7 @@ export class ToolController {
     this.enqueueTask(() => {
       if (command.type === "beginStroke") this.pointerDownStore.setState(true);
       if (!this.pointerDownStore.getState()) return;
+      this.sheetDismissal.trackCommand(command);
       switch (command.type) {
         case "beginStroke":
           return this.tool.beginPointer?.(createToolPointer(command.sample, view));
@@ -122,6 +126,7 @@ export class ToolController {
         case "holdStroke":
           return this.tool.holdPointer?.(createToolPointer(command.sample, view), command.hasMoved);
         case "endStroke":
+          if (this.sheetDismissal.isClosingTap) return this.releasePointer("cancelPointer");
           dismissGestureHint();
           return this.releasePointer("endPointer");
         case "cancelStroke":

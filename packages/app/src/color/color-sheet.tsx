@@ -40,7 +40,7 @@ export function ColorSheet({ isOpen, onClose }: ColorSheetProps) {
       onClose={onClose}
       title={t("color.title")}
       detail={t(`color.pages.${selectedPage}`)}
-      backdrop="clear"
+      backdrop="none"
       layout="custom"
       maxHeightFraction={0.64}
       headerActions={COLOR_PAGES.map((page) => (

@@ -3,7 +3,7 @@ import { t } from "i18next";
 
 import { dismissToast, showToast, useToastStore } from "../../components/ui/toast";
 import { allowFingerPainting, recordStylusSeen } from "../../settings/settings-store";
-import { useCanvasStore } from "../canvas-store";
+import { closeSheet, useCanvasStore } from "../canvas-store";
 
 /** Turns palm rejection on at a stylus's first stroke, and records while a stylus is down. */
 export function trackStylus(command: InputCommand): void {
@@ -17,6 +17,8 @@ export function trackStylus(command: InputCommand): void {
 }
 
 export function showFingerNotice(): void {
+  // A finger beside an open sheet was meant to close it, not to paint.
+  if (useCanvasStore.getState().openSheet !== null) return closeSheet();
   showToast({
     message: t("canvas.notices.fingerRejected"),
     action: {
