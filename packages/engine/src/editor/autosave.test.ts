@@ -233,6 +233,19 @@ describe("cleanup", () => {
     expect(listFiles(editor, "tiles")).toHaveLength(1);
   });
 
+  it("frees the pixels of a discarded redo step in a pause, although it is still referenced", async () => {
+    installFakeClock();
+    const editor = await createTestEditor(graphics, CANVAS_RECT);
+    await paintAndFlush(editor, "red");
+    const redTile = editor.store.getState().revision.layers[0].bitmap.get(0);
+    editor.undo();
+    await paintAndFlush(editor, "blue");
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(editor.tileCache.isInMemory(redTile)).toBe(false);
+  });
+
   it("keeps the undo history on close", async () => {
     const editor = await createTestEditor(graphics, CANVAS_RECT);
     for (const cssColor of ["red", "lime", "blue"]) await paintAndFlush(editor, cssColor);

@@ -1,3 +1,4 @@
+import { listEntries } from "../history/history";
 import { trimHistory } from "../history/trim-history";
 import { getTilePath } from "../storage/artwork-paths";
 import type { ArtworkStorage } from "../storage/artwork-storage";
@@ -119,7 +120,7 @@ export class Autosave {
   private async runIdleWork(): Promise<void> {
     await this.flush();
     if (this.isStopped) return;
-    this.tileCache.deleteUnreferencedTiles();
+    this.freeUnusedTiles();
     if (Date.now() - this.lastCleanupMs < CLEANUP_INTERVAL_MS) return;
     this.lastCleanupMs = Date.now();
     // In the thumbnail queue, no thumbnail can be on disk without being in the store.
@@ -129,6 +130,15 @@ export class Autosave {
         ...this.tileCache.getTileIds().map(getTilePath),
       ]),
     );
+  }
+
+  /** The garbage collector can take minutes to find the tiles of steps that have left the history. */
+  private freeUnusedTiles(): void {
+    const layers = listEntries(this.store.getState().history).flatMap(
+      (revision) => revision.layers,
+    );
+    this.tileCache.evictTilesOutside(new Set(layers.map(({ bitmap }) => bitmap)));
+    this.tileCache.deleteUnreferencedTiles();
   }
 
   /** A failed cleanup only leaves files for the next one. */

@@ -32,6 +32,11 @@ export function redoEntry<Entry>(history: History<Entry>): History<Entry> {
   return { undoStack, current, redoStack: history.redoStack.slice(0, -1) };
 }
 
+/** Returns the undo steps, then the redo steps, and the current entry last. */
+export function listEntries<Entry>({ undoStack, current, redoStack }: History<Entry>): Entry[] {
+  return [...undoStack, ...redoStack, current];
+}
+
 export function mapHistory<Entry, Result>(
   history: History<Entry>,
   mapEntry: (entry: Entry) => Result,

@@ -1,7 +1,7 @@
 import type { Artwork } from "../artwork/artwork";
 import type { Layer, Revision } from "../artwork/revision";
 import type { EngineHost } from "../editor/engine-host";
-import { type History, mapHistory, removeRepeatedEntries } from "../history/history";
+import { type History, listEntries, mapHistory, removeRepeatedEntries } from "../history/history";
 import { processInSlices } from "../tasks/task";
 import type { Bitmap } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
@@ -66,11 +66,8 @@ export class ArtworkStorage {
 
   /** Writes the files that do not exist yet, and then the manifest. */
   async saveState(state: ArtworkState): Promise<void> {
-    const { undoStack, current, redoStack } = state.history;
-    // Oldest first, so that `savedAt` follows the order of the edits.
-    for (const revision of [...undoStack, ...redoStack, current]) {
-      await this.writeRevision(revision);
-    }
+    // The current revision is written last, so that it has the latest `savedAt`.
+    for (const revision of listEntries(state.history)) await this.writeRevision(revision);
     const paths = mapHistory(state.history, ({ layers }) => this.getPath(layers, getRevisionPath));
     const history = removeRepeatedEntries(paths);
     await writeManifest(this.host.fileStore, this.nextManifestSequence++, { ...state, history });

@@ -5,7 +5,7 @@ import type { Graphics } from "../graphics/graphics";
 import { decodeImage, renderImage } from "../graphics/images";
 import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
 import { writeFile } from "../storage/write-file";
-import { type Tile, TILE_BYTE_COUNT, TILE_SIZE } from "./tile";
+import { type Bitmap, type Tile, TILE_BYTE_COUNT, TILE_SIZE } from "./tile";
 import { describeTileFile, isTileFileIntact, type TileFile } from "./tile-file";
 import { TileReadError } from "./tile-read-error";
 
@@ -134,6 +134,18 @@ export class TileCache {
   /** Frees every image that can be read again, in response to a memory warning. */
   evictStoredTiles(): void {
     this.evictToFit(Infinity);
+  }
+
+  /** Frees the image of every stored tile that is not in `bitmaps`. It is read again if it is drawn. */
+  evictTilesOutside(bitmaps: ReadonlySet<Bitmap>): void {
+    const unusedImages = new Map(this.storedImages);
+    for (const bitmap of bitmaps) {
+      for (const { id } of bitmap.values()) unusedImages.delete(id);
+    }
+    for (const [tileId, image] of unusedImages) {
+      image.dispose();
+      this.storedImages.delete(tileId);
+    }
   }
 
   /** Frees the tiles that the garbage collector has found unreachable. */

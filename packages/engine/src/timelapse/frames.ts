@@ -2,10 +2,9 @@ import type { Artwork } from "../artwork/artwork";
 import { lockArtwork } from "../editor/open-editors";
 import { getArtworkPath } from "../storage/artwork-paths";
 import type { FileStore } from "../storage/file-store";
+import { listNumberedFiles } from "../storage/numbered-files";
 
 export const MAX_FRAME_SIDE = 720;
-
-const FRAME_FILE_NAME = /^\d+\.jpg$/;
 
 /** Derived from the names of the frame files, so that no index can disagree with them. */
 export interface TimelapseFrame {
@@ -26,15 +25,15 @@ export async function listFrames(
   fileStore: FileStore,
   artwork: Artwork,
 ): Promise<TimelapseFrame[]> {
-  const entries = await lockArtwork(fileStore, artwork.id, () =>
-    fileStore.listDirectory(getArtworkPath(artwork.id, artwork.timelapsePath)),
+  const directory = getArtworkPath(artwork.id, artwork.timelapsePath);
+  const files = await lockArtwork(fileStore, artwork.id, () =>
+    listNumberedFiles(fileStore, directory, "jpg"),
   );
-  const strokeIndexes = entries
-    .filter(({ name }) => FRAME_FILE_NAME.test(name))
-    .map(({ name }) => Number.parseInt(name, 10))
+  const strokeIndexes = files
+    .map(({ number }) => number)
     // A crash can keep the frame of strokes that were not saved.
     .filter((strokeIndex) => strokeIndex <= artwork.strokeCount)
-    .sort((first, second) => first - second);
+    .reverse();
   return strokeIndexes.map((strokeIndex, seq) => ({
     artworkId: artwork.id,
     seq,
