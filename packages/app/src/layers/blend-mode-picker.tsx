@@ -4,15 +4,14 @@ import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { RowScrollView } from "../components/ui/row-scroll-view";
 import { ToggleChip } from "../components/ui/toggle-chip";
 import { useIsFeatureLocked } from "../subscription/entitlement-store";
 import { openPaywall } from "../subscription/open-paywall";
 import { commitLayerChanges } from "./layer-actions";
-import { useRowVisibility } from "./use-row-visibility";
 
 const COLUMN_COUNT = 2;
 
@@ -30,7 +29,6 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
   const areModesLocked = useAreBlendModesLocked(initialMode);
   const selectedRowIndex = Math.floor(BLEND_MODES.indexOf(layer.blendMode) / COLUMN_COUNT);
   const rowCount = Math.ceil(BLEND_MODES.length / COLUMN_COUNT);
-  const { scrollRef, scrollHandlers } = useRowVisibility(selectedRowIndex, rowCount);
 
   function isModeLocked(blendMode: LayerBlendMode): boolean {
     return areModesLocked && blendMode !== "normal";
@@ -42,7 +40,7 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
   }
 
   return (
-    <Animated.ScrollView {...scrollHandlers} ref={scrollRef} alwaysBounceVertical={false}>
+    <RowScrollView rowCount={rowCount} selectedRowIndex={selectedRowIndex}>
       <View role="radiogroup" aria-label={t("layers.blendMode")} style={styles.grid}>
         {BLEND_MODES.map((blendMode) => (
           <View key={blendMode} style={styles.cell}>
@@ -56,7 +54,7 @@ export function BlendModePicker({ editor }: { readonly editor: ArtworkEditor }) 
           </View>
         ))}
       </View>
-    </Animated.ScrollView>
+    </RowScrollView>
   );
 }
 

@@ -4,11 +4,11 @@ import Animated from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { useStore } from "zustand";
 
+import { useRowVisibility } from "../components/ui/use-row-visibility";
 import { useServices } from "../services/services-context";
 import { useTierLimits } from "../subscription/entitlement-store";
 import { commitLayerMove } from "./layer-actions";
 import { LAYER_ROW_HEIGHT_PT, LayerRow } from "./layer-row";
-import { useRowVisibility } from "./use-row-visibility";
 
 interface LayerListProps {
   readonly editor: ArtworkEditor;

@@ -14,7 +14,7 @@ export class LayerThumbnails {
 
   constructor(private readonly tileCache: TileCache) {}
 
-  /** Returns a PNG of `layer` as a data URI, and forgets the layers that `revision` lacks. */
+  /** Returns a PNG of `layer` as a data URI, and evicts the layers that `revision` lacks. */
   renderThumbnail(revision: Revision, layer: Layer, task?: TaskOptions): Promise<string> {
     return this.queue.runTask(async () => {
       this.retainComposites(revision.layers.map(({ id }) => id));

@@ -4,9 +4,9 @@ import type { BrushTool } from "@filbert/engine/brush/stroke-options";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
 import { Row } from "../../components/ui/row";
+import { RowScrollView } from "../../components/ui/row-scroll-view";
 import { Tabs } from "../../components/ui/tabs";
 import { useIsSubscriptionExpired, useTierLimits } from "../../subscription/entitlement-store";
 import { openPaywall } from "../../subscription/open-paywall";
@@ -63,7 +63,11 @@ export function BrushLibrary({ tool, onEdit, onClose }: BrushLibraryProps) {
         value={selectedCategory}
         onChange={setSelectedCategory}
       />
-      <ScrollView key={selectedCategory}>
+      <RowScrollView
+        key={selectedCategory}
+        rowCount={visibleBrushes.length}
+        selectedRowIndex={visibleBrushes.findIndex(({ id }) => id === activeBrush.id)}
+      >
         {visibleBrushes.map(({ id }) => (
           <BrushRow
             key={id}
@@ -83,7 +87,7 @@ export function BrushLibrary({ tool, onEdit, onClose }: BrushLibraryProps) {
             onPress={() => openPaywall("brushes")}
           />
         )}
-      </ScrollView>
+      </RowScrollView>
       <RecentBrushes
         brushIds={recentBrushIds.filter(
           (id) => id !== activeBrush.id && !isBrushLocked(limits, id),
