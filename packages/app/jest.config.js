@@ -39,6 +39,4 @@ module.exports = {
   maxWorkers: "100%",
   // The first render transpiles React Native when Jest's cache is cold.
   testTimeout: 180_000,
-  // Skia's test environment has no teardown, so pending timers would keep Jest running.
-  forceExit: true,
 };

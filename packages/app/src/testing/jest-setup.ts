@@ -3,6 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
 import "../i18n/i18next";
 import "../styles/unistyles";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 import { useDialogQueue } from "../components/ui/dialog-requests";
@@ -40,6 +41,14 @@ Shader.MakeRadialGradient = (center, radius, colors, ...parameters) =>
 delete Intl.PluralRules;
 
 globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+
+// React Query evicts cache entries after five minutes, and those timers would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 beforeEach(() => useDialogQueue.setState({ entries: [] }));
 

@@ -41,7 +41,10 @@ export function addWorkletChecks(library, hookNames) {
       if (!hookNames.includes(name)) return target[name];
       return (...parameters) => {
         checkHookArguments(parameters);
-        return target[name](...parameters);
+        // Libraries pass dependency arrays for the web. The phone ignores each with a warning.
+        return target[name](
+          ...parameters.map((value) => (Array.isArray(value) ? undefined : value)),
+        );
       };
     },
   });
