@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackendUnreachableError } from "../backend/send-request";
 import { Screen } from "../components/ui/screen";
-import { ErrorState, LoadingState } from "../components/ui/status-view";
+import { ErrorState, PendingState } from "../components/ui/status-view";
 import { useServices } from "../services/services-context";
 import type { DoneJob } from "./assist-store";
 import { receiveResult } from "./job-result";
@@ -34,7 +34,7 @@ export function DownloadScreen({ job }: { readonly job: DoneJob }) {
           onRetry={() => void download.refetch()}
         />
       ) : (
-        <LoadingState message={t("assist.download.pending")} />
+        <PendingState message={t("assist.download.pending")} />
       )}
     </Screen>
   );

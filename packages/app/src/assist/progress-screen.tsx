@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../components/ui/button";
 import { Screen } from "../components/ui/screen";
-import { LoadingState } from "../components/ui/status-view";
+import { PendingState } from "../components/ui/status-view";
 import { Text } from "../components/ui/text";
 import { useServices } from "../services/services-context";
 import type { LocalJob } from "./assist-store";
@@ -33,7 +33,7 @@ export function ProgressScreen({ job }: { readonly job: LocalJob }) {
 
   return (
     <Screen title={t("assist.title")} isScrollable={false} footer={footer}>
-      <LoadingState
+      <PendingState
         message={t(isAccepted ? "assist.progress.generating" : "assist.progress.sending")}
       />
     </Screen>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AppState, Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { LoadingState } from "../components/ui/status-view";
+import { PendingState } from "../components/ui/status-view";
 import { launchTheme } from "../styles/launch-theme";
 import { type OpenArtwork, OpenArtworkContext } from "./artwork-editor-context";
 import { OpenFailureScreen } from "./open-failure-screen";
@@ -41,7 +41,7 @@ function ArtworkLoader({ artworkId, onRetry }: ArtworkLoaderProps) {
   if (result.status === "pending") {
     return (
       <View style={styles.loading}>
-        <LoadingState message={t("canvas.open.loading")} />
+        <PendingState message={t("canvas.open.loading")} />
       </View>
     );
   }

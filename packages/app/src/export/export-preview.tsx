@@ -9,7 +9,7 @@ import { useStore } from "zustand";
 
 import { useArtworkEditor } from "../canvas/artwork-editor-context";
 import { CheckerboardFill } from "../components/ui/checkerboard-fill";
-import { LoadingState } from "../components/ui/status-view";
+import { PendingState } from "../components/ui/status-view";
 import { Text } from "../components/ui/text";
 
 const PREVIEW_SIDE_PX = 1024;
@@ -34,7 +34,7 @@ export function ExportPreview({ isTransparent }: { readonly isTransparent: boole
     staleTime: "static",
     gcTime: 0,
   });
-  if (status === "pending") return <LoadingState />;
+  if (status === "pending") return <PendingState />;
   if (status === "error") {
     return (
       <View style={styles.error}>

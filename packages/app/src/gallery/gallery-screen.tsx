@@ -17,7 +17,7 @@ import { useBackupActions } from "../backup/use-backup-actions";
 import { Button, ButtonRow } from "../components/ui/button";
 import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
-import { EmptyState, ErrorState, LoadingState } from "../components/ui/status-view";
+import { EmptyState, ErrorState, PendingState } from "../components/ui/status-view";
 import { PsdChangesSheet } from "../import/psd/psd-changes-sheet";
 import { SourceSheet } from "../import/source-sheet";
 import { useArtworkImport } from "../import/use-artwork-import";
@@ -92,7 +92,7 @@ export function GalleryScreen() {
         headerActions={headerActions}
         isScrollable={false}
       >
-        {gallery.isPending && <LoadingState />}
+        {gallery.isPending && <PendingState />}
         {gallery.isError && (
           <ErrorState
             title={t("gallery.loadFailedTitle")}

@@ -8,7 +8,7 @@ import { OverlayProvider } from "../components/ui/overlay-provider";
 import { launchThemeName } from "../styles/launch-theme";
 import { useFatalErrorRecovery } from "./fatal-errors";
 import { InitializationBoundary } from "./initialization-boundary";
-import { RootStack } from "./root-stack";
+import { AppNavigator } from "./app-navigator";
 
 function createQueryClient(): QueryClient {
   // Most queries read local files, so none may pause while the device is offline.
@@ -30,7 +30,7 @@ export function RootLayout() {
         <QueryClientProvider client={queryClient}>
           <OverlayProvider>
             <InitializationBoundary>
-              <RootStack />
+              <AppNavigator />
             </InitializationBoundary>
           </OverlayProvider>
         </QueryClientProvider>

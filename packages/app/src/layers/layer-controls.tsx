@@ -39,7 +39,7 @@ export function LayerControls({ editor, onOpenBlendModes }: LayerControlsProps) 
           onPress={() => onOpenBlendModes()}
           style={({ pressed }) => [styles.modeButton, pressed && styles.pressed]}
         >
-          <Text variant="label" numberOfLines={1} style={styles.modeName}>
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.modeName}>
             {modeName}
           </Text>
           {isLocked ? <ProBadge /> : <Icon icon={ChevronRight} tone="muted" />}

@@ -13,7 +13,7 @@ import { Button } from "../components/ui/button";
 import { Row } from "../components/ui/row";
 import { Screen } from "../components/ui/screen";
 import { Sheet } from "../components/ui/sheet";
-import { ErrorState, LoadingState } from "../components/ui/status-view";
+import { ErrorState, PendingState } from "../components/ui/status-view";
 import type { Destination } from "../export/deliver-file";
 import { useLongAction } from "../export/use-long-action";
 import { useServices } from "../services/services-context";
@@ -38,7 +38,7 @@ export function TimelapseScreen() {
       {query.isError ? (
         <ErrorState title={t("timelapse.loadFailed")} onRetry={() => void query.refetch()} />
       ) : (
-        <LoadingState />
+        <PendingState />
       )}
     </Screen>
   );

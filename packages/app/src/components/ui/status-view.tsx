@@ -65,7 +65,7 @@ export function ErrorState({
   );
 }
 
-export function LoadingState({ message }: { readonly message?: string }) {
+export function PendingState({ message }: { readonly message?: string }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>

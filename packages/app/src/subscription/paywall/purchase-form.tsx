@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/ui/button";
-import { LoadingState } from "../../components/ui/status-view";
+import { PendingState } from "../../components/ui/status-view";
 import { Text } from "../../components/ui/text";
 import { useServices } from "../../services/services-context";
 import { PlanPicker } from "./plan-picker";
@@ -27,7 +27,7 @@ export function PurchaseForm({ isPurchasing, isDisabled, onSubmit }: PurchaseFor
     gcTime: 0,
   });
 
-  if (products.isPending) return <LoadingState message={t("subscription.paywall.loadingPrices")} />;
+  if (products.isPending) return <PendingState message={t("subscription.paywall.loadingPrices")} />;
 
   const selectedProduct = products.data?.find((product) => product.plan === plan);
   if (products.isError || selectedProduct === undefined) {

@@ -8,7 +8,7 @@ import { launchTheme } from "../styles/launch-theme";
 import { useEntitlementRefresh } from "../subscription/use-entitlement-refresh";
 import { useBackgroundScheduler } from "./use-background-scheduler";
 
-export function RootStack() {
+export function AppNavigator() {
   const { billing, storeAccount } = useServices();
   useEntitlementRefresh(billing, storeAccount);
   useBackgroundScheduler();
