@@ -33,13 +33,17 @@ beforeEach(async () => {
 afterEach(() => editor.discard());
 
 describe("paint and erase", () => {
-  it("commits a stroke as one undo step", () => {
+  it("paints in the stroke color", () => {
     paintStroke(editor, createLineSamples(), { brush, color: "#ff0000" });
-    const paintedPixel = readLayerPixel(editor, 200, LINE_Y);
+
+    expect(readLayerPixel(editor, 200, LINE_Y)).toEqual([255, 0, 0, 255]);
+  });
+
+  it("commits a stroke as one undo step", () => {
+    paintStroke(editor, createLineSamples(), { brush });
 
     editor.undo();
 
-    expect(paintedPixel).toEqual([255, 0, 0, 255]);
     expect(readLayerPixels(editor).some(Boolean)).toBe(false);
   });
 
@@ -171,6 +175,20 @@ describe("smudge", () => {
 
     paintStroke(editor, createLineSamples({ y: 40 }), { ...parameters, opacity: 0.3 });
     paintStroke(editor, createLineSamples({ y: 120 }), parameters);
+
+    expect(readLayerPixel(editor, 270, 120)[3]).toBeGreaterThan(
+      readLayerPixel(editor, 270, 40)[3] + 80,
+    );
+  });
+
+  it("drags farther at a higher flow", () => {
+    paintRect(editor, PAINTED_RECT, "#ff0000");
+    const [lowFlowBrush, highFlowBrush] = [0.05, 1].map((flow) =>
+      createBrush("softAirbrush", { flow }),
+    );
+
+    paintStroke(editor, createLineSamples({ y: 40 }), { ...parameters, brush: lowFlowBrush });
+    paintStroke(editor, createLineSamples({ y: 120 }), { ...parameters, brush: highFlowBrush });
 
     expect(readLayerPixel(editor, 270, 120)[3]).toBeGreaterThan(
       readLayerPixel(editor, 270, 40)[3] + 80,

@@ -11,7 +11,7 @@ export interface StrokeOptions {
   readonly color: string;
   /** Largest diameter, in canvas pixels. */
   readonly size: number;
-  /** From 0 to 1. Limits the whole stroke; for smudge it is the strength. */
+  /** From 0 to 1. Limits the whole stroke; for smudge it scales the strength. */
   readonly opacity: number;
   /** Multiplies stylus pressure. */
   readonly pressureSensitivity: number;

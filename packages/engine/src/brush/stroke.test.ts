@@ -67,7 +67,7 @@ describe("width", () => {
     expect(raster.getLineWidth(41)).toBeLessThan(13);
   });
 
-  it.each(["roundBrush", "hardAirbrush"])(
+  it.each(["roundBrush", "hardAirbrush", "softAirbrush"])(
     "has no steps in a slow pressure ramp of %s",
     (brushId) => {
       const samples = createLineSamples((fraction) => ({ pressure: 0.7 + 0.3 * fraction }));
@@ -78,6 +78,14 @@ describe("width", () => {
       expect(Math.max(...getSteps(widths))).toBeLessThan(0.8);
     },
   );
+});
+
+it("leaves gaps between the dabs of a nib that is thinner than its spacing", () => {
+  const nib = createBrush("broadNib", { spacing: 0.1, angleDegrees: 0 });
+
+  const raster = renderStroke(createLineSamples(), { brush: nib, size: 80 });
+
+  expect(raster.getLineAlphas()).toContain(0);
 });
 
 describe("path", () => {

@@ -4,8 +4,8 @@ import { getTaperScale, type Taper } from "./taper";
 /** How dabs become pixels. */
 export type DabMethod = "stamp" | "sweep" | "smudge";
 
-/** With more spacing than this, the separate dabs are meant to be seen. */
-const MAX_SWEEP_SPACING = 0.15;
+/** With more spacing than this, or than a nib's thickness, the separate dabs are meant to be seen. */
+const MAX_SWEEP_SPACING = 0.1;
 
 // Steps are in pixels, and spacings are fractions of the brush size.
 const SWEEP_STEPS = { inTaper: 4, betweenTapers: 24, untapered: 4096 };
@@ -22,7 +22,8 @@ export function getDabMethod({ brush, tool }: StrokeOptions): DabMethod {
   const isUniform = [jitter, scatter, pressureFlow, tiltWidth, depletion].every(
     (value) => value === 0,
   );
-  return isSharp && isUniform && flow === 1 && spacing <= MAX_SWEEP_SPACING ? "sweep" : "stamp";
+  const maxSpacing = Math.min(MAX_SWEEP_SPACING, tip.shape === "nib" ? tip.thickness : 1);
+  return isSharp && isUniform && flow === 1 && spacing <= maxSpacing ? "sweep" : "stamp";
 }
 
 /** Returns the distance below which closer dabs would cost time and look the same. */

@@ -20,6 +20,8 @@ import type { Dab, DabRenderer } from "./dab";
 
 /** How far behind a dab its source lies, in distances to the previous dab. */
 const REACH_RANGE = [0.25, 1.75] as const;
+/** Keeps a brush that paints with a low flow, such as an airbrush, a useful smudger. */
+const FLOW_EXPONENT = 0.25;
 
 /**
  * Drags pixels along the stroke. The buffer starts as a copy of the layer, and each dab mixes in the
@@ -35,7 +37,7 @@ export class SmudgeRenderer implements DabRenderer {
     private readonly buffer: StrokeBuffer,
     private readonly options: StrokeOptions,
   ) {
-    const { opacity } = options;
+    const opacity = options.opacity * options.brush.flow ** FLOW_EXPONENT;
     this.maskPaint = createPaint(graphics, { blendMode: BlendMode.DstIn, opacity });
     this.removePaint = createPaint(graphics, { blendMode: BlendMode.DstOut, opacity });
     this.addPaint = createPaint(graphics, { blendMode: BlendMode.Plus });

@@ -56,7 +56,7 @@ interface Nib {
   readonly thickness: number;
 }
 
-function placeNib({ outline, thickness }: Nib, dab: Dab): Point[] {
+function getNibCorners({ outline, thickness }: Nib, dab: Dab): Point[] {
   const scaleX = Math.max(dab.diameter, MIN_DIAMETER / thickness);
   const scaleY = getDiameter(dab);
   const cosine = Math.cos(dab.angle);
@@ -106,7 +106,7 @@ export class SweepRenderer implements DabRenderer {
     const tiles = this.buffer.editTiles([getDabBounds([start, end])]);
     const radiusChange = Math.abs(getDiameter(end) - getDiameter(start)) / 2;
     if (nib !== null) {
-      const corners = [...placeNib(nib, start), ...placeNib(nib, end)];
+      const corners = [...getNibCorners(nib, start), ...getNibCorners(nib, end)];
       builder.addPoly(getConvexHull(corners), true);
       this.fillContour(tiles);
     } else if (getDistance(start, end) <= radiusChange) {

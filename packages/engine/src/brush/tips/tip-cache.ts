@@ -18,6 +18,7 @@ const MAX_SMALL_SIDE = 128;
 const DIAMETER_STEP = Math.log(1.02);
 /** Added to the diameter before it is quantized, so that no step is below an eighth of a pixel. */
 const DIAMETER_OFFSET = 6;
+const MAX_SOFT_HARDNESS = 0.25;
 const DIAMETER_INDEX_COUNT = 512;
 const ANGLE_INDEX_COUNT = 128;
 const MAX_SUBPIXEL_COUNT = 4;
@@ -47,6 +48,12 @@ function getTipVariant(tip: BrushTip, dabIndex: number, seed: number): number {
     getRandomValue(seed, isBristleTip ? 0 : dabIndex, VARIANT_RANDOM_CHANNEL) * TIP_VARIANT_COUNT;
   const drift = isBristleTip ? dabIndex / DABS_PER_BRISTLE_VARIANT : 0;
   return Math.floor(start + drift) % TIP_VARIANT_COUNT;
+}
+
+function getDiameterIndex(tip: BrushTip, diameter: number): number {
+  // A wide edge hides twice the step, which halves the number of images to render.
+  const stride = tip.shape === "round" && tip.hardness <= MAX_SOFT_HARDNESS ? 2 : 1;
+  return Math.round(Math.log(diameter + DIAMETER_OFFSET) / (DIAMETER_STEP * stride)) * stride;
 }
 
 function getAngleIndex(angle: number, diameter: number): number {
@@ -80,7 +87,7 @@ export class TipCache {
     const tip = getDrawableTip(brushTip, dab.diameter);
     const exactDiameter = tip === HAIRLINE_TIP ? HAIRLINE_DIAMETER : dab.diameter;
     const variant = getTipVariant(tip, dab.index, seed);
-    const diameterIndex = Math.round(Math.log(exactDiameter + DIAMETER_OFFSET) / DIAMETER_STEP);
+    const diameterIndex = getDiameterIndex(tip, exactDiameter);
     const diameter = Math.exp(diameterIndex * DIAMETER_STEP) - DIAMETER_OFFSET;
     const isRound = tip.shape === "round";
     const angleIndex = isRound ? 0 : getAngleIndex(dab.angle, diameter);
