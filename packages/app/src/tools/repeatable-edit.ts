@@ -10,6 +10,7 @@ import type { TaskRunner } from "./task-runner";
 interface EditResult {
   readonly revision: Revision;
   readonly selection?: Selection | null;
+  readonly isStroke?: boolean;
 }
 
 /** Reads the tool's current settings each time that it is called. */
@@ -62,10 +63,10 @@ export class RepeatableEdit {
   }
 
   private async commitEdit(edit: Edit, options: TaskOptions): Promise<void> {
-    const { revision, selection } = await edit.computeEdit(edit.target, options);
+    const { revision, ...commitOptions } = await edit.computeEdit(edit.target, options);
     // The result derives from `edit.target`, so committing it would revert any other edit.
     if (this.editor.store.getState().revision !== this.expectedRevision) return;
-    this.editor.commit(revision, { selection, undoGroup: edit.undoGroup });
+    this.editor.commit(revision, { ...commitOptions, undoGroup: edit.undoGroup });
     this.expectedRevision = revision;
   }
 }

@@ -24,6 +24,8 @@ interface CommitOptions {
   readonly undoGroup?: string;
   /** The selection after the edit. Undo and redo then restore it along with the pixels. */
   readonly selection?: Selection | null;
+  /** Whether the undo step adds to `strokeCount`, by which the time-lapse captures frames. */
+  readonly isStroke?: boolean;
 }
 
 interface SelectionChange {
@@ -87,7 +89,7 @@ export class ArtworkEditor {
   }
 
   /** Makes `revision` current as one undo step. The current revision adds no step. */
-  commit(revision: Revision, { undoGroup, selection }: CommitOptions = {}): void {
+  commit(revision: Revision, { undoGroup, selection, isStroke }: CommitOptions = {}): void {
     const state = this.store.getState();
     if (revision === state.revision) {
       this.clearPreview();
@@ -101,7 +103,11 @@ export class ArtworkEditor {
       const before = replacedChange ? replacedChange.before : state.selection;
       this.selectionChanges.set(revision, { before, after: selection });
     }
-    this.setHistory(pushEntry(history, revision), { selection, undoGroup });
+    this.setHistory(pushEntry(history, revision), {
+      selection,
+      undoGroup,
+      isStroke: isStroke && !isSameStep,
+    });
   }
 
   /** Applies a brush stroke synchronously, so that the next stroke starts on its result. */
@@ -109,7 +115,7 @@ export class ArtworkEditor {
     const { history } = this.store.getState();
     const revision = applyPaint(this.tileCache, history.current, operation);
     if (revision === history.current) this.clearPreview();
-    else this.setHistory(pushEntry(history, revision), { addedStrokeCount: 1 });
+    else this.setHistory(pushEntry(history, revision), { isStroke: true });
   }
 
   /**
@@ -224,15 +230,12 @@ export class ArtworkEditor {
     this.store.setState({ isBusy: this.runningEditCount > 0 });
   }
 
-  private setHistory(
-    history: History<Revision>,
-    options: CommitOptions & { readonly addedStrokeCount?: number },
-  ): void {
+  private setHistory(history: History<Revision>, options: CommitOptions): void {
     const state = this.store.getState();
     if (!this.autosave.isRunning) {
       throw new Error(`artwork ${state.artwork.id} is closed, so an edit cannot be saved`);
     }
-    const { selection = state.selection, addedStrokeCount = 0 } = options;
+    const { selection = state.selection, isStroke } = options;
     const revision = history.current;
     const isSelectionStep = revision.layers === state.revision.layers;
     this.lastUndoGroup = options.undoGroup;
@@ -246,7 +249,7 @@ export class ArtworkEditor {
         guide: revision.guide,
         updatedAt: isSelectionStep ? state.artwork.updatedAt : new Date().toISOString(),
         layerOrder: revision.layers.map(({ id }) => id),
-        strokeCount: state.artwork.strokeCount + addedStrokeCount,
+        strokeCount: state.artwork.strokeCount + (isStroke ? 1 : 0),
       },
       activeLayerId: getNextActiveLayerId(state.revision, revision, state.activeLayerId),
       isThumbnailCurrent: isSelectionStep && state.isThumbnailCurrent,

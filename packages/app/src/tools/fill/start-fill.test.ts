@@ -49,6 +49,15 @@ test("the notice of a fill that covers an empty layer repeats it inside the line
   expect([10, 100].map((x) => readLayerPixel(editor, x, 10))).toEqual([BLACK, TRANSPARENT]);
 });
 
+test("a fill counts as one stroke of the time-lapse, also when it is repeated", async () => {
+  await fillLeftOfLine();
+
+  edit.repeatEdit();
+  await runner.waitUntilIdle();
+
+  expect(editor.store.getState().artwork.strokeCount).toBe(1);
+});
+
 test("a fill of a blank artwork shows no notice", async () => {
   await fillLeftOfLine();
 

@@ -39,6 +39,6 @@ export function startFill(editor: ArtworkEditor, edit: RepeatableEdit, point: Po
     const request = { ...settings, layerId, point, color, selection: selection?.mask ?? null };
     const filledRevision = await applyFloodFill(editor.tileCache, revision, request, options);
     if (filledRevision !== revision && isFillUnbounded(editor)) showUnboundedFillNotice(edit);
-    return { revision: filledRevision };
+    return { revision: filledRevision, isStroke: true };
   });
 }
