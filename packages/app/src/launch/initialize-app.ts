@@ -2,13 +2,11 @@ import { deleteStagedArtworks } from "@filbert/engine/storage/staging";
 import { t } from "i18next";
 
 import { loadAssistState } from "../assist/cancel-job";
-import { useCanvasPreferences } from "../canvas/canvas-preferences";
 import { showToast } from "../components/ui/toast";
 import type { KeyValueStore, Services } from "../services/services";
 import { loadPreferences } from "../settings/load-preferences";
 import { loadFonts } from "../styles/fonts";
 import { useEntitlementStore } from "../subscription/entitlement-store";
-import { useToolPreferences } from "../tools/tool-preferences";
 
 function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
   return {
@@ -31,11 +29,9 @@ export async function initializeApp(services: Services): Promise<void> {
   await Promise.all([
     loadFonts(),
     loadAssistState(keyValueStore),
-    useToolPreferences.loadState(keyValueStore),
     // A file that cannot be deleted must not block the launch. The next launch tries again.
     deleteAbandonedFiles(services).catch(() => {}),
     loadPreferences({ ...services, keyValueStore }),
     useEntitlementStore.loadState(keyValueStore),
-    useCanvasPreferences.loadState(keyValueStore),
   ]);
 }

@@ -1,12 +1,14 @@
 import { useBrushOverrideStore } from "../brushes/brush-override-store";
 import { useBrushSelectionStore } from "../brushes/brush-selection-store";
+import { useCanvasPreferences } from "../canvas/canvas-preferences";
 import { useColorStore } from "../color/color-store";
 import { usePaletteStore } from "../color/palette-store";
 import { useGallerySortStore } from "../gallery/gallery-sort";
 import type { Services } from "../services/services";
+import { useToolPreferences } from "../tools/tool-preferences";
 import { loadSettings } from "./settings-store";
 
-/** Loads the settings and the stored brush, color and gallery choices. */
+/** Loads the settings and every other stored choice of the artist. */
 export async function loadPreferences(
   services: Pick<Services, "keyValueStore" | "createId">,
 ): Promise<void> {
@@ -16,6 +18,8 @@ export async function loadPreferences(
     useColorStore,
     usePaletteStore,
     useGallerySortStore,
+    useCanvasPreferences,
+    useToolPreferences,
   ];
   await Promise.all([
     loadSettings(services),
