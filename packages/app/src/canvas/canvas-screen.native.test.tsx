@@ -1,7 +1,7 @@
 import { ScreenComposite } from "@filbert/engine/compositor/screen-composite";
 import { editCanvas } from "@filbert/engine/crop/edit-canvas";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
-import { readCompositePixel } from "@filbert/engine/testing/pixels";
+import { readCompositePixel, readLayerPixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -12,7 +12,7 @@ import { pressButton } from "../components/ui/testing/press-button";
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
 import { useCanvasStore } from "./canvas-store";
-import { showFingerNotice } from "./surface/palm-rejection";
+import { handleRejectedFinger } from "./surface/palm-rejection";
 import {
   createTouchEvent,
   dragStylus,
@@ -33,15 +33,34 @@ async function renderAppLeftOnCanvas(services, openArtworkId) {
   await renderApp({ services });
 }
 
+async function drawOnHiddenLayer() {
+  const { editor } = await renderCanvas();
+  const { revision, activeLayerId } = editor.store.getState();
+  await act(() => editor.commit(updateLayer(revision, activeLayerId, { visible: false })));
+  await dragStylus();
+  await liftStylus();
+  return editor;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test("a stylus stroke removes the notice that a palm raised", async () => {
   await renderCanvas();
-  await act(showFingerNotice);
+  await act(handleRejectedFinger);
 
   await dragStylus();
 
   expect(screen.queryByText("Draw with finger")).not.toBeOnTheScreen();
+});
+
+test("a finger that may not paint still closes the Color sheet", async () => {
+  await renderCanvas();
+  await pressButton("Color");
+  await screen.findByLabelText("Hex color");
+
+  await act(handleRejectedFinger);
+
+  expect(useCanvasStore.getState().openSheet).toBeNull();
 });
 
 test("with palm rejection on, a held finger picks the color under it", async () => {
@@ -109,17 +128,33 @@ test("with Shape Snap turned off, a hold leaves the stroke freehand", async () =
   expect(playTick).not.toHaveBeenCalled();
 });
 
-test("painting on a hidden layer paints nothing and offers to show it", async () => {
-  const { editor } = await renderCanvas();
-  const { revision, activeLayerId } = editor.store.getState();
-  await act(() => editor.commit(updateLayer(revision, activeLayerId, { visible: false })));
+test("a stroke on a hidden layer paints nothing", async () => {
+  const editor = await drawOnHiddenLayer();
 
-  await dragStylus();
-  await liftStylus();
-  await fireEvent.press(await screen.findByRole("button", { name: "Show layer" }));
+  await screen.findByText("This layer is hidden.");
+
+  expect(readLayerPixel(editor, 200, 100)).toEqual(TRANSPARENT);
+});
+
+test("a stroke on a hidden layer offers to show the layer", async () => {
+  const editor = await drawOnHiddenLayer();
+
+  await pressButton("Show layer");
 
   expect(editor.store.getState().revision.layers[0].visible).toBe(true);
-  expect(readCompositePixel(editor, 200, 100)).toEqual(TRANSPARENT);
+});
+
+test("the canvas shows a dismissed gesture hint again on request", async () => {
+  await renderCanvas();
+  await pressButton("Dismiss gesture hint");
+  await pressButton("Gallery");
+  await pressButton("Settings");
+
+  await fireEvent.press(await screen.findByRole("switch", { name: "Show gesture hint" }));
+  await pressButton("Back");
+  await pressButton(/^Open /);
+
+  expect(await screen.findByText("Two-finger tap")).toBeOnTheScreen();
 });
 
 test("the view fits a cropped canvas", async () => {
@@ -206,11 +241,11 @@ test("an artwork whose tiles are still loading is not opened at the next launch"
   expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
 });
 
-test("an artwork that fails to open shows an error and is not opened at the next launch", async () => {
+test("an artwork that failed to open is not opened at the next launch", async () => {
   const services = createTestServices();
 
   await renderAppLeftOnCanvas(services, services.createId());
+  await screen.findByText("This artwork can't be opened");
 
-  expect(await screen.findByText("This artwork can't be opened")).toBeOnTheScreen();
   expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
 });

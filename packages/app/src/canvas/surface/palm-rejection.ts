@@ -16,7 +16,7 @@ export function trackStylus(command: InputCommand): void {
   }
 }
 
-export function showFingerNotice(): void {
+export function handleRejectedFinger(): void {
   // A finger beside an open sheet was meant to close it, not to paint.
   if (useCanvasStore.getState().openSheet !== null) return closeSheet();
   showToast({

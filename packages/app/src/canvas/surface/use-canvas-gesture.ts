@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 import { isFingerRejected, useSettingsStore } from "../../settings/settings-store";
 import { toggleCanvasMode } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
-import { showFingerNotice, trackStylus } from "./palm-rejection";
+import { handleRejectedFinger, trackStylus } from "./palm-rejection";
 import type { CanvasView } from "./use-canvas-view";
 import { type InputGesture, useInputGesture } from "./use-input-gesture";
 
@@ -38,7 +38,7 @@ export function useCanvasGesture(
       case "toggleFullScreen":
         return toggleCanvasMode("isFullScreen");
       case "rejectFinger":
-        return showFingerNotice();
+        return handleRejectedFinger();
       case "holdFinger":
         return beginFingerHold(command.sample, commandView);
       case "beginPinch":
