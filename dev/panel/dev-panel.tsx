@@ -22,6 +22,12 @@ export function DevPanel({ controls }: { readonly controls: DevControls }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: PANEL_COLORS.background, borderRadius: 16, flexGrow: 0, width: 336 },
+  panel: {
+    backgroundColor: PANEL_COLORS.background,
+    borderRadius: 16,
+    flexGrow: 0,
+    maxHeight: "100%",
+    width: 336,
+  },
   sections: { gap: 24, padding: 16 },
 });
