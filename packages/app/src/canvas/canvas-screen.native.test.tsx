@@ -3,7 +3,8 @@ import { editCanvas } from "@filbert/engine/crop/edit-canvas";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
 import { readCompositePixel, readLayerPixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { useLayoutEffect } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { selectColor, useColorStore } from "../color/color-store";
@@ -13,6 +14,7 @@ import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
 import { useCanvasStore } from "./canvas-store";
 import { handleRejectedFinger } from "./surface/palm-rejection";
+import { useCanvasView } from "./surface/use-canvas-view";
 import {
   createTouchEvent,
   dragStylus,
@@ -178,6 +180,22 @@ test("the view fits the canvas again when a crop is undone", async () => {
   expect(readCompositePixel(editor, 200, 100)).toEqual(BLACK);
 });
 
+test("the view fits a viewport that is laid out before the effects of a resize run", async () => {
+  function useResizedView(side) {
+    const canvasView = useCanvasView({ width: side, height: side });
+    useLayoutEffect(() => {
+      if (canvasView.viewport?.width === side) return;
+      canvasView.changeViewport({ x: 0, y: 0, width: side, height: side });
+    });
+    return canvasView.view;
+  }
+  const { result, rerender } = await renderHook(useResizedView, { initialProps: 100 });
+
+  await rerender(200);
+
+  expect(result.current.get().scale).toBe(1);
+});
+
 // These canvases are laid out, so each tool's overlay renders and its worklets are checked.
 test.each([
   [["Fill"], "More options"],
@@ -233,10 +251,10 @@ test("after leaving the canvas, the next launch has no artwork to return to", as
 
 test("an artwork whose tiles are still loading is not opened at the next launch", async () => {
   jest.spyOn(ScreenComposite.prototype, "isCurrent", "get").mockReturnValue(false);
-  const recordPicture = jest.spyOn(ScreenComposite.prototype, "recordPicture");
+  const recordNextFrame = jest.spyOn(ScreenComposite.prototype, "recordNextFrame");
 
   await renderCanvas();
-  await waitFor(() => expect(recordPicture).toHaveBeenCalled());
+  await waitFor(() => expect(recordNextFrame).toHaveBeenCalled());
 
   expect(useCanvasPreferences.getState().openArtworkId).toBeNull();
 });

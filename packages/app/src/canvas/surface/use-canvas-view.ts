@@ -6,7 +6,7 @@ import {
   mirrorView,
   type ViewTransform,
 } from "@filbert/engine/view/view-transform";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
@@ -28,6 +28,8 @@ export function useCanvasView(canvasSize: Size): CanvasView {
   const view = useSharedValue(IDENTITY_VIEW);
   const isFitted = useSharedValue(true);
   const [viewport, setViewport] = useState<Rect | null>(null);
+  // A layout event can precede the effects of the render that caused it, whose `viewport` is stale.
+  const latestViewportRef = useRef(viewport);
   const isMirrored = useCanvasStore((state) => state.isMirrored);
   const cropBounds = useCropBounds();
   const isCropping = cropBounds !== null;
@@ -39,7 +41,7 @@ export function useCanvasView(canvasSize: Size): CanvasView {
   }
 
   function fitToScreen(): void {
-    if (viewport !== null) fitToViewport(viewport);
+    if (latestViewportRef.current !== null) fitToViewport(latestViewportRef.current);
   }
 
   // Turning the phone or resizing the canvas could leave a zoomed canvas off the screen, and the
@@ -67,6 +69,7 @@ export function useCanvasView(canvasSize: Size): CanvasView {
       // A screen that another one covers can be laid out without an area.
       if (nextViewport.width <= 0 || nextViewport.height <= 0) return;
       if (isFitted.get()) fitToViewport(nextViewport);
+      latestViewportRef.current = nextViewport;
       setViewport(nextViewport);
     },
     fitToScreen,
