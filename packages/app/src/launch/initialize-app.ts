@@ -3,19 +3,14 @@ import { t } from "i18next";
 
 import { loadAssistState } from "../assist/cancel-job";
 import { showToast } from "../components/ui/toast";
-import type { KeyValueStore, Services } from "../services/services";
+import type { Services } from "../services/services";
 import { loadPreferences } from "../settings/load-preferences";
+import { createRetryingStore } from "../state/retrying-key-value-store";
 import { loadFonts } from "../styles/fonts";
 import { useEntitlementStore } from "../subscription/entitlement-store";
 
-function reportWriteFailures(keyValueStore: KeyValueStore): KeyValueStore {
-  return {
-    getItem: (key) => keyValueStore.getItem(key),
-    setItem: (key, value) =>
-      keyValueStore.setItem(key, value).catch(() => {
-        showToast({ message: t("launch.preferencesNotSaved"), isError: true });
-      }),
-  };
+function reportWriteFailure(): void {
+  showToast({ message: t("launch.preferencesNotSaved"), isError: true });
 }
 
 async function deleteAbandonedFiles({ fileStore, temporaryFiles }: Services): Promise<void> {
@@ -25,7 +20,7 @@ async function deleteAbandonedFiles({ fileStore, temporaryFiles }: Services): Pr
 
 /** Loads everything that the first screen depends on. */
 export async function initializeApp(services: Services): Promise<void> {
-  const keyValueStore = reportWriteFailures(services.keyValueStore);
+  const keyValueStore = createRetryingStore(services.keyValueStore, reportWriteFailure);
   await Promise.all([
     loadFonts(),
     loadAssistState(keyValueStore),
