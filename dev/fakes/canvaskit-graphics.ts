@@ -1,4 +1,5 @@
 import type { Graphics } from "@filbert/engine/graphics/graphics";
+import { ImageFormat } from "@shopify/react-native-skia/lib/module/skia/types";
 import { JsiSkApi } from "@shopify/react-native-skia/lib/module/skia/web";
 import { JsiSkSurface } from "@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface";
 import type { CanvasKit } from "canvaskit-wasm";
@@ -25,10 +26,18 @@ export function createCanvasKitGraphics(canvasKit: CanvasKit): Graphics {
       });
       return new JsiSkSurface(canvasKit, surface);
     },
+    // The phone encodes on another thread, so an image that is disposed early must fail here too.
     async encodePng(image) {
-      // The phone encodes on another thread, so an image that is disposed early must fail here too.
       await Promise.resolve();
       return image.encodeToBytes();
+    },
+    async encodePngBase64(image) {
+      await Promise.resolve();
+      return image.encodeToBase64();
+    },
+    async encodeJpeg(image, quality) {
+      await Promise.resolve();
+      return image.encodeToBytes(ImageFormat.JPEG, quality);
     },
   };
 }

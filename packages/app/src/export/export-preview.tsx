@@ -1,5 +1,6 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { renderArtworkImage } from "@filbert/engine/export/export-image";
+import { encodeDataUri } from "@filbert/engine/graphics/png";
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
@@ -19,9 +20,7 @@ async function renderPreviewUri(
   options: { isTransparent: boolean; signal: AbortSignal },
 ): Promise<string> {
   const image = await renderArtworkImage(editor, { ...options, maxSide: PREVIEW_SIDE_PX });
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  return uri;
+  return encodeDataUri(editor.host.graphics, image);
 }
 
 export function ExportPreview({ isTransparent }: { readonly isTransparent: boolean }) {

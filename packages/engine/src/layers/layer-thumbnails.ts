@@ -1,5 +1,6 @@
 import { isolateLayer, type Layer, type Revision } from "../artwork/revision";
 import { ScaledComposite } from "../compositor/scaled-composite";
+import { encodeDataUri } from "../graphics/png";
 import type { TaskOptions } from "../tasks/task";
 import { TaskQueue } from "../tasks/task-queue";
 import type { TileCache } from "../tiles/tile-cache";
@@ -23,9 +24,7 @@ export class LayerThumbnails {
       this.composites.set(layer.id, composite);
       const layerRevision = isolateLayer({ ...revision, layers: [layer] }, layer.id);
       const image = await composite.renderImage(layerRevision, task);
-      const base64 = image.encodeToBase64();
-      image.dispose();
-      return `data:image/png;base64,${base64}`;
+      return encodeDataUri(this.tileCache.graphics, image);
     });
   }
 

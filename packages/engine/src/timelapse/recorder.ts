@@ -1,5 +1,3 @@
-import { ImageFormat } from "@shopify/react-native-skia/lib/module/skia/types";
-
 import { ScaledComposite } from "../compositor/scaled-composite";
 import type { ArtworkEditor } from "../editor/artwork-editor";
 import type { EditorState } from "../editor/editor-state";
@@ -19,7 +17,7 @@ function countDueFrames({ artwork }: EditorState): number {
 
 /** Captures a frame every STROKES_PER_FRAME strokes, until the returned function is called. */
 export function startTimelapseRecording(editor: ArtworkEditor): () => void {
-  const { fileStore } = editor.host;
+  const { graphics, fileStore } = editor.host;
   const { id, background } = editor.store.getState().artwork;
   const composite = new ScaledComposite(editor.tileCache, {
     background,
@@ -33,8 +31,7 @@ export function startTimelapseRecording(editor: ArtworkEditor): () => void {
     // The stroke that made the frame due is committed without waiting for the first time slice.
     await yieldToEventLoop();
     const image = await composite.renderImage(revision);
-    const bytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-    image.dispose();
+    const bytes = await graphics.encodeJpeg(image, JPEG_QUALITY).finally(() => image.dispose());
     const path = getArtworkPath(id, getFramePath(artwork, artwork.strokeCount));
     // The file exists if a crash lost the strokes that it shows.
     await fileStore.deletePath(path);

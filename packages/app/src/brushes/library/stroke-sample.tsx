@@ -3,6 +3,7 @@ import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { getBrushTuning } from "@filbert/engine/brush/brush-tuning";
 import { renderStrokeImage } from "@filbert/engine/brush/stroke-image";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
+import { encodeDataUri } from "@filbert/engine/graphics/png";
 import { throwIfCanceled, yieldToEventLoop } from "@filbert/engine/tasks/task";
 import { TaskQueue } from "@filbert/engine/tasks/task-queue";
 import { useQuery } from "@tanstack/react-query";
@@ -18,7 +19,11 @@ const SAMPLE_HEIGHT_PT = 48;
 // One stroke is rendered per turn of the event loop, so that a new tab does not block touches.
 const renderQueue = new TaskQueue();
 
-function renderSampleUri(graphics: Graphics, brush: BrushPreset<BrushId>, width: number): string {
+function renderSampleUri(
+  graphics: Graphics,
+  brush: BrushPreset<BrushId>,
+  width: number,
+): Promise<string> {
   const image = renderStrokeImage(graphics, {
     brush,
     color: getPreviewColor(brush),
@@ -26,11 +31,7 @@ function renderSampleUri(graphics: Graphics, brush: BrushPreset<BrushId>, width:
     height: SAMPLE_HEIGHT_PT,
     pixelRatio: PixelRatio.get(),
   });
-  try {
-    return `data:image/png;base64,${image.encodeToBase64()}`;
-  } finally {
-    image.dispose();
-  }
+  return encodeDataUri(graphics, image);
 }
 
 /** A stroke of `brush`, drawn by the same renderer as on the canvas. */

@@ -1,14 +1,24 @@
 import type { Graphics } from "@filbert/engine/graphics/graphics";
-import { Skia, type SkImage } from "@shopify/react-native-skia";
+import { ImageFormat, Skia, type SkImage } from "@shopify/react-native-skia";
 import { createWorkletRuntime, runOnRuntimeAsync } from "react-native-worklets";
 
-function encodeImage(image: SkImage): Uint8Array {
+function encodePng(image: SkImage): Uint8Array {
   "worklet";
   return image.encodeToBytes();
 }
 
+function encodePngBase64(image: SkImage): string {
+  "worklet";
+  return image.encodeToBase64();
+}
+
+function encodeJpeg(image: SkImage, quality: number): Uint8Array {
+  "worklet";
+  return image.encodeToBytes(ImageFormat.JPEG, quality);
+}
+
 export function createDeviceGraphics(): Graphics {
-  const encoderRuntime = createWorkletRuntime({ name: "png-encoder" });
+  const encoderRuntime = createWorkletRuntime({ name: "image-encoder" });
   return {
     skia: Skia,
     createSurface(width, height) {
@@ -16,6 +26,8 @@ export function createDeviceGraphics(): Graphics {
       if (surface === null) throw new Error(`Surface.Make(${width}, ${height}) returned null`);
       return surface;
     },
-    encodePng: (image) => runOnRuntimeAsync(encoderRuntime, encodeImage, image),
+    encodePng: (image) => runOnRuntimeAsync(encoderRuntime, encodePng, image),
+    encodePngBase64: (image) => runOnRuntimeAsync(encoderRuntime, encodePngBase64, image),
+    encodeJpeg: (image, quality) => runOnRuntimeAsync(encoderRuntime, encodeJpeg, image, quality),
   };
 }
