@@ -69,6 +69,16 @@ describe("renderComposite", () => {
     expect(getMaxDifference(lineWeights, Array(30).fill(1))).toBeLessThan(0.15);
   });
 
+  it.each([16, 64, 128])("averages the pixels of whole tiles at maxSide %d", async (maxSide) => {
+    const editor = await createTestEditor(graphics);
+    paintStripes(editor, 4);
+
+    const image = await renderArtwork(editor, { maxSide });
+
+    const alphas = getAlphaChannel(readImagePixels(graphics, image));
+    expect(getMaxDifference(alphas, Array(maxSide ** 2).fill(255 / 4))).toBeLessThan(2);
+  });
+
   it("rejects when canceled", async () => {
     const editor = await createTestEditor(graphics, ODD_RECT);
 

@@ -1,9 +1,14 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia/lib/module/skia/types";
+import type {
+  SkCanvas,
+  SkImage,
+  SkSurface,
+} from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Revision } from "../artwork/revision";
 import { areSizesEqual, fitSize } from "../geometry/rect";
 import { getReductionFactor, reduceImage } from "../graphics/downscale";
-import { clipCanvas } from "../graphics/drawing";
+import { clipCanvas, drawImage } from "../graphics/drawing";
+import type { Graphics } from "../graphics/graphics";
 import {
   getSubtaskOptions,
   processInSlices,
@@ -36,6 +41,21 @@ interface ReducedComposite {
   readonly surface: SkSurface;
   /** Null when `surface` has the output size. */
   readonly resampler: Resampler | null;
+}
+
+/** Draws the averages of square blocks whose side is `factor`. Takes ownership of `image`. */
+function drawReducedTile(
+  graphics: Graphics,
+  canvas: SkCanvas,
+  image: SkImage,
+  factor: number,
+): void {
+  // A whole tile's mipmaps hold those averages to within 1%, and cost less than repeated halving.
+  const usesMipmaps = factor > 2 && image.width() === TILE_SIZE && image.height() === TILE_SIZE;
+  const source = usesMipmaps ? image : reduceImage(graphics, image, factor);
+  if (usesMipmaps) canvas.scale(1 / factor, 1 / factor);
+  drawImage(graphics, canvas, source, { isSmooth: usesMipmaps });
+  source.dispose();
 }
 
 /** Renders successive revisions at a reduced size, redoing only the tiles that changed. */
@@ -111,12 +131,9 @@ export class ScaledComposite {
     canvas.save();
     clipCanvas(canvas, rect);
     canvas.clear(graphics.skia.Color(this.options.isOpaque ? "white" : this.options.background));
+    canvas.translate(rect.x, rect.y);
+    if (image !== null) drawReducedTile(graphics, canvas, image, factor);
     canvas.restore();
-    if (image !== null) {
-      const reducedImage = reduceImage(graphics, image, factor);
-      canvas.drawImage(reducedImage, rect.x, rect.y);
-      reducedImage.dispose();
-    }
     reduced.resampler?.invalidateRect(rect);
     reduced.staleTileIndexes.delete(tileIndex);
   }
