@@ -1,9 +1,8 @@
 // The files in version-1 were written by the first release. Never regenerate them.
 import { readFileSync } from "node:fs";
 
-import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
-import { restoreArchive } from "@filbert/engine/backup/testing/test-gallery";
+import { restoreArchive, unzipFileStore } from "@filbert/engine/backup/testing/test-gallery";
 import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { listArtworks } from "@filbert/engine/gallery/gallery";
@@ -21,7 +20,6 @@ import {
 } from "@filbert/engine/testing/pixels";
 import { createTestHost, reopenEditor } from "@filbert/engine/testing/test-editor";
 import { listFrames } from "@filbert/engine/timelapse/frames";
-import { unzipSync } from "fflate";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 
@@ -60,8 +58,7 @@ function readFixture(name) {
 }
 
 async function loadStoredFiles() {
-  const files = Object.entries(unzipSync(readFixture("files.zip")));
-  return createTestHost(graphics, new MemoryFileStore(files));
+  return createTestHost(graphics, unzipFileStore(readFixture("files.zip")));
 }
 
 async function restoreBackupFile() {

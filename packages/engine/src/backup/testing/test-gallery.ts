@@ -1,4 +1,6 @@
+import { MemoryFileStore } from "@filbert/dev/fakes/memory-file-store";
 import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
+import { unzipSync } from "fflate";
 import { z } from "zod";
 
 import { closeArtworkEditor, openArtworkEditor } from "../../editor/open-editors";
@@ -32,4 +34,8 @@ export async function createBackup(host, options = {}) {
 export function restoreArchive(archive, host, options = {}) {
   const preferencesSchema = z.object({});
   return restoreBackup(host, new MemoryPickedFile(archive), { preferencesSchema, ...options });
+}
+
+export function unzipFileStore(archive) {
+  return new MemoryFileStore(Object.entries(unzipSync(archive)));
 }
