@@ -18,6 +18,7 @@ const WIDE_MIN_WIDTH_PT = 600;
 export const LANDSCAPE_OPTIONS_WIDTH_PT = 344;
 const EXPANDED_FILL_BAR_EXTENT_PT = 200;
 const EXPANDED_LASSO_BAR_EXTENT_PT = 264;
+const ADJUST_SHEET_EXTENT_PT = 296;
 const CROP_BAR_EXTENT_PT = 120;
 /** Leaves room to extend the canvas, and keeps its handles out of the system's edge gestures. */
 const CROP_MARGIN_PT = 36;
@@ -73,8 +74,10 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   }
   // These two sheets change the artwork, so it has to stay visible beside them.
   if (isLayersOpen || toolId === "adjust") {
+    const layersSheetHeight = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION);
     if (isLandscape) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
-    else viewportInsets.bottom = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION) + MARGIN_PT;
+    else if (isLayersOpen) viewportInsets.bottom = layersSheetHeight + MARGIN_PT;
+    else viewportInsets.bottom = controlInsets.bottom + ADJUST_SHEET_EXTENT_PT;
   }
   return { isLandscape, isWide, sideControlsEdge, controlInsets, viewportInsets };
 }

@@ -17,7 +17,6 @@ import { useArtworkEditor } from "../../canvas/artwork-editor-context";
 import { Button, ButtonRow } from "../../components/ui/button";
 import { ProgressBar } from "../../components/ui/progress-bar";
 import { Sheet } from "../../components/ui/sheet";
-import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
 import { ActionButton } from "../controls/action-button";
 import { InlineSlider } from "../controls/inline-slider";
 import type { PreviewSession } from "../preview-session";
@@ -57,7 +56,6 @@ export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
       detail={targetName}
       backdrop="none"
       layout="rows"
-      maxHeightFraction={LAYERS_SHEET_HEIGHT_FRACTION}
       onClose={() => session.cancelAndExit()}
       headerActions={
         <View style={styles.headerActions}>
