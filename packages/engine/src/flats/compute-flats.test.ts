@@ -102,6 +102,14 @@ test("a tiny region takes the color around it", async () => {
   expect(getPixel(flats, 200, 100)).toBe(getPixel(flats, 200, 60));
 });
 
+test("a tiny region on the line between two regions joins one of them whole", async () => {
+  const flats = await flatLines(
+    (x, y) => isOnRing(x, y, 4) || (Math.abs(x - 200) < 2 && Math.abs(y - 100) > 3),
+  );
+
+  expect(getPixel(flats, 198, 100)).toBe(getPixel(flats, 202, 100));
+});
+
 test("a layer that is all line has no regions", async () => {
   const flats = await flatLines(() => true);
 
@@ -131,7 +139,14 @@ test("for any lines, every color is opaque and one fill covers exactly that colo
       }
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 30 });
+  // These circles leave a segment that is one cell wide between another segment and a line.
+  const narrowSegmentCircles = [
+    { x: 39, y: 43, radius: 20 },
+    { x: 0, y: 0, radius: 2 },
+    { x: 8, y: 16, radius: 12 },
+    { x: 0, y: 50, radius: 12 },
+  ];
+  await fc.assert(property, { seed: 1, numRuns: 30, examples: [[narrowSegmentCircles, 12]] });
 });
 
 test("an aborted signal cancels the computation", async () => {

@@ -1,13 +1,14 @@
 import { type PixelSource, TRANSPARENT_PIXEL } from "../fill/pixel-source";
-import { createRectRegion } from "../fill/region";
+import { countBoundaries, createRectRegion } from "../fill/region";
 import { createRowScanner, findMismatches } from "../fill/row-scanner";
-import type { Size } from "../geometry/rect";
+import type { Rect, Size } from "../geometry/rect";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
 import { getCanvasRect, getClippedTileRect } from "../tiles/tile-grid";
+import { findAdjacency, mergeTinyRegions } from "./adjacency";
 import { assignColors } from "./flat-colors";
-import { forEachValueRun, getMapValue, type LabelMap } from "./label-map";
 import { labelRegions } from "./label-regions";
+import type { LabelRow } from "./label-rows";
 
 /** A pixel whose opacity is over this percentage is part of a line. */
 const LINE_THRESHOLD = 25;
@@ -31,15 +32,18 @@ export function getDefaultGapSize(size: Size): number {
   return Math.max(MIN_DEFAULT_GAP_PX, Math.round(getMeanSide(size) * DEFAULT_GAP_RATIO));
 }
 
-function renderTilePixels(map: LabelMap, colors: Int32Array, tileIndex: number): Int32Array {
-  const { x, y, width, height } = getClippedTileRect(map, tileIndex);
+function renderTilePixels(rows: readonly LabelRow[], colors: Int32Array, rect: Rect): Int32Array {
   const pixels = new Int32Array(TILE_SIZE ** 2);
-  for (let row = 0; row < height; row++) {
-    const offset = row * TILE_SIZE - x;
-    forEachValueRun(map, { x, y: y + row, width }, (label, startX, endX) =>
-      pixels.fill(colors[label] ?? TRANSPARENT_PIXEL, offset + startX, offset + endX),
-    );
-  }
+  const right = rect.x + rect.width;
+  rows.slice(rect.y, rect.y + rect.height).forEach(({ labels, endXs }, rowIndex) => {
+    const offset = rowIndex * TILE_SIZE - rect.x;
+    let startX = rect.x;
+    for (let index = countBoundaries(endXs, startX); startX < right; index++) {
+      const endX = Math.min(endXs[index] ?? right, right);
+      pixels.fill(colors[labels[index] ?? 0] ?? TRANSPARENT_PIXEL, offset + startX, offset + endX);
+      startX = endX;
+    }
+  });
   return pixels;
 }
 
@@ -59,24 +63,33 @@ export async function computeFlats(
   );
 
   const minimumArea = Math.max(MIN_TINY_SIDE_PX, getMeanSide(lines) * TINY_SIDE_RATIO) ** 2;
-  const labelOptions = getSubtaskOptions(options, 0.3, 0.95);
-  const { map, adjacency } = await labelRegions(
+  const { rows, labelCount, tinyLabels } = await labelRegions(
     lines,
     openArea,
     { gapSize, minimumArea },
-    labelOptions,
+    getSubtaskOptions(options, 0.3, 0.9),
+  );
+  const { regionLabels, adjacency } = await mergeTinyRegions(
+    await findAdjacency(rows, labelCount, getSubtaskOptions(options, 0.9, 0.95)),
+    tinyLabels,
+    getSubtaskOptions(options, 0.95, 0.97),
   );
 
-  const backgroundLabel = getMapValue(map, { x: 0, y: 0 });
+  const backgroundLabel = regionLabels.get(rows[0]?.labels[0] ?? 0);
   const colors = await assignColors(
     adjacency,
     backgroundLabel,
-    getSubtaskOptions(options, 0.95, 1),
+    getSubtaskOptions(options, 0.97, 1),
   );
+  const labelColors = new Int32Array(labelCount + 1);
+  for (const [label, regionLabel] of regionLabels) {
+    labelColors[label] = colors.get(regionLabel) ?? TRANSPARENT_PIXEL;
+  }
   return {
     width: lines.width,
     height: lines.height,
     regionCount: adjacency.size,
-    getTilePixels: (tileIndex) => renderTilePixels(map, colors, tileIndex),
+    getTilePixels: (tileIndex) =>
+      renderTilePixels(rows, labelColors, getClippedTileRect(lines, tileIndex)),
   };
 }

@@ -1,5 +1,5 @@
 import { processInSlices, type TaskOptions } from "../tasks/task";
-import type { Adjacency } from "./watershed";
+import type { Adjacency } from "./adjacency";
 
 type Rgb = readonly [number, number, number];
 
@@ -59,10 +59,10 @@ function getColoringOrder(adjacency: Adjacency): number[] {
 /** Returns an opaque packed pixel for each label. Adjacent regions never share a base color. */
 export async function assignColors(
   adjacency: Adjacency,
-  backgroundLabel: number,
+  backgroundLabel: number | undefined,
   options: TaskOptions,
-): Promise<Int32Array> {
-  const pixels = new Int32Array(adjacency.size + 1);
+): Promise<Map<number, number>> {
+  const pixels = new Map<number, number>();
   const baseColors = new Map<number, Rgb>();
   const useCounts = new Map<Rgb, number>();
 
@@ -80,7 +80,7 @@ export async function assignColors(
 
   function assignColor(label: number): void {
     const color = label === backgroundLabel ? BACKGROUND_COLOR : findLeastUsedColor(label);
-    pixels[label] = packVariant(color, getUseCount(color));
+    pixels.set(label, packVariant(color, getUseCount(color)));
     baseColors.set(label, color);
     useCounts.set(color, getUseCount(color) + 1);
   }

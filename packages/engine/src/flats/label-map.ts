@@ -1,13 +1,12 @@
-import { forEachRun, type Region } from "../fill/region";
+import { getRegionBottom, getRegionRow, processRows, type Region } from "../fill/region";
 import type { Point } from "../geometry/point";
 import type { Size } from "../geometry/rect";
 import type { TaskOptions } from "../tasks/task";
 
-/** The value of a pixel that never gets a label. */
+/** The value of a pixel that the watershed does not enter. */
 export const BLOCKED_VALUE = 0;
-export const LINE_LEVEL = 1;
 /** The level of a pixel between lines. It is one higher for each ball that fits around the pixel. */
-export const OPEN_LEVEL = 2;
+export const OPEN_LEVEL = 1;
 
 /**
  * One value per pixel: a region's label, which is positive, or the negated level of a pixel that
@@ -38,26 +37,13 @@ export function getFirstPixel({ top, rows }: Region): Point {
 }
 
 export function fillRegion(map: LabelMap, region: Region, value: number, { signal }: TaskOptions) {
-  function fillRun(y: number, startX: number, endX: number): void {
-    const start = getValueIndex(map, startX, y);
-    map.values.fill(value, start, start + endX - startX);
+  function fillRow(y: number): void {
+    const { values } = map;
+    const row = getRegionRow(region, y);
+    const rowStart = getValueIndex(map, 0, y);
+    for (let index = 0; index < row.length; index += 2) {
+      values.fill(value, rowStart + (row[index] ?? 0), rowStart + (row[index + 1] ?? 0));
+    }
   }
-  return forEachRun(region, fillRun, { signal });
-}
-
-/** Visits each run of equal values among the `width` pixels that start at `x` and `y`. */
-export function forEachValueRun(
-  map: LabelMap,
-  { x, y, width }: Point & { readonly width: number },
-  visitRun: (value: number, startX: number, endX: number) => void,
-): void {
-  const { values } = map;
-  const rowStart = getValueIndex(map, 0, y);
-  const limit = rowStart + x + width;
-  for (let index = rowStart + x; index < limit;) {
-    const startX = index - rowStart;
-    const value = values[index] ?? BLOCKED_VALUE;
-    while (index < limit && values[index] === value) index++;
-    visitRun(value, startX, index - rowStart);
-  }
+  return processRows(region.top, getRegionBottom(region), fillRow, { signal });
 }

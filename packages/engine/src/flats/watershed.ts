@@ -5,9 +5,6 @@ import { BLOCKED_VALUE, getValueIndex, type LabelMap } from "./label-map";
 
 const PIXELS_PER_BATCH = 8192;
 
-/** For each label, the labels of the regions that it shares an edge with. */
-export type Adjacency = Map<number, Set<number>>;
-
 /** Labeled pixels in first-in, first-out order. Those before `readIndex` have been visited. */
 interface PixelQueue {
   readonly level: number;
@@ -36,13 +33,6 @@ function enqueueRow(map: LabelMap, y: number, queues: readonly PixelQueue[]): nu
   return unlabeledCount;
 }
 
-function connectLabels(adjacency: Adjacency, first: number, second: number): void {
-  const neighbors = adjacency.get(first);
-  if (neighbors === undefined || neighbors.has(second)) return;
-  neighbors.add(second);
-  adjacency.get(second)?.add(first);
-}
-
 /**
  * Labels the neighbors of a batch of `queue`, stopping early when one has a higher level. Returns
  * the number of pixels taken from `queue`.
@@ -51,23 +41,15 @@ function floodBatch(
   { values, stride }: LabelMap,
   queue: PixelQueue,
   queues: readonly PixelQueue[],
-  adjacency: Adjacency,
 ): number {
   const { valueIndexes, level, readIndex: batchStart } = queue;
   let batchEnd = batchStart + PIXELS_PER_BATCH;
 
-  function visitNeighbor(index: number, label: number): void {
-    const value = values[index] ?? BLOCKED_VALUE;
-    if (value === -level) {
-      values[index] = label;
-      valueIndexes.push(index);
-    } else if (value < 0) {
-      values[index] = label;
-      queues[-value]?.valueIndexes.push(index);
-      if (-value > level) batchEnd = 0;
-    } else if (value !== BLOCKED_VALUE) {
-      connectLabels(adjacency, label, value);
-    }
+  function labelPixel(index: number, label: number): void {
+    const pixelLevel = -(values[index] ?? BLOCKED_VALUE);
+    values[index] = label;
+    queues[pixelLevel]?.valueIndexes.push(index);
+    if (pixelLevel > level) batchEnd = 0;
   }
 
   let readIndex = batchStart;
@@ -75,11 +57,11 @@ function floodBatch(
     const index = valueIndexes[readIndex];
     if (index === undefined) break;
     const label = values[index] ?? BLOCKED_VALUE;
-    // Hermes has no JIT, so a neighbor with the same label costs no call.
-    if (values[index - 1] !== label) visitNeighbor(index - 1, label);
-    if (values[index + 1] !== label) visitNeighbor(index + 1, label);
-    if (values[index - stride] !== label) visitNeighbor(index - stride, label);
-    if (values[index + stride] !== label) visitNeighbor(index + stride, label);
+    // Hermes has no JIT, so a neighbor that has a label costs no call.
+    if ((values[index - 1] ?? 0) < 0) labelPixel(index - 1, label);
+    if ((values[index + 1] ?? 0) < 0) labelPixel(index + 1, label);
+    if ((values[index - stride] ?? 0) < 0) labelPixel(index - stride, label);
+    if ((values[index + stride] ?? 0) < 0) labelPixel(index + stride, label);
   }
 
   const removedCount = 2 * readIndex >= valueIndexes.length ? readIndex : 0;
@@ -89,17 +71,10 @@ function floodBatch(
 }
 
 /**
- * Meyer's watershed: grows the labels from 1 to `labelCount` over every pixel that they can reach.
- * Higher levels are flooded first, so regions meet in gaps and under lines, and an unlabeled area
- * behind a line goes whole to the first region to reach it. Returns the labels that met.
+ * Meyer's watershed: grows the labels over every pixel that they can reach.
+ * Higher levels are flooded first, so regions meet where a gap is narrowest.
  */
-export async function growLabels(
-  map: LabelMap,
-  labelCount: number,
-  options: TaskOptions,
-): Promise<Adjacency> {
-  const adjacency: Adjacency = new Map();
-  for (let label = 1; label <= labelCount; label++) adjacency.set(label, new Set());
+export async function growLabels(map: LabelMap, options: TaskOptions): Promise<void> {
   const queues = Array.from({ length: MAX_LEVEL + 1 }, (_queue, level): PixelQueue => ({
     level,
     valueIndexes: [],
@@ -117,8 +92,8 @@ export async function growLabels(
   let visitCount = 0;
   for (;;) {
     const queue = queues.findLast(({ valueIndexes }) => valueIndexes.length > 0);
-    if (queue === undefined) return adjacency;
-    visitCount += floodBatch(map, queue, queues, adjacency);
+    if (queue === undefined) return;
+    visitCount += floodBatch(map, queue, queues);
     await passCheckpoint(Math.min(1, visitCount / unlabeledCount));
   }
 }
