@@ -1,4 +1,5 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { zlibSync } from "fflate";
 import sharp from "sharp";
 import { expect, it } from "vitest";
 
@@ -181,6 +182,17 @@ it("stores nothing when a layer's pixels are damaged", async () => {
 
   await expect(result).rejects.toMatchObject({ reason: "damaged" });
   expect(host.fileStore.files.size).toBe(0);
+});
+
+it.each([
+  ["a PackBits row that is too short", 1, Uint8Array.of(0, 2, 0xff, 7)],
+  ["a wrong ZIP checksum", 2, zlibSync(Uint8Array.of(7, 7, 7, 7)).fill(9, -1)],
+])("refuses a channel with %s", async (_, compression, data) => {
+  const channels = [{ id: 0, compression, data }];
+  const rawData = { colorMode: 3, bitsPerChannel: 8, large: false, channels };
+  const bytes = writeTestPsd([{ left: 0, top: 0, right: 4, bottom: 1, rawData }]);
+
+  await expect(importTestPsd(graphics, bytes)).rejects.toMatchObject({ reason: "damaged" });
 });
 
 it("stops when canceled", async () => {

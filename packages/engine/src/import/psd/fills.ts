@@ -14,6 +14,8 @@ import type { Graphics } from "../../graphics/graphics";
 import type { Painter } from "./raster-painter";
 import { encodeGamma } from "./rasters";
 
+const MAX_GRADIENT_SCALE = 1000;
+
 interface GradientStop {
   readonly color: SkColor;
   /** From 0 to 1. */
@@ -57,11 +59,18 @@ function convertGradient(gradient: EffectSolidGradient, isLinear: boolean): Grad
   return { ...gradient, kind: "gradient", colorStops, opacityStops };
 }
 
+/** Skia makes no shader from a negative radius or from coordinates that overflow a float. */
+function hasValidGeometry({ angle = 0, scale = 1 }: ExtraGradientInfo): boolean {
+  return Number.isFinite(angle) && scale > 0 && scale <= MAX_GRADIENT_SCALE;
+}
+
 /** Returns null when the layer has no fill, or one that cannot be drawn, such as a pattern. */
 export function getFill({ vectorFill, vectorStroke, rawData }: PsdLayer): Fill | null {
   if (vectorStroke?.fillEnabled === false) return null;
   const isLinear = rawData?.bitsPerChannel === 32;
-  if (vectorFill?.type === "solid") return convertGradient(vectorFill, isLinear);
+  if (vectorFill?.type === "solid") {
+    return hasValidGeometry(vectorFill) ? convertGradient(vectorFill, isLinear) : null;
+  }
   const color = vectorFill?.type === "color" ? convertColor(vectorFill.color, isLinear) : null;
   return color && { kind: "color", color };
 }

@@ -11,11 +11,13 @@ import {
 import { concatenateBytes, createDataView } from "../../formats/bytes";
 import type { Rect } from "../../geometry/rect";
 import { COLOR_MODES } from "./psd-header";
-import { COMPRESSION, createRowSlicer, type RowRange } from "./row-slicer";
+import { COMPRESSION, createRowSlicer, getRowByteCount, type RowRange } from "./row-slicer";
 
 const USER_MASK_CHANNEL_ID = -2;
 /** Holds the painted mask when the user mask channel holds a rendering of the vector mask. */
 const REAL_MASK_CHANNEL_ID = -3;
+/** A writer can pad the file to a multiple of four bytes. */
+const MAX_PADDING_BYTE_COUNT = 3;
 
 // By default ag-psd allocates its pixels through a DOM canvas, which Hermes does not have.
 initializeCanvas(
@@ -125,6 +127,9 @@ export function getCompositeRaster(psd: Psd): Raster | null {
   if (!Object.values(COMPRESSION).includes(compression)) return null;
   const isLarge = psd.rawCompositeDataInfo?.large ?? false;
   const layout = { width, rowCount: height * channelCount, bitsPerChannel, isLarge };
+  // Any bytes are valid raw pixels, so only a surplus reveals a wrong length of an earlier section.
+  const surplusByteCount = data.length - layout.rowCount * getRowByteCount(layout);
+  if (compression === COMPRESSION.raw && surplusByteCount > MAX_PADDING_BYTE_COUNT) return null;
 
   function createDecoder(): RowDecoder {
     const sliceRows = createRowSlicer(data, compression, layout);

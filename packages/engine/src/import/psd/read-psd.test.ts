@@ -1,9 +1,10 @@
 import { MemoryImportFile } from "@filbert/dev/fakes/import-services";
 import { expect, it, vi } from "vitest";
 
+import { validatePsdFile } from "./psd-header";
 import { readPsdDocument } from "./read-psd";
 import { planTestImport } from "./testing/test-psd";
-import { createPsdLayer, writeFlatPsd, writeTestPsd } from "./testing/write-psd";
+import { createPixels, createPsdLayer, RED, writeFlatPsd, writeTestPsd } from "./testing/write-psd";
 
 const psdBytes = writeTestPsd([createPsdLayer("Paint")]);
 
@@ -49,6 +50,28 @@ it("refuses a layer that declares 30,000 × 30,000 px", async () => {
   const bytes = writeTestPsd([{ left: 0, top: 0, right: 30_000, bottom: 30_000, rawData }]);
 
   await expect(planTestImport(bytes)).rejects.toMatchObject({ reason: "layerTooLarge" });
+});
+
+it.each([NaN, -1])("refuses a mask with a feather of %d", async (userMaskFeather) => {
+  const mask = { ...createPixels(RED), userMaskFeather };
+
+  const plan = planTestImport(writeTestPsd([createPsdLayer("Paint", RED, { mask })]));
+
+  await expect(plan).rejects.toMatchObject({ reason: "damaged" });
+});
+
+it("refuses groups that are nested 101 deep", async () => {
+  const layers = Array.from({ length: 101 }).reduce((children) => [{ children }], []);
+
+  await expect(planTestImport(writeTestPsd(layers))).rejects.toMatchObject({ reason: "damaged" });
+});
+
+it("refuses a file whose layers would be read as its picture", async () => {
+  const bytes = writeTestPsd([createPsdLayer("Paint")], { width: 2, height: 2 });
+  const { layersOffset } = await validatePsdFile(new MemoryImportFile("test.psd", bytes));
+  bytes.writeUInt32BE(0, layersOffset);
+
+  await expect(planTestImport(bytes)).rejects.toMatchObject({ reason: "damaged" });
 });
 
 it("offers only the flattened picture when a layer record is unreadable", async () => {

@@ -10,15 +10,13 @@ import {
   listImageResources,
   listLayerKeys,
 } from "./psd-blocks";
-import { PsdError, runDecoder } from "./psd-error";
-import { MAX_PSD_SIDE, type PsdLayout, validatePsdFile } from "./psd-header";
-import { getBoundsRect, hasBlankComposite } from "./rasters";
+import { runDecoder } from "./psd-error";
+import { type PsdLayout, validatePsdFile } from "./psd-header";
+import { hasBlankComposite } from "./rasters";
+import { validateLayers } from "./validate-layers";
 
 /** Bounds what ag-psd allocates while it parses, which is mostly embedded patterns. */
 const MAX_PARSER_BYTE_COUNT = 256 * 2 ** 20;
-/** A layer can extend past the canvas, so it has limits of its own. */
-const MAX_LAYER_SIDE = 30_000;
-const MAX_LAYER_PIXEL_COUNT = 2 * MAX_PSD_SIDE ** 2;
 
 /** The others are skipped, because ag-psd decodes the thumbnail with a DOM canvas. */
 const USED_RESOURCES: (keyof ImageResources)[] = [
@@ -38,16 +36,6 @@ export interface PsdDocument extends Psd {
   readonly hasUnreadableLayers: boolean;
   readonly resourceBlocks: readonly ImageResource[];
   readonly layerKeys: LayerKeys;
-}
-
-function validateLayerSizes(layer: PsdLayer): void {
-  for (const bounds of [layer, layer.mask, layer.realMask]) {
-    const { width, height } = getBoundsRect(bounds ?? {});
-    if (Math.max(width, height) > MAX_LAYER_SIDE || width * height > MAX_LAYER_PIXEL_COUNT) {
-      throw new PsdError("layerTooLarge", `layer or mask size ${width}×${height} is over a limit`);
-    }
-  }
-  layer.children?.forEach(validateLayerSizes);
 }
 
 function parsePsd(bytes: Uint8Array): Psd {
@@ -98,6 +86,6 @@ export async function readPsdDocument(
   const layout = await validatePsdFile(file);
   const bytes = await readAllBytes(file, task);
   const psd = runDecoder(() => parseDocument(bytes, layout));
-  psd.children?.forEach(validateLayerSizes);
+  validateLayers(psd.children ?? []);
   return psd;
 }

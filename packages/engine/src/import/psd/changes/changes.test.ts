@@ -78,6 +78,13 @@ it("lists the document's notes", async () => {
   expect(plan.changes).toEqual([{ kind: "notes", layerNames: [] }]);
 });
 
+it("lists a gradient with a negative scale as missing", async () => {
+  const stops = [{ color: { r: 0, g: 0, b: 0 }, opacity: 1, location: 0, midpoint: 0.5 }];
+  const vectorFill = { type: "solid", colorStops: stops, opacityStops: stops, scale: -1 };
+
+  expect(await listChangeKinds(writeTestPsd([{ vectorFill }]))).toContain("missingPixels");
+});
+
 it("does not list the position lock of a Background layer", async () => {
   const bytes = writeTestPsd([{ ...lowerLayer, protected: { position: true } }, upperLayer]);
 
