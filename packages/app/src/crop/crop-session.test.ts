@@ -31,12 +31,19 @@ test("the view's bounds include a pending extension", async () => {
   expect(useCropBounds.getState()).toEqual({ x: -50, y: 0, width: 178, height: 320 });
 });
 
-test("applying crops the canvas and leaves the tool", async () => {
-  const { editor, session, exitTool } = await startCrop();
+test("applying crops the canvas", async () => {
+  const { editor, session } = await startCrop();
 
   await session.applyCrop();
 
   expect(readLayerPixel(editor, 0, 0)).toEqual(RED);
+});
+
+test("applying leaves the tool", async () => {
+  const { session, exitTool } = await startCrop();
+
+  await session.applyCrop();
+
   expect(exitTool).toHaveBeenCalledOnce();
 });
 

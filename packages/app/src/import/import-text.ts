@@ -1,8 +1,8 @@
 import {
-  MAX_IMAGE_FILE_BYTES,
+  MAX_IMAGE_BYTE_COUNT,
   MAX_IMAGE_PIXEL_COUNT,
   MAX_IMAGE_SIDE,
-} from "@filbert/engine/import/decode-image-file";
+} from "@filbert/engine/import/read-image-file";
 import type { ImageImportError } from "@filbert/engine/import/image-import-error";
 import { t } from "i18next";
 
@@ -19,7 +19,7 @@ export function describeRefusal({ reason }: ImageImportError) {
   return {
     title: t(`import.refusals.${reason}.title`),
     message: t(`import.refusals.${reason}.message`, {
-      maxMegabytes: MAX_IMAGE_FILE_BYTES / 1e6,
+      maxMegabytes: MAX_IMAGE_BYTE_COUNT / 1e6,
       maxMegapixels: MAX_IMAGE_PIXEL_COUNT / 1e6,
       maxSide: MAX_IMAGE_SIDE.toLocaleString(),
     }),

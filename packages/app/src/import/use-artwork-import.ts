@@ -1,5 +1,5 @@
 import type { Artwork } from "@filbert/engine/artwork/artwork";
-import { readFileFormat } from "@filbert/engine/import/decode-image-file";
+import { readFileFormat } from "@filbert/engine/import/read-image-file";
 import { importImageArtwork } from "@filbert/engine/import/import-image";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";

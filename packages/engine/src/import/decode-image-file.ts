@@ -5,25 +5,13 @@ import type { Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import { type TaskOptions, throwIfCanceled } from "../tasks/task";
 import { openEncodedImage } from "./encoded-image";
-import {
-  detectImageFormat,
-  type ImageFormat,
-  type ImageHeader,
-  parseImageHeader,
-  SIGNATURE_BYTE_COUNT,
-} from "./headers/image-header";
+import type { ImageFormat } from "./headers/image-header";
 import { extractPngOrientation } from "./headers/png-header";
 import { ImageImportError } from "./image-import-error";
-import { rejectJpegZeroRuns } from "./integrity/jpeg-zero-runs";
 import { isPartlyDecoded } from "./integrity/partial-decoding";
-import { verifyPngChecksums } from "./integrity/png-checksums";
 import { applyOrientation } from "./orientation";
-import { readAllBytes } from "./read-all-bytes";
+import { readImageFile } from "./read-image-file";
 import { convertToSrgb } from "./srgb-image";
-
-export const MAX_IMAGE_FILE_BYTES = 150_000_000;
-export const MAX_IMAGE_PIXEL_COUNT = 250_000_000;
-export const MAX_IMAGE_SIDE = 32_000;
 
 /** The formats that Skia decodes on the phone. The others need the platform's decoder. */
 const SKIA_FORMATS: readonly ImageFormat[] = ["png", "jpeg", "webp", "gif", "bmp"];
@@ -52,39 +40,8 @@ interface DecodedImage {
   /** Upright, in sRGB and premultiplied. The caller disposes it. */
   readonly image: SkImage;
   readonly isScaledDown: boolean;
-}
-
-export async function readFileFormat(file: ByteSource): Promise<ImageFormat | "psd" | null> {
-  return detectImageFormat(await file.readBytes(0, SIGNATURE_BYTE_COUNT));
-}
-
-function checkImageSize({ width, height }: Size): void {
-  if (Math.max(width, height) > MAX_IMAGE_SIDE || width * height > MAX_IMAGE_PIXEL_COUNT) {
-    throw new ImageImportError("imageTooLarge", `image size ${width}×${height} exceeds the limit`);
-  }
-}
-
-/** Reads the whole file only after its signature and byte count are accepted. */
-async function readImageFile(
-  file: ByteSource,
-  task: TaskOptions,
-): Promise<{ bytes: Uint8Array; header: ImageHeader }> {
-  if (file.byteCount === 0) throw new ImageImportError("empty", "byteCount is 0");
-  const format = await readFileFormat(file);
-  if (format === null) throw new ImageImportError("notImage", "file has no known image signature");
-  if (format === "psd") throw new ImageImportError("psd", "expected a flat image, received a PSD");
-  if (file.byteCount > MAX_IMAGE_FILE_BYTES) {
-    throw new ImageImportError(
-      "fileTooLarge",
-      `byteCount ${file.byteCount} exceeds ${MAX_IMAGE_FILE_BYTES}`,
-    );
-  }
-  const bytes = await readAllBytes(file, task);
-  const header = parseImageHeader(bytes, format);
-  checkImageSize(header);
-  if (format === "png") await verifyPngChecksums(bytes, task);
-  if (format === "jpeg") rejectJpegZeroRuns(bytes);
-  return { bytes, header };
+  /** Whether the format rules out transparency. */
+  readonly isOpaquePhoto: boolean;
 }
 
 async function decodeToSrgb(
@@ -138,5 +95,5 @@ export async function decodeImageFile(
     image.dispose();
     throw new ImageImportError("damaged", `${header.format} data does not cover the image`);
   }
-  return { image, isScaledDown };
+  return { image, isScaledDown, isOpaquePhoto: header.isOpaquePhoto ?? false };
 }

@@ -77,7 +77,12 @@ export async function importImageArtwork(
 ): Promise<{ readonly artwork: Artwork; readonly isScaledDown: boolean }> {
   const maxSize = { width: maxSide, height: maxSide };
   const decodingTask = getSubtaskOptions(task, 0, DECODED_FRACTION);
-  const { image, isScaledDown } = await decodeImageFile(host, file, maxSize, decodingTask);
+  const { image, isScaledDown, isOpaquePhoto } = await decodeImageFile(
+    host,
+    file,
+    maxSize,
+    decodingTask,
+  );
   const { canvasSize } = getImportLayout(getImageSize(image), maxSide);
 
   async function buildLayers(tileCache: TileCache, layerTask: TaskOptions) {
@@ -87,7 +92,7 @@ export async function importImageArtwork(
 
   try {
     const inspectionTask = getSubtaskOptions(task, DECODED_FRACTION, INSPECTED_FRACTION);
-    const isOpaque = await isImageOpaque(host.graphics, image, inspectionTask);
+    const isOpaque = isOpaquePhoto || (await isImageOpaque(host.graphics, image, inspectionTask));
     const artwork = await importArtwork(
       host,
       { ...canvasSize, title, background: isOpaque ? "white" : "transparent" },

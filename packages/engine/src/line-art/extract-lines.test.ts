@@ -138,13 +138,21 @@ test("the paper outside the selection remains", async () => {
   ]);
 });
 
-test("a layer with alpha lock loses its paper and stays locked", async () => {
+test("a layer with alpha lock loses its paper", async () => {
   const editor = await createSketchEditor();
   updateActiveLayer(editor, { alphaLock: true });
 
   await commitExtraction(editor);
 
   expect(readLayerPixel(editor, 10, 30)).toEqual(TRANSPARENT);
+});
+
+test("a layer with alpha lock stays locked", async () => {
+  const editor = await createSketchEditor();
+  updateActiveLayer(editor, { alphaLock: true });
+
+  await commitExtraction(editor);
+
   expect(editor.store.getState().revision.layers[0].alphaLock).toBe(true);
 });
 

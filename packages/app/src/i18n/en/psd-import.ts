@@ -8,7 +8,11 @@ export const psdImportMessages = {
   importLayers_other: "Import {{count}} layers",
   importFlattened: "Import flattened picture",
   importPicture: "Import",
-  changeSentence: "{{change}}.",
+  importedWithout: {
+    resolution: "Imported without its print resolution",
+    fileInfo: "Imported without its author and other file info",
+    both: "Imported without its print resolution and file info",
+  },
   moreNames: "{{names}} and {{count}} more",
   sizeChange: "{{from.width}} × {{from.height}} px becomes {{to.width}} × {{to.height}} px",
   proLimits: "Pro keeps up to {{maxLayerCount}} layers and {{maxCanvasSidePx}} px.",

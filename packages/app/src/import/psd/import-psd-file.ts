@@ -27,10 +27,8 @@ function showRefusal({ reason }: PsdError): void {
 
 function showMetadataNotice(changes: readonly PsdChange[]): void {
   if (changes.length === 0) return;
-  const sentences = changes.map(({ kind }) =>
-    t("psdImport.changeSentence", { change: t(`psdImport.changes.${kind}`) }),
-  );
-  showToast({ message: sentences.join(" ") });
+  const onlyKind = changes[0]?.kind === "resolution" ? "resolution" : "fileInfo";
+  showToast({ message: t(`psdImport.importedWithout.${changes.length > 1 ? "both" : onlyKind}`) });
 }
 
 /** Resolves with null when the artist declines the changes, or after showing why it is refused. */
