@@ -13,7 +13,7 @@ import {
   type LabelMap,
   OPEN_LEVEL,
 } from "./label-map";
-import { readLabelRow } from "./label-rows";
+import { type LabelRow, readLabelRow } from "./label-rows";
 import { growLabels } from "./watershed";
 
 /** Gaps are closed on a grid of cells, of which at least this many fit into the widest gap. */

@@ -27,3 +27,8 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<Arra
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
+
+/** Reads a short signature or key, one character a byte. */
+export function readText(bytes: Uint8Array, offset: number, length: number): string {
+  return String.fromCharCode(...bytes.subarray(offset, offset + length));
+}

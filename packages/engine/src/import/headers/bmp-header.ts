@@ -1,10 +1,10 @@
 import type { Size } from "../../geometry/rect";
-import { checkLength } from "./header-fields";
+import { assertMinLength } from "./header-fields";
 
 const OS2_HEADER_LENGTH = 12;
 
 export function parseBmp(bytes: Uint8Array, view: DataView): Size {
-  checkLength(bytes, view.getUint32(2, true));
+  assertMinLength(bytes, view.getUint32(2, true));
   if (view.getUint32(14, true) === OS2_HEADER_LENGTH) {
     return { width: view.getUint16(18, true), height: view.getUint16(20, true) };
   }

@@ -6,12 +6,8 @@ export interface ImageProperties extends Size {
   readonly isOpaquePhoto?: boolean;
 }
 
-export function readText(bytes: Uint8Array, offset: number, length: number): string {
-  return String.fromCharCode(...bytes.subarray(offset, offset + length));
-}
-
 /** Throws the RangeError that a DataView throws for a read past the end. */
-export function checkLength(bytes: Uint8Array, minLength: number): void {
+export function assertMinLength(bytes: Uint8Array, minLength: number): void {
   if (bytes.length < minLength) {
     throw new RangeError(`file has ${bytes.length} bytes, expected at least ${minLength}`);
   }

@@ -1,4 +1,5 @@
-import { checkLength, type ImageProperties, readText } from "./header-fields";
+import { readText } from "../../formats/bytes";
+import { assertMinLength, type ImageProperties } from "./header-fields";
 
 /** The boxes that enclose an image's `ispe` size property, and the length of their headers. */
 const CONTAINER_HEADER_LENGTHS = new Map([
@@ -40,6 +41,6 @@ export function parseHeif(bytes: Uint8Array, view: DataView): ImageProperties {
     containerEnd = Math.max(containerEnd, offset + length);
     offset += CONTAINER_HEADER_LENGTHS.get(type) ?? length;
   }
-  checkLength(bytes, offset);
+  assertMinLength(bytes, offset);
   return { ...size, isOpaquePhoto: !hasAlpha };
 }

@@ -1,8 +1,8 @@
-import { createDataView } from "../../formats/bytes";
+import { createDataView, readText } from "../../formats/bytes";
 import { ImageImportError } from "../image-import-error";
 import { parseBmp } from "./bmp-header";
 import { parseGif } from "./gif-header";
-import { type ImageProperties, readText } from "./header-fields";
+import { type ImageProperties } from "./header-fields";
 import { parseHeif } from "./heif-header";
 import { parseJpeg } from "./jpeg-header";
 import { parsePng } from "./png-header";

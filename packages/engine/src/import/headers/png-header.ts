@@ -1,6 +1,5 @@
-import { concatenateBytes, createDataView } from "../../formats/bytes";
+import { concatenateBytes, createDataView, readText } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
-import { readText } from "./header-fields";
 import { readExifOrientation, UPRIGHT_ORIENTATION } from "./tiff-header";
 
 /** The length and type fields. */

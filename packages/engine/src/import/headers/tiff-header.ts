@@ -1,6 +1,6 @@
-import { createDataView } from "../../formats/bytes";
+import { createDataView, readText } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
-import { checkLength, readText } from "./header-fields";
+import { assertMinLength } from "./header-fields";
 
 export const UPRIGHT_ORIENTATION = 1;
 
@@ -39,7 +39,7 @@ function readFirstDirectory(bytes: Uint8Array, view: DataView): Directory {
     const byteCount = readLong(offset + 4) * valueLength;
     // Up to four bytes of values are stored in the entry itself.
     const endOffset = (byteCount <= 4 ? offset + 8 : readLong(offset + 8)) + byteCount;
-    checkLength(bytes, endOffset);
+    assertMinLength(bytes, endOffset);
     if (valueLength === 2) values.set(readShort(offset), readShort(endOffset - 2));
     else values.set(readShort(offset), valueLength === 4 ? readLong(endOffset - 4) : null);
   }
@@ -54,8 +54,8 @@ export function parseTiff(bytes: Uint8Array, view: DataView): Size {
     return values.get(TAGS[name]) ?? 0;
   }
 
-  checkLength(bytes, getValue("stripOffsets") + getValue("stripByteCounts"));
-  checkLength(bytes, getValue("tileOffsets") + getValue("tileByteCounts"));
+  assertMinLength(bytes, getValue("stripOffsets") + getValue("stripByteCounts"));
+  assertMinLength(bytes, getValue("tileOffsets") + getValue("tileByteCounts"));
   return { width: getValue("width"), height: getValue("height") };
 }
 

@@ -1,6 +1,6 @@
-import { createDataView } from "../../formats/bytes";
+import { createDataView, readText } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
-import { checkLength, readText } from "./header-fields";
+import { assertMinLength } from "./header-fields";
 
 const FIRST_CHUNK_OFFSET = 12;
 /** The type and length fields. */
@@ -8,7 +8,7 @@ const CHUNK_HEADER_BYTE_COUNT = 8;
 const BITSTREAM_CHUNK_TYPES = new Set(["VP8 ", "VP8L"]);
 
 export function parseWebp(bytes: Uint8Array, view: DataView): Size {
-  checkLength(bytes, CHUNK_HEADER_BYTE_COUNT + view.getUint32(4, true));
+  assertMinLength(bytes, CHUNK_HEADER_BYTE_COUNT + view.getUint32(4, true));
 
   function readBits(byteOffset: number, bitCount: number, bitOffset = 0): number {
     return (view.getUint32(byteOffset, true) >>> bitOffset) % 2 ** bitCount;

@@ -1,4 +1,4 @@
-import { readText } from "../headers/header-fields";
+import { readText } from "../../formats/bytes";
 
 /** A signature, a key or an id and name, and a length. */
 const MIN_BLOCK_BYTE_COUNT = 12;

@@ -82,7 +82,8 @@ function createGradientPaint(
   stops: readonly GradientStop[],
   { width, height }: Size,
 ): SkPaint {
-  const sortedStops = stops
+  // Native Skia needs at least two stops.
+  const sortedStops = (stops.length === 1 ? [...stops, ...stops] : stops)
     .map(({ color, location }) => ({ color, location: reverse ? 1 - location : location }))
     .sort((first, second) => first.location - second.location);
   const colors = sortedStops.map(({ color }) => color);

@@ -1,8 +1,7 @@
 // ag-psd needs the whole file in memory, and pads a truncated one with zeros. These checks read
 // only the header and the section lengths, so that a bad file is refused before it is loaded.
-import { type ByteSource, createDataView } from "../../formats/bytes";
+import { type ByteSource, createDataView, readText } from "../../formats/bytes";
 import type { Size } from "../../geometry/rect";
-import { readText } from "../headers/header-fields";
 import { decodeInteger } from "./field-reader";
 import { PsdError } from "./psd-error";
 import { COMPRESSION, getRowByteCount, getRowLengthSize, getRowOffsets } from "./row-slicer";

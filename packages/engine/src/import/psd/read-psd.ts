@@ -1,4 +1,4 @@
-import { type ImageResources, type Layer as PsdLayer, type Psd, readPsd } from "ag-psd";
+import { type ImageResources, type Psd, readPsd } from "ag-psd";
 
 import { type ByteSource, concatenateBytes, createDataView } from "../../formats/bytes";
 import type { TaskOptions } from "../../tasks/task";

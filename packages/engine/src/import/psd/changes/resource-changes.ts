@@ -1,5 +1,5 @@
 // The ids are those of the image resources in Adobe's file format specification.
-import { readText } from "../../headers/header-fields";
+import { readText } from "../../../formats/bytes";
 import { decodeInteger } from "../field-reader";
 import type { ImageResource } from "../psd-blocks";
 import type { ChangeKind } from "./change-log";
