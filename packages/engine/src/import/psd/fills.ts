@@ -9,6 +9,7 @@ import {
 import type { Color, EffectSolidGradient, ExtraGradientInfo, Layer as PsdLayer } from "ag-psd";
 
 import type { Size } from "../../geometry/rect";
+import { clampValue } from "../../geometry/scalar";
 import { createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import type { Painter } from "./raster-painter";
@@ -39,23 +40,39 @@ function getRgbChannels(color: Color): number[] | null {
   return inks.map((ink) => (1 - ink / 255) * (1 - color.k / 255));
 }
 
+/** A 32-bit file can have channels over 1. Returns null for a damaged one that is not a number. */
+function createColor(channels: readonly number[]): SkColor | null {
+  if (channels.some(Number.isNaN)) return null;
+  return Float32Array.from(channels, (channel) => clampValue(channel, 0, 1));
+}
+
 function convertColor(color: Color, isLinear: boolean): SkColor | null {
   const channels = getRgbChannels(color);
-  return channels && Float32Array.of(...(isLinear ? channels.map(encodeGamma) : channels), 1);
+  return channels && createColor([...(isLinear ? channels.map(encodeGamma) : channels), 1]);
+}
+
+/** Returns null when there is no stop, or one whose color cannot be converted. */
+function convertStops<Stop extends { readonly location: number }>(
+  sourceStops: readonly Stop[],
+  getColor: (stop: Stop) => SkColor | null,
+): GradientStop[] | null {
+  const stops: GradientStop[] = [];
+  for (const stop of sourceStops) {
+    const color = getColor(stop);
+    if (color === null) return null;
+    stops.push({ color, location: stop.location });
+  }
+  return stops.length > 0 ? stops : null;
 }
 
 function convertGradient(gradient: EffectSolidGradient, isLinear: boolean): GradientFill | null {
-  const colorStops: GradientStop[] = [];
-  for (const stop of gradient.colorStops) {
-    const color = convertColor(stop.color, isLinear);
-    if (color === null) return null;
-    colorStops.push({ color, location: stop.location });
-  }
-  const opacityStops = gradient.opacityStops.map(({ opacity, location }) => ({
-    color: Float32Array.of(0, 0, 0, opacity),
-    location,
-  }));
-  if (colorStops.length === 0 || opacityStops.length === 0) return null;
+  const colorStops = convertStops(gradient.colorStops, ({ color }) =>
+    convertColor(color, isLinear),
+  );
+  const opacityStops = convertStops(gradient.opacityStops, ({ opacity }) =>
+    createColor([0, 0, 0, opacity]),
+  );
+  if (colorStops === null || opacityStops === null) return null;
   return { ...gradient, kind: "gradient", colorStops, opacityStops };
 }
 
