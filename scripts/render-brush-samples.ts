@@ -6,7 +6,7 @@ import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { createStylusSamples, openMemoryEditor, paintStroke } from "@filbert/dev/samples/strokes";
 import { BRUSH_PRESETS } from "@filbert/engine/brush/brush-catalog";
 import type { BrushCategory, BrushPreset } from "@filbert/engine/brush/brush-preset";
-import { createSampleStroke } from "@filbert/engine/brush/stroke-image";
+import { createSampleStroke } from "@filbert/engine/brush/sample-stroke";
 import { renderCompositeRegion } from "@filbert/engine/compositor/render-composite";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import { renderImage } from "@filbert/engine/graphics/images";

@@ -1,36 +1,18 @@
 import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import type { Rect, Size } from "../geometry/rect";
-import { interpolateValue } from "../geometry/scalar";
+import type { Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";
 import { renderImage } from "../graphics/images";
 import type { PointerSample } from "../input/input-event";
 import type { BrushPreset } from "./brush-preset";
 import { DEFAULT_PRESSURE_SENSITIVITY } from "./pressure-curve";
+import { createSampleStroke } from "./sample-stroke";
 import { Stroke } from "./stroke";
 
-const SAMPLE_COUNT = 48;
-const SAMPLE_INTERVAL_MS = 16;
 /** Canvas pixels per point at which a brush's default size is shown: a fitted canvas on a phone. */
 const CANVAS_PIXELS_PER_POINT = 2;
 /** Largest brush size, as a fraction of the image's height. */
 const MAX_SIZE_FRACTION = 0.6;
-
-/** Returns a stylus stroke along an S-curve inside `bounds`, whose pressure rises and falls. */
-export function createSampleStroke(bounds: Rect): PointerSample[] {
-  return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
-    const fraction = index / SAMPLE_COUNT;
-    return {
-      kind: "stylus",
-      x: bounds.x + bounds.width * fraction,
-      y: bounds.y + (bounds.height * (1 - Math.sin(2 * Math.PI * fraction))) / 2,
-      timeMs: index * SAMPLE_INTERVAL_MS,
-      pressure: interpolateValue(0.2, 1, Math.sin(Math.PI * fraction)),
-      altitudeAngle: Math.PI / 2,
-      azimuthAngle: 0,
-    };
-  });
-}
 
 /** The size is in points. */
 interface StrokePreviewOptions extends Size {

@@ -1,21 +1,15 @@
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkImage,
-  TileMode,
-} from "@shopify/react-native-skia/lib/module/skia/types";
+import { BlendMode, type SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../geometry/rect";
 import { TILE_SIZE } from "../tiles/tile";
 import { createPaint } from "./drawing";
 import type { Graphics } from "./graphics";
+import { createImageShader } from "./image-shader";
 import { renderImage } from "./images";
 
 /** Returns the part `rect` of `image` scaled bilinearly to `size`, extending its edge pixels. */
 export function sampleImage(graphics: Graphics, image: SkImage, size: Size, rect: Rect): SkImage {
-  const { Clamp } = TileMode;
-  const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None);
+  const shader = createImageShader(image, "bilinear");
   const paint = createPaint(graphics, { blendMode: BlendMode.Src });
   paint.setShader(shader);
   const result = renderImage(graphics, rect, (canvas) => {

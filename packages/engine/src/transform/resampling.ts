@@ -49,7 +49,7 @@ export function prefilterImage(
   return reducedImage;
 }
 
-function getReductionFactor(length: number, reducedLength: number): number {
+function getPrefilterFactor(length: number, reducedLength: number): number {
   return 2 ** Math.ceil(Math.log2(length / reducedLength));
 }
 
@@ -65,8 +65,8 @@ export function drawPlacedImage(
   canvas.save();
   canvas.concat(getPlacementMatrix(placement));
   canvas.scale(
-    getReductionFactor(placement.size.width, image.width()),
-    getReductionFactor(placement.size.height, image.height()),
+    getPrefilterFactor(placement.size.width, image.width()),
+    getPrefilterFactor(placement.size.height, image.height()),
   );
   if (filter === "trilinear" || isPixelExact(placement)) {
     drawImageWithPaint(canvas, image, paint, { isSmooth: filter === "trilinear" });

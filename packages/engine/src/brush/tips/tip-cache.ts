@@ -3,27 +3,25 @@ import type { SkImage, SkPicture } from "@shopify/react-native-skia/lib/module/s
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";
 import type { Dab } from "../dabs/dab";
-import { getRandomValue } from "../random";
 import { type BrushTip, TIP_VARIANT_COUNT } from "./brush-tip";
 import { getDrawableTip, HAIRLINE_DIAMETER, HAIRLINE_TIP } from "./small-tips";
 import { SpriteCache } from "./sprite-cache";
 import { recordTipPicture } from "./tip-picture";
+import {
+  ANGLE_INDEX_COUNT,
+  DIAMETER_INDEX_COUNT,
+  getAngleIndex,
+  getDiameterIndex,
+  getIndexedDiameter,
+  getSubpixelCount,
+  getTipVariant,
+  MAX_SUBPIXEL_COUNT,
+} from "./tip-quantization";
 
 // Large images have their own budget, so that adding one never disposes hundreds of small ones.
 const SMALL_BUDGET_BYTES = 8 * 1024 * 1024;
 const LARGE_BUDGET_BYTES = 24 * 1024 * 1024;
 const MAX_SMALL_SIDE = 128;
-
-/** Diameters are 2% apart, which a slow pressure ramp does not show. */
-const DIAMETER_STEP = Math.log(1.02);
-/** Added to the diameter before it is quantized, so that no step is below an eighth of a pixel. */
-const DIAMETER_OFFSET = 6;
-const MAX_SOFT_HARDNESS = 0.25;
-const DIAMETER_INDEX_COUNT = 512;
-const ANGLE_INDEX_COUNT = 128;
-const MAX_SUBPIXEL_COUNT = 4;
-const DABS_PER_BRISTLE_VARIANT = 12;
-const VARIANT_RANDOM_CHANNEL = 15;
 
 /** An image of a dab and the whole-pixel position of its top left corner. */
 export interface Stamp {
@@ -31,39 +29,6 @@ export interface Stamp {
   readonly x: number;
   readonly y: number;
   readonly side: number;
-}
-
-/** Positions per pixel. Rounding to whole pixels shows unless the tip's edge is wide. */
-function getSubpixelCount(tip: BrushTip, diameter: number): number {
-  const edgeWidth =
-    tip.shape === "round" ? diameter * Math.max(1 - tip.hardness, 0.1) : diameter / 4;
-  if (edgeWidth < 8) return MAX_SUBPIXEL_COUNT;
-  return edgeWidth < 32 ? 2 : 1;
-}
-
-function getTipVariant(tip: BrushTip, dabIndex: number, seed: number): number {
-  if (tip.shape === "round" || tip.shape === "nib" || tip.shape === "beam") return 0;
-  const isBristleTip = tip.shape === "particles" && !tip.variesPerDab;
-  const start =
-    getRandomValue(seed, isBristleTip ? 0 : dabIndex, VARIANT_RANDOM_CHANNEL) * TIP_VARIANT_COUNT;
-  const drift = isBristleTip ? dabIndex / DABS_PER_BRISTLE_VARIANT : 0;
-  return Math.floor(start + drift) % TIP_VARIANT_COUNT;
-}
-
-function getDiameterIndex(tip: BrushTip, diameter: number): number {
-  // A wide edge hides twice the step, which halves the number of images to render.
-  const stride = tip.shape === "round" && tip.hardness <= MAX_SOFT_HARDNESS ? 2 : 1;
-  return Math.round(Math.log(diameter + DIAMETER_OFFSET) / (DIAMETER_STEP * stride)) * stride;
-}
-
-function getAngleIndex(angle: number, diameter: number): number {
-  // A small tip moves its rim by less than a pixel between neighboring indexes, so it skips some.
-  const stride = 2 ** Math.max(0, Math.floor(Math.log2(ANGLE_INDEX_COUNT / (Math.PI * diameter))));
-  const turns = angle / (2 * Math.PI);
-  return (
-    (Math.round(((turns - Math.floor(turns)) * ANGLE_INDEX_COUNT) / stride) * stride) %
-    ANGLE_INDEX_COUNT
-  );
 }
 
 /**
@@ -88,7 +53,7 @@ export class TipCache {
     const exactDiameter = tip === HAIRLINE_TIP ? HAIRLINE_DIAMETER : dab.diameter;
     const variant = getTipVariant(tip, dab.index, seed);
     const diameterIndex = getDiameterIndex(tip, exactDiameter);
-    const diameter = Math.exp(diameterIndex * DIAMETER_STEP) - DIAMETER_OFFSET;
+    const diameter = getIndexedDiameter(diameterIndex);
     const isRound = tip.shape === "round";
     const angleIndex = isRound ? 0 : getAngleIndex(dab.angle, diameter);
     const isMirrored = dab.isMirrored && !isRound;
