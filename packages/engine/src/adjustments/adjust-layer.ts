@@ -13,7 +13,11 @@ import type { TileSource } from "../tiles/tile-source";
 import { type ContentImage, renderContentImage } from "../transform/content-image";
 import { drawAdjustedImage } from "./adjusted-image";
 import { type Adjustments, getBlurExtent, isNeutral } from "./adjustments";
+import { renderHueTable } from "./hue-table";
 import { drawReducedBlur, getBlurReductionFactor, reduceContent } from "./reduced-blur";
+
+/** For fewer pixels, rendering a hue table takes longer than it saves. */
+const MIN_HUE_TABLE_PIXEL_COUNT = 1_000_000;
 
 export interface AdjustableContent extends EditTarget, ContentImage {}
 
@@ -111,6 +115,33 @@ async function applyWithReducedBlur(
   }
 }
 
+async function applyAtFullResolution(
+  tileCache: TileCache,
+  content: AdjustableContent,
+  adjustments: Adjustments,
+  options: TaskOptions,
+): Promise<Revision> {
+  const { graphics } = tileCache;
+  const { width, height } = content.selection?.bounds ?? content.bounds;
+  const hueTable =
+    adjustments.hue !== 0 && width * height >= MIN_HUE_TABLE_PIXEL_COUNT
+      ? await renderHueTable(graphics, adjustments.hue, { signal: options.signal })
+      : undefined;
+  function drawTile(canvas: SkCanvas): void {
+    drawAdjustedImage(graphics, canvas, content, {
+      adjustments,
+      hueTable,
+      sampling: "nearest",
+      blendMode: BlendMode.Src,
+    });
+  }
+  try {
+    return await replacePixels(tileCache, content, { adjustments, drawTile }, options);
+  } finally {
+    hueTable?.dispose();
+  }
+}
+
 /** Returns the content's own revision when the adjustments are neutral. */
 export async function applyAdjustments(
   tileCache: TileCache,
@@ -122,12 +153,5 @@ export async function applyAdjustments(
   if (getBlurReductionFactor(adjustments) > 1) {
     return applyWithReducedBlur(tileCache, content, adjustments, options);
   }
-  function drawTile(canvas: SkCanvas): void {
-    drawAdjustedImage(tileCache.graphics, canvas, content, {
-      adjustments,
-      sampling: "nearest",
-      blendMode: BlendMode.Src,
-    });
-  }
-  return replacePixels(tileCache, content, { adjustments, drawTile }, options);
+  return applyAtFullResolution(tileCache, content, adjustments, options);
 }

@@ -1,4 +1,8 @@
-import { type SkCanvas, TileMode } from "@shopify/react-native-skia/lib/module/skia/types";
+import {
+  type SkCanvas,
+  type SkImage,
+  TileMode,
+} from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { inflateRect } from "../geometry/rect";
 import { createPaint, type DrawStyle } from "../graphics/drawing";
@@ -11,6 +15,8 @@ import { createBrightnessFilter, createHueSaturationShader } from "./color-adjus
 interface AdjustedImageOptions extends Pick<DrawStyle, "blendMode"> {
   readonly adjustments: Adjustments;
   readonly sampling: Sampling;
+  /** The table from `renderHueTable` for the adjustments' hue. */
+  readonly hueTable?: SkImage;
   /** How far the image's edge pixels extend, in pixels. Defaults to the reach of the blur. */
   readonly margin?: number;
 }
@@ -20,10 +26,16 @@ export function drawAdjustedImage(
   graphics: Graphics,
   canvas: SkCanvas,
   { image, bounds }: ContentImage,
-  { adjustments, sampling, blendMode, margin = getBlurExtent(adjustments) }: AdjustedImageOptions,
+  {
+    adjustments,
+    sampling,
+    hueTable,
+    blendMode,
+    margin = getBlurExtent(adjustments),
+  }: AdjustedImageOptions,
 ): void {
   const imageShader = createImageShader(image, sampling);
-  const colorShader = createHueSaturationShader(graphics, imageShader, adjustments);
+  const colorShader = createHueSaturationShader(graphics, imageShader, adjustments, hueTable);
   const colorFilter = createBrightnessFilter(graphics, adjustments);
   const sigma = getBlurSigma(adjustments);
   const blurFilter =

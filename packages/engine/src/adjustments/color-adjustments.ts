@@ -1,7 +1,12 @@
-import type { SkColorFilter, SkShader } from "@shopify/react-native-skia/lib/module/skia/types";
+import type {
+  SkColorFilter,
+  SkImage,
+  SkShader,
+} from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { createMatrixFilter } from "../graphics/color-filters";
 import type { Graphics } from "../graphics/graphics";
+import { createImageShader } from "../graphics/image-shader";
 import { getRuntimeEffect } from "../graphics/runtime-effect";
 import type { Adjustments } from "./adjustments";
 
@@ -22,6 +27,10 @@ const HUE_SKSL = `
     minimum,
     maximum);`;
 
+/** Rotates the hue with the table from `renderHueTable`, in about half the time. */
+const HUE_LOOKUP_SKSL = `
+  pixel.rgb = hueTable.eval((pixel.rb - pixel.g) * 255 + 255.5).rgb + minimum;`;
+
 // The largest gain takes a channel to 0 or to alpha. The constant avoids dividing by 0 for gray.
 const SATURATION_SKSL = `
   float lightness = (maximum + minimum) / 2;
@@ -31,6 +40,7 @@ const SATURATION_SKSL = `
 function createSksl(statements: string): string {
   return `
 uniform shader image;
+uniform shader hueTable;
 uniform float3 hueShift;
 uniform float saturationGain;
 
@@ -47,18 +57,24 @@ half4 main(float2 position) {
 export function createHueSaturationShader(
   graphics: Graphics,
   imageShader: SkShader,
-  { hue, saturation }: Adjustments,
+  { hue, saturation }: Pick<Adjustments, "hue" | "saturation">,
+  hueTable?: SkImage,
 ): SkShader | null {
   if (hue === 0 && saturation === 0) return null;
   const thirdTurnCount = Math.round(hue / 120);
-  const source = createSksl(
-    THIRD_TURN_SKSL.repeat((thirdTurnCount + 3) % 3) +
-      (hue === 0 ? "" : HUE_SKSL) +
-      (saturation === 0 ? "" : SATURATION_SKSL),
-  );
+  const hueSksl =
+    hueTable === undefined
+      ? THIRD_TURN_SKSL.repeat((thirdTurnCount + 3) % 3) + HUE_SKSL
+      : HUE_LOOKUP_SKSL;
+  const source = createSksl((hue === 0 ? "" : hueSksl) + (saturation === 0 ? "" : SATURATION_SKSL));
   const hueShift = hue / 60 - 2 * thirdTurnCount;
   const uniforms = [hueShift, hueShift, hueShift, 1 + saturation / 100];
-  return getRuntimeEffect(graphics, source).makeShaderWithChildren(uniforms, [imageShader]);
+  const tableShader = hueTable && createImageShader(hueTable);
+  // A program needs a child for `hueTable` also when it does not read it.
+  const children = [imageShader, tableShader ?? imageShader];
+  const shader = getRuntimeEffect(graphics, source).makeShaderWithChildren(uniforms, children);
+  tableShader?.dispose();
+  return shader;
 }
 
 /**
