@@ -81,7 +81,7 @@ async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      output: { type: "string", default: "docs/images/brush-samples.png" },
+      output: { type: "string", default: "docs/images/brush-samples.webp" },
       columns: { type: "string", default: "3" },
     },
   });
@@ -111,9 +111,9 @@ async function main(): Promise<void> {
     });
   });
   await mkdir(path.dirname(values.output), { recursive: true });
-  // Skia's encoder favors speed, and this file is committed.
+  // This file is committed, and brush grain makes a PNG several times larger.
   const encoder = sharp(await graphics.encodePng(sheet)).removeAlpha();
-  await encoder.png({ compressionLevel: 9 }).toFile(values.output);
+  await encoder.webp({ quality: 85, smartSubsample: true }).toFile(values.output);
   console.log(`Wrote ${cells.length} brushes to ${values.output}`);
 }
 
