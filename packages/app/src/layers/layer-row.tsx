@@ -5,6 +5,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, AccessibilityInfo, Pressable, View } from "react-native";
 import Sortable from "react-native-sortables";
@@ -43,7 +44,8 @@ function useLayerSummary(layer: Layer): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-export function LayerRow(props: LayerRowProps) {
+// Memoized, because rendering 24 rows takes over 100 ms without a JIT.
+export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
   const { editor, layer, layerIndex, layerCount, isActive, onOpenMenu } = props;
   const { t } = useTranslation();
   const summary = useLayerSummary(layer);
@@ -111,7 +113,7 @@ export function LayerRow(props: LayerRowProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   // Opaque, so that a dragged row covers the rows that it passes.

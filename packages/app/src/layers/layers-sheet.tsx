@@ -1,7 +1,7 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
 import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -43,6 +43,8 @@ export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSh
     if (isOpen) setPage("list");
   }
 
+  const showMenu = useCallback(() => setPage("menu"), []);
+
   function showList() {
     setPage("list");
   }
@@ -76,7 +78,7 @@ export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSh
       >
         {page === "list" && (
           <>
-            <LayerList editor={editor} onOpenMenu={() => setPage("menu")} />
+            <LayerList editor={editor} onOpenMenu={showMenu} />
             <LayerControls editor={editor} onOpenBlendModes={() => setPage("blendMode")} />
           </>
         )}
