@@ -5,20 +5,36 @@ import type { Layer as PsdLayer } from "ag-psd";
 import type { Revision } from "../artwork/revision";
 import { type CompositeOptions, renderCompositeRegion } from "../compositor/render-composite";
 import { type Rect, type Size, unionRects } from "../geometry/rect";
-import type { DrawCallback } from "../graphics/drawing";
-import type { Graphics } from "../graphics/graphics";
-import { readSurfacePixels, renderToSurface } from "../graphics/images";
+import { readImagePixels, readSurfacePixels, renderToSurface } from "../graphics/images";
 import { createCheckpoint, type TaskOptions } from "../tasks/task";
-import { type Bitmap, TILE_SIZE } from "../tiles/tile";
+import { type Bitmap, type Tile, TILE_SIZE } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getCanvasRect, getClippedTileRect, getTileIndexes } from "../tiles/tile-grid";
 import { type CompressedPixels, compressPixels, createLayerData, joinTiles } from "./psd-channels";
 
-function compressDrawing(graphics: Graphics, size: Size, draw: DrawCallback): CompressedPixels {
-  const data = renderToSurface(graphics, size, draw, (surface) =>
-    readSurfacePixels(surface, size, AlphaType.Unpremul),
+function readUnpremultipliedPixels(
+  tileCache: TileCache,
+  tile: Tile | undefined,
+  size: Size,
+): Uint8Array {
+  return renderToSurface(
+    tileCache.graphics,
+    size,
+    (canvas) => {
+      if (tile !== undefined) canvas.drawImage(tileCache.getImage(tile), 0, 0);
+    },
+    (surface) => readSurfacePixels(surface, size, AlphaType.Unpremul),
   );
-  return compressPixels({ width: size.width, height: size.height, data });
+}
+
+/** Puts white under the color of premultiplied RGBA pixels, and keeps their alpha. */
+function addWhiteMatte({ buffer, byteOffset, length }: Uint8Array): void {
+  const pixels = new Int32Array(buffer, byteOffset, length / Int32Array.BYTES_PER_ELEMENT);
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index] ?? 0;
+    const transparency = ~pixel >>> 24;
+    if (transparency > 0) pixels[index] = pixel + transparency * 0x010101;
+  }
 }
 
 /** Returns one strip for each row of tiles in `bounds`, whose origin is a tile's corner. */
@@ -63,9 +79,7 @@ export async function compressBitmap(
     const key = `${tile?.id ?? "transparent"} ${size.width}×${size.height}`;
     const pixels =
       compressedTiles.get(key) ??
-      compressDrawing(tileCache.graphics, size, (canvas) => {
-        if (tile !== undefined) canvas.drawImage(tileCache.getImage(tile), 0, 0);
-      });
+      compressPixels({ ...size, data: readUnpremultipliedPixels(tileCache, tile, size) });
     compressedTiles.set(key, pixels);
     return pixels;
   }
@@ -73,7 +87,6 @@ export async function compressBitmap(
   const tileRects = [...bitmap.keys()].map((index) => getClippedTileRect(canvasSize, index));
   const bounds = tileRects.reduce(unionRects);
   const rawData = createLayerData(await compressStrips(canvasSize, bounds, compressTile, task));
-  tileCache.evictStoredTiles();
   const { x, y, width, height } = bounds;
   return { left: x, top: y, right: x + width, bottom: y + height, rawData };
 }
@@ -84,22 +97,13 @@ export function compressComposite(
   revision: Revision,
   options: CompositeOptions & TaskOptions,
 ): Promise<CompressedPixels[]> {
-  const { graphics } = tileCache;
-
   function compressTile(tileIndex: number): CompressedPixels {
     const rect = getClippedTileRect(revision, tileIndex);
     const image = renderCompositeRegion(tileCache, revision, { ...options, rect });
-    tileCache.evictStoredTiles();
-    const mattedPixels = compressDrawing(graphics, rect, (canvas) => {
-      canvas.clear(graphics.skia.Color("white"));
-      canvas.drawImage(image, 0, 0);
-    });
-    const { alpha } =
-      options.background === "white"
-        ? mattedPixels
-        : compressDrawing(graphics, rect, (canvas) => canvas.drawImage(image, 0, 0));
+    const data = readImagePixels(tileCache.graphics, image);
     image.dispose();
-    return { ...mattedPixels, alpha };
+    if (options.background === "transparent") addWhiteMatte(data);
+    return compressPixels({ ...rect, data });
   }
 
   return compressStrips(revision, getCanvasRect(revision), compressTile, options);

@@ -73,10 +73,7 @@ async function createPsdLayers(
   return psdLayers;
 }
 
-/**
- * Returns a PSD with each layer of `revision` and with the composite, which viewers show. Tiles are
- * evicted once they are read, so that a full cache and the file are never in memory together.
- */
+/** Returns a PSD with each layer of `revision` and with the composite, which viewers show. */
 export async function encodePsd(
   tileCache: TileCache,
   revision: Revision,
@@ -92,6 +89,8 @@ export async function encodePsd(
     hasBackgroundLayer: options.background === "white",
     referenceLayerId: referenceIndex === -1 ? null : referenceIndex + FIRST_LAYER_ID,
   });
+  // Serializing holds several copies of the file, which must not be in memory with a full cache.
+  tileCache.evictStoredTiles();
   const { width, height } = revision;
   return serializePsd(
     { width, height, children, imageResources: { xmpMetadata } },
