@@ -27,7 +27,7 @@ interface Grain {
   readonly patternCycles?: readonly [x: number, y: number];
 }
 
-export const GRAINS: Record<GrainName, Grain> = {
+const GRAINS: Record<GrainName, Grain> = {
   smooth: { frequency: [0.3, 0.38], gains: [1.8, 1.2, 0.25, 0] },
   drawing: { frequency: [0.24, 0.3], gains: [1.3, 1.7, 0.45, 0] },
   laid: { frequency: [0.22, 0.2], gains: [1.4, 1.5, 0.6, 0.08], patternCycles: [43, 0] },
