@@ -41,6 +41,13 @@ it.each([
   expect((await sendForwardedRead(url, "192.0.2.2")).status).toBe(expectedStatus);
 });
 
+it("does not count a HEAD request as a write", async () => {
+  const url = await fixture.startServer({ ADDRESS_WRITES_PER_MINUTE: "1" });
+  await sendWrite(url);
+
+  expect((await fetch(`${url}/health`, { method: "HEAD" })).status).toBe(200);
+});
+
 it("counts the uncharged jobs of one subscription across its devices", async () => {
   const url = await fixture.startServer({ SUBSCRIPTION_JOBS_PER_HOUR: "1" });
   const firstDevice = await createProUser(url);

@@ -52,6 +52,13 @@ it.each([
   expect(await fixture.countJobRows("results", job.id)).toBe(expectedCount);
 });
 
+it("does not serve the artist a result that is kept only for its report", async () => {
+  await sendReport();
+  await fixture.setRowAge("results", "24 hours");
+
+  expect(await readError(await user.sendRequest("GET", job.resultUrl))).toBe("410 result_expired");
+});
+
 it("deletes an expired result once its report is resolved", async () => {
   await sendReport();
   await fixture.setRowAge("results", "24 hours");

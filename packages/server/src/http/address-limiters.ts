@@ -2,6 +2,8 @@ import type { Request, RequestHandler } from "express";
 
 import type { RateLimits } from "../rate-limits";
 
+const READ_METHODS = ["GET", "HEAD"];
+
 /** The address is undefined once the client has disconnected. */
 function getAddress(request: Request): string {
   return request.ip ?? "";
@@ -9,8 +11,9 @@ function getAddress(request: Request): string {
 
 export function createRequestLimiter(rateLimits: RateLimits): RequestHandler {
   return async (request, _response, next) => {
-    if (request.method === "GET") await rateLimits.countAddressRead(getAddress(request));
-    else await rateLimits.countAddressWrite(getAddress(request));
+    const address = getAddress(request);
+    if (READ_METHODS.includes(request.method)) await rateLimits.countAddressRead(address);
+    else await rateLimits.countAddressWrite(address);
     next();
   };
 }

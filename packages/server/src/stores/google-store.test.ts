@@ -105,7 +105,7 @@ it.each(PROVIDER_FAILURES)(
   },
 );
 
-it("does not blame the receipt when Google refuses the service account", async () => {
+it("reports an upstream error when Google refuses the service account", async () => {
   const oauth = await startRecordingServer((response) =>
     response.status(400).json({ error: "invalid_grant" }),
   );
