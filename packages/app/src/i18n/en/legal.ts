@@ -61,11 +61,11 @@ export const legalMessages = {
       },
       {
         heading: "Reports",
-        body: "When you report an image, a moderator sees your reason and your note, with the image and its prompt if the server still has them. A reported image is kept until the report is resolved, and for 30 days at most. We keep the reason and note until you delete your data.",
+        body: "When you report an image, a moderator sees your reason and your note, with the image and its prompt if the server still has them. An image with an open report is kept past its 24 hours, for 30 days at most. We keep the reason and note with your anonymous ID, which moderators don't see, until you delete your data.",
       },
       {
         heading: "Deleting your data",
-        body: "Delete my data, in Settings, erases your requests, results, reports and proof of purchase from our server, and gives the app a new anonymous ID. You choose whether the artworks on your device stay.",
+        body: "Delete my data, in Settings, erases your requests, results, reports and proof of purchase from our server, and gives the app a new anonymous ID. You choose whether the artworks on your device stay. While you have Pro, the app sends the proof of purchase again under the new ID.",
       },
       {
         heading: "What remains afterward",
