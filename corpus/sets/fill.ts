@@ -13,18 +13,21 @@ import { buildBitmap } from "@filbert/engine/tiles/build-bitmap";
 import { readTilePixels } from "@filbert/engine/tiles/draw-bitmap";
 import { TileCache } from "@filbert/engine/tiles/tile-cache";
 import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
+import { z } from "zod";
 
 import type { Target } from "../../benchmarks/benchmark";
+import { readJsonLines } from "../read-json-lines";
 
 const MAX_AREA_ERROR_PERCENT = 5;
 
-interface FillCase {
-  readonly image: string;
-  readonly seedPoint: readonly [number, number];
-  readonly threshold: number;
-  readonly gapSize: number;
-  readonly expectedArea: number;
-}
+const fillCaseSchema = z.object({
+  image: z.string(),
+  seedPoint: z.tuple([z.number(), z.number()]),
+  threshold: z.number(),
+  gapSize: z.number(),
+  expectedArea: z.number(),
+});
+type FillCase = z.infer<typeof fillCaseSchema>;
 
 /** Fills an empty layer under the line art, and counts its pixels with at least 50% coverage. */
 async function measureFillArea(
@@ -70,10 +73,9 @@ async function measureFillArea(
 
 export async function scoreCorpusSet(setDirectory: string): Promise<Target[]> {
   const graphics = await loadGraphics();
-  const lines = (await readFile(path.join(setDirectory, "cases.jsonl"), "utf8")).split("\n");
+  const fillCases = await readJsonLines(path.join(setDirectory, "cases.jsonl"), fillCaseSchema);
   const targets: Target[] = [];
-  for (const line of lines.filter((text) => text.trim() !== "")) {
-    const fillCase: FillCase = JSON.parse(line);
+  for (const fillCase of fillCases) {
     const { image, seedPoint, gapSize, expectedArea } = fillCase;
     const area = await measureFillArea(
       graphics,

@@ -1,18 +1,20 @@
-import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { fitShape } from "@filbert/engine/shapes/fit-shape";
 import type { Shape } from "@filbert/engine/shapes/shape";
+import { z } from "zod";
 
 import type { Target } from "../../benchmarks/benchmark";
+import { readJsonLines } from "../read-json-lines";
 
-interface ShapeCase {
-  readonly datasetName: string;
-  readonly label: string;
-  readonly expectedShape: "line" | "ellipse" | "polygon" | "freehand";
-  readonly vertexCount: number | null;
-  readonly points: readonly (readonly [number, number])[];
-}
+const shapeCaseSchema = z.object({
+  datasetName: z.string(),
+  label: z.string(),
+  expectedShape: z.enum(["line", "ellipse", "polygon", "freehand"]),
+  vertexCount: z.number().nullish(),
+  points: z.array(z.tuple([z.number(), z.number()])),
+});
+type ShapeCase = z.infer<typeof shapeCaseSchema>;
 
 function isExpectedShape(shape: Shape | null, { expectedShape, vertexCount }: ShapeCase): boolean {
   if (shape === null) return expectedShape === "freehand";
@@ -28,8 +30,7 @@ function getRequiredPercent({ datasetName, expectedShape }: ShapeCase): number {
 }
 
 export async function scoreCorpusSet(setDirectory: string): Promise<Target[]> {
-  const lines = readFileSync(path.join(setDirectory, "strokes.jsonl"), "utf8").trim().split("\n");
-  const shapeCases: ShapeCase[] = lines.map((line) => JSON.parse(line));
+  const shapeCases = await readJsonLines(path.join(setDirectory, "strokes.jsonl"), shapeCaseSchema);
   const groups = new Map<string, { bound: number; caseCount: number; correctCount: number }>();
   for (const shapeCase of shapeCases) {
     const name = `${shapeCase.datasetName} ${shapeCase.label}`;

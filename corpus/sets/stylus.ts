@@ -1,4 +1,4 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readdir } from "node:fs/promises";
 import path from "node:path";
 
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
@@ -17,6 +17,7 @@ import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 import { z } from "zod";
 
 import type { Target } from "../../benchmarks/benchmark";
+import { readJsonLines } from "../read-json-lines";
 
 const CANVAS_SIZE = { width: 2048, height: 2048 };
 const CANVAS_MARGIN = 64;
@@ -36,8 +37,8 @@ interface Recording {
 }
 
 async function readRecording(filePath: string): Promise<Recording> {
-  const lines = (await readFile(filePath, "utf8")).split("\n").filter((line) => line.trim() !== "");
-  const strokes = lines.map((line) => recordedStrokeSchema.parse(JSON.parse(line)).points);
+  const recordedStrokes = await readJsonLines(filePath, recordedStrokeSchema);
+  const strokes = recordedStrokes.map((stroke) => stroke.points);
   const points = strokes.flat();
   const left = points.reduce((minimum, [x]) => Math.min(minimum, x), Infinity);
   const top = points.reduce((minimum, [, y]) => Math.min(minimum, y), Infinity);
