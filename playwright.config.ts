@@ -37,7 +37,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: "tsx e2e/support/start-preview.ts",
+    command: "node --import tsx e2e/support/start-preview.ts",
     env: { PORT: previewPort },
     gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
     url: previewUrl,

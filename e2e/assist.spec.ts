@@ -5,6 +5,7 @@ import { expect } from "@playwright/test";
 import { launchApp, test } from "./support/app";
 import {
   BLACK,
+  closeSheet,
   createCanvas,
   drawStroke,
   expectPixel,
@@ -15,9 +16,10 @@ import {
   selectMenuItem,
   WHITE,
 } from "./support/canvas";
+import { getLayersSheet, openLayers } from "./support/layers";
 import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
 
-const line = [
+const LINE = [
   { x: 150, y: 256 },
   { x: 400, y: 256 },
 ];
@@ -35,7 +37,7 @@ async function openStudioAssist(page, assistControls = {}) {
   await activatePro(page);
   await configureBackend(page, assistControls);
   const canvas = await createCanvas(page);
-  await drawStroke(canvas, line);
+  await drawStroke(canvas, LINE);
   await selectMenuItem(page, "Studio Assist");
   await page.getByRole("radio", { name: "Colorize" }).click();
   return canvas;
@@ -60,7 +62,9 @@ test("acceptance 7: the 80th image becomes a layer, and the next is refused", as
   await generateFirstImage(page);
   await pressButton(page, "Add as layer");
 
-  await expect(getButton(page, "More")).toBeVisible();
+  await openLayers(page);
+  await expect(getLayersSheet(page)).toContainText("2/24");
+  await closeSheet(page);
   await expect
     .poll(() => readPagePixel(page, canvas.mapToPage({ x: 256, y: 100 })))
     .not.toEqual(WHITE);
@@ -99,7 +103,7 @@ test("acceptance 12: offline, Generate is disabled and drawing still works", asy
   const canvas = await locateCanvas(page);
   await drawStroke(
     canvas,
-    line.map(({ x }) => ({ x, y: 100 })),
+    LINE.map(({ x }) => ({ x, y: 100 })),
   );
   await expectPixel(canvas, { x: 256, y: 100 }, BLACK);
 });

@@ -1,7 +1,9 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import {
+  BLACK,
+  closeSheet,
   createCanvas,
   drawStroke,
   expectPagePixel,
@@ -13,29 +15,18 @@ import {
   setSlider,
   WHITE,
 } from "./support/canvas";
-import { dragPointer, sendPointer } from "./support/pointer";
+import { readElementPoint } from "./support/elements";
+import { type Point, sendStroke } from "./support/pointer";
 import { getPaywallHeading } from "./support/subscription";
 
 const CENTER = { x: 256, y: 256 };
 const CENTER_LINE = [{ x: 60, y: 256 }, CENTER, { x: 452, y: 256 }];
 const PREVIEW_INK = [26, 26, 30];
 
-/** Returns the page point at a fraction of an element's box, once its sheet is at rest. */
-async function getPagePoint(element: Locator, xFraction: number, yFraction: number) {
-  await element.click({ trial: true });
-  const { x, y, width, height } = (await element.boundingBox())!;
-  return { x: x + width * xFraction, y: y + height * yFraction };
-}
-
-async function dragStylus(page: Page, points: { x: number; y: number }[]) {
+async function dragStylus(page: Page, points: Point[]) {
   // In a browser, Gesture Handler reports no position for the move that leaves a control.
-  await dragPointer(page, [...points, { ...points.at(-1)!, y: points.at(-1)!.y - 1 }]);
-  await sendPointer(page, "up", points.at(-1)!);
-}
-
-async function closeSheet(page: Page) {
-  await pressButton(page, "Close");
-  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+  const { x, y } = points.at(-1)!;
+  await sendStroke(page, [...points, { x, y: y - 1 }]);
 }
 
 async function openInkPenEditor(page: Page) {
@@ -48,7 +39,7 @@ function getScatterSlider(page: Page) {
 }
 
 async function saveMaximumScatter(page: Page) {
-  const start = await getPagePoint(getScatterSlider(page), 0.5, 0.5);
+  const start = await readElementPoint(getScatterSlider(page));
   await dragStylus(page, [start, { ...start, x: start.x + 40 }, { ...start, x: start.x + 180 }]);
   await pressButton(page, "Save");
   await page.getByText("Edited").waitFor();
@@ -63,7 +54,7 @@ test("a brush from the library paints the next stroke", async ({ page }) => {
   const canvas = await locateCanvas(page);
   const pointBesideInkLine = { x: 256, y: 270 };
   await drawStroke(canvas, CENTER_LINE);
-  await expectPixel(canvas, CENTER, [0, 0, 0]);
+  await expectPixel(canvas, CENTER, BLACK);
   await expectPixel(canvas, pointBesideInkLine, WHITE);
 
   await pressButton(page, "Brush");
@@ -72,7 +63,7 @@ test("a brush from the library paints the next stroke", async ({ page }) => {
   await closeSheet(page);
   await drawStroke(canvas, CENTER_LINE);
 
-  await expectPixel(canvas, pointBesideInkLine, [0, 0, 0]);
+  await expectPixel(canvas, pointBesideInkLine, BLACK);
 });
 
 test("a locked brush leads to the Paywall and can be selected after the purchase", async ({
@@ -90,7 +81,11 @@ test("a locked brush leads to the Paywall and can be selected after the purchase
 
 test("the editor's preview shows a stroke that is drawn in it", async ({ page }) => {
   await openInkPenEditor(page);
-  const middle = await getPagePoint(page.getByRole("img", { name: "Brush preview" }), 0.7, 0.15);
+  const middle = await readElementPoint(
+    page.getByRole("img", { name: "Brush preview" }),
+    0.7,
+    0.15,
+  );
   await expectPagePixel(page, middle, WHITE);
 
   await dragStylus(
@@ -103,7 +98,7 @@ test("the editor's preview shows a stroke that is drawn in it", async ({ page })
 
 test("the editor's preview follows a slider", async ({ page }) => {
   await openInkPenEditor(page);
-  const middle = await getPagePoint(page.getByRole("img", { name: "Brush preview" }), 0.5, 0.5);
+  const middle = await readElementPoint(page.getByRole("img", { name: "Brush preview" }));
   await expectPagePixel(page, middle, PREVIEW_INK);
 
   await setSlider(page, "Flow", 0.02);
@@ -127,9 +122,9 @@ test("dragging to the square's top right corner picks the pure hue", async ({ pa
   await pressButton(page, "Color");
   const square = page.getByRole("slider", { name: "Saturation and brightness" });
   const points = [
-    await getPagePoint(square, 0.5, 0.5),
-    await getPagePoint(square, 0.7, 0.3),
-    await getPagePoint(square, 1.02, -0.1),
+    await readElementPoint(square),
+    await readElementPoint(square, 0.7, 0.3),
+    await readElementPoint(square, 1.02, -0.1),
   ];
 
   await dragStylus(page, points);

@@ -5,8 +5,8 @@ import {
   BLACK,
   createCanvas,
   drawStroke,
-  expectPagePixel,
   expectPixel,
+  expectThumbnailPixel,
   getButton,
   locateCanvas,
   pressButton,
@@ -15,6 +15,8 @@ import {
   type TestCanvas,
   WHITE,
 } from "./support/canvas";
+import { runWithStoppedClock } from "./support/clock";
+import { readElementPoint } from "./support/elements";
 import { dragPointer, pinchFingers, sendPointer, tapFingers } from "./support/pointer";
 
 const CENTER = { x: 256, y: 256 };
@@ -31,7 +33,7 @@ test.beforeEach(async ({ page }) => {
   await setSlider(page, "Size", 0.5);
 });
 
-test("after a stylus stroke, a palm paints nothing until the artist chooses to", async ({
+test("acceptance 4: after a stylus stroke, a touch paints nothing until the artist allows it", async ({
   page,
 }) => {
   await drawStroke(canvas, createRow(256));
@@ -49,18 +51,23 @@ test("a palm that lands during a stylus stroke neither interrupts it nor presses
   page,
 }) => {
   const row = createRow(256).map(canvas.mapToPage);
-  const eraserBox = (await getButton(page, "Eraser").boundingBox())!;
+  const palmPoints = createRow(400).slice(1, 4).map(canvas.mapToPage);
+  const eraserPoint = await readElementPoint(getButton(page, "Eraser"));
 
-  await dragPointer(page, row.slice(0, 2));
-  await drawStroke(canvas, createRow(400).slice(1, 4), { kind: "finger" });
-  await sendPointer(page, "move", row[2]);
-  await page.touchscreen.tap(eraserBox.x + 22, eraserBox.y + 22);
-  await sendPointer(page, "move", row[4]);
-  await sendPointer(page, "up", row[4]);
+  await runWithStoppedClock(page, async () => {
+    await dragPointer(page, row.slice(0, 2));
+    await dragPointer(page, palmPoints, { kind: "finger" });
+    await sendPointer(page, "up", palmPoints[2], { kind: "finger" });
+    await sendPointer(page, "move", row[2]);
+    await page.touchscreen.tap(eraserPoint.x, eraserPoint.y);
+    await sendPointer(page, "move", row[4]);
+    await sendPointer(page, "up", row[4]);
+  });
 
   await expectPixel(canvas, { x: 350, y: 256 }, BLACK);
   await expectPixel(canvas, { x: 256, y: 330 }, WHITE);
   await expectPixel(canvas, { x: 256, y: 400 }, WHITE);
+  await expect(getButton(page, "Brush")).toHaveAttribute("aria-selected", "true");
 });
 
 // On a phone, the next stroke can land before the interface has rendered the end of this one.
@@ -109,7 +116,7 @@ test("a pinch zooms without a mark or an undo step, and the view fits again", as
   await expect(getButton(page, "Undo")).toBeDisabled();
 });
 
-test("a four-finger tap enters full screen, which has a visible way out", async ({ page }) => {
+test("a four-finger tap enters full screen, which a button exits", async ({ page }) => {
   await tapFingers(page, 4);
   await expect(getButton(page, "Brush")).toBeHidden();
 
@@ -122,6 +129,7 @@ test("navigating away commits a pending transform", async ({ page }) => {
   await drawStroke(canvas, createRow(150));
   await drawStroke(canvas, createRow(256));
   await selectMenuItem(page, "Transform");
+  await expect(getButton(page, "Rotate 90°")).toBeEnabled();
   await drawStroke(
     canvas,
     [200, 280, 350].map((y) => ({ x: 256, y })),
@@ -159,9 +167,8 @@ test("the Gallery shows work that is saved after its canvas was left", async ({ 
   await drawStroke(canvas, createRow(256));
   await pressButton(page, "Gallery");
   await page.getByText("“Untitled” has unsaved changes.").waitFor();
-  const box = (await getButton(page, "Open Untitled").locator("img").last().boundingBox())!;
 
   await page.evaluate(() => (window.devControls.storage.isFull = false));
 
-  await expectPagePixel(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 }, BLACK);
+  await expectThumbnailPixel(page, "Untitled", BLACK);
 });

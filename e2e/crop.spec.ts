@@ -34,6 +34,7 @@ test("a rotated and cropped canvas reopens, and each edit undoes in one step", a
     { x: 128, y: 400 },
     { x: 128, y: 300 },
   ]);
+  await getButton(page, "256 × 300 px").waitFor();
   await pressButton(page, "Apply");
   await pressButton(page, "Gallery");
   await pressButton(page, "Open Untitled");
@@ -57,6 +58,7 @@ test("cropping fits a zoomed canvas, so that its edges can be dragged", async ({
   );
 
   await selectMenuItem(page, "Crop and rotate");
+  await getButton(page, "512 × 512 px").waitFor();
   await drawStroke(
     canvas,
     [512, 400, 300].map((y) => ({ x: 256, y })),

@@ -3,18 +3,25 @@ import { readPsd } from "ag-psd";
 import sharp from "sharp";
 
 import { launchApp, test } from "./support/app";
-import { createCanvas, drawStroke, pressButton, selectMenuItem } from "./support/canvas";
-import { downloadFile, readImagePixel, selectOption } from "./support/output";
+import {
+  closeSheet,
+  createCanvas,
+  drawStroke,
+  pressButton,
+  selectMenuItem,
+  setSlider,
+} from "./support/canvas";
+import { downloadFile, exportPsd, readImagePixel } from "./support/output";
 import { activatePro } from "./support/subscription";
 
-const line = [
+const LINE = [
   { x: 100, y: 256 },
   { x: 400, y: 256 },
 ];
 
 test.beforeEach(({ page }) => launchApp(page));
 
-test("a free PNG of a 2048 px canvas is 1080 px and opaque", async ({ page }) => {
+test("acceptance 9: a free PNG of a 2048 px canvas is 1080 px and opaque", async ({ page }) => {
   await createCanvas(page, { width: 2048, height: 2048, background: "Transparent" });
   await selectMenuItem(page, "Export");
 
@@ -26,7 +33,7 @@ test("a free PNG of a 2048 px canvas is 1080 px and opaque", async ({ page }) =>
 
 test("a Pro PNG keeps the stroke and leaves out the background", async ({ page }) => {
   await activatePro(page);
-  await drawStroke(await createCanvas(page), line);
+  await drawStroke(await createCanvas(page), LINE);
   await selectMenuItem(page, "Export");
 
   await page.getByRole("switch", { name: "Transparent background" }).click();
@@ -36,18 +43,16 @@ test("a Pro PNG keeps the stroke and leaves out the background", async ({ page }
   expect(await readImagePixel(bytes, { x: 256, y: 100 })).toEqual([0, 0, 0, 0]);
 });
 
-test("a PSD of three layers has their names and opacities", async ({ page }) => {
+test("acceptance 10: a PSD of three layers has their names and opacities", async ({ page }) => {
   await activatePro(page);
-  await drawStroke(await createCanvas(page), line);
+  await drawStroke(await createCanvas(page), LINE);
   await pressButton(page, "Layers");
   await pressButton(page, "Add layer");
   await pressButton(page, "Add layer");
-  await page.getByRole("slider", { name: "Layer opacity" }).click();
-  await pressButton(page, "Close");
-  await selectMenuItem(page, "Export");
+  await setSlider(page, "Layer opacity", 0.5);
+  await closeSheet(page);
 
-  await selectOption(page, "PSD");
-  const { bytes } = await downloadFile(page, "Share");
+  const bytes = await exportPsd(page);
 
   expect(readPsd(bytes, { useRawData: true }).children).toMatchObject([
     { name: "Layer 1", opacity: 1 },

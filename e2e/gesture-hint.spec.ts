@@ -2,7 +2,8 @@ import { expect } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import { BLACK, createCanvas, expectPagePixel } from "./support/canvas";
-import { dragPointer, sendPointer } from "./support/pointer";
+import { readElementPoint } from "./support/elements";
+import { sendStroke } from "./support/pointer";
 
 test.use({ isGestureHintEnabled: true });
 
@@ -10,11 +11,10 @@ test("a first stroke that starts on the gesture hint paints and dismisses it", a
   await launchApp(page);
   await createCanvas(page, { width: 128, height: 288 });
   const hintText = page.getByText("Two-finger tap");
-  const start = (await hintText.boundingBox())!;
+  const start = await readElementPoint(hintText, 0, 0);
   const end = { x: start.x + 120, y: start.y };
 
-  await dragPointer(page, [start, end], { kind: "finger" });
-  await sendPointer(page, "up", end, { kind: "finger" });
+  await sendStroke(page, [start, end], { kind: "finger" });
 
   await expectPagePixel(page, { x: start.x + 60, y: start.y }, BLACK);
   await expect(hintText).toBeHidden();

@@ -7,17 +7,10 @@ import {
   writeTestPsd,
 } from "../packages/engine/src/import/psd/testing/write-psd";
 import { launchApp, test } from "./support/app";
-import {
-  createCanvas,
-  drawStroke,
-  expectPixel,
-  locateCanvas,
-  pressButton,
-  selectMenuItem,
-} from "./support/canvas";
+import { createCanvas, drawStroke, expectPixel, locateCanvas, pressButton } from "./support/canvas";
 import { selectFile } from "./support/import";
 import { expectLayerNames, openLayers } from "./support/layers";
-import { downloadFile, selectOption } from "./support/output";
+import { exportPsd } from "./support/output";
 import { activatePro } from "./support/subscription";
 
 /** One layer more than the free tier allows. The layers are red and the composite is blue. */
@@ -29,12 +22,6 @@ const fourLayerPsd = writeTestPsd(
 async function importPsd(page: Page, buffer: Buffer) {
   await pressButton(page, "Import");
   await selectFile(page, "Files", { name: "Harbor.psd", buffer });
-}
-
-async function exportArtwork(page: Page) {
-  await selectMenuItem(page, "Export");
-  await selectOption(page, "PSD");
-  return (await downloadFile(page, "Share")).bytes;
 }
 
 test.beforeEach(({ page }) => launchApp(page));
@@ -66,11 +53,10 @@ test("an exported PSD imports as an artwork that exports the same file", async (
     { x: 100, y: 200 },
     { x: 400, y: 300 },
   ]);
-  const exportedBytes = await exportArtwork(page);
-  await pressButton(page, "Back");
+  const exportedBytes = await exportPsd(page);
   await pressButton(page, "Gallery");
 
   await importPsd(page, exportedBytes);
 
-  expect((await exportArtwork(page)).equals(exportedBytes)).toBe(true);
+  expect((await exportPsd(page)).equals(exportedBytes)).toBe(true);
 });

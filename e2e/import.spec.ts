@@ -10,6 +10,7 @@ import {
   locateCanvas,
   pressButton,
   selectMenuItem,
+  waitForClosedSheets,
   WHITE,
 } from "./support/canvas";
 import { selectFile } from "./support/import";
@@ -54,7 +55,7 @@ test("an image that is added as a layer can be dragged at once", async ({ page }
     buffer: await createSplitImage(256, 160).png().toBuffer(),
   });
   await expect(getButton(page, "Flip horizontally")).toBeEnabled();
-  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+  await waitForClosedSheets(page);
 
   await drawStroke(canvas, [
     { x: 256, y: 256 },

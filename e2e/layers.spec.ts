@@ -1,8 +1,9 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { launchApp, test } from "./support/app";
 import {
   BLACK,
+  closeSheet,
   createCanvas,
   drawStroke,
   expectPixel,
@@ -12,13 +13,8 @@ import {
   setSlider,
   WHITE,
 } from "./support/canvas";
-import {
-  closeLayers,
-  expectLayerNames,
-  getLayersSheet,
-  openLayers,
-  selectLayerAction,
-} from "./support/layers";
+import { readStableBox } from "./support/elements";
+import { expectLayerNames, getLayersSheet, openLayers, selectLayerAction } from "./support/layers";
 import { dragPointer, sendPointer } from "./support/pointer";
 import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
 
@@ -29,16 +25,13 @@ async function addLayers(page: Page, layerCount: number) {
   for (let index = 0; index < layerCount; index++) await pressButton(page, "Add layer");
 }
 
-async function getRestingBox(locator: Locator) {
-  await locator.click({ trial: true });
-  return (await locator.boundingBox())!;
-}
-
-async function getHandleY(page: Page, layerName: string) {
+async function readHandleY(page: Page, layerName: string) {
   return (await page.getByTestId(`drag-handle-${layerName}`).boundingBox())!.y;
 }
 
-test("a free artist's fourth layer opens the Paywall and is not added", async ({ page }) => {
+test("acceptance 2: a free artist's fourth layer opens the Paywall and is not added", async ({
+  page,
+}) => {
   await launchApp(page);
   await createCanvas(page);
   await openLayers(page);
@@ -52,7 +45,9 @@ test("a free artist's fourth layer opens the Paywall and is not added", async ({
   await expectLayerNames(page, ["Layer 3", "Layer 2", "Layer 1"]);
 });
 
-test("a clipped Multiply layer shows only over the lower layer's pixels", async ({ page }) => {
+test("acceptance 6: a clipped Multiply layer shows only over the lower layer's pixels", async ({
+  page,
+}) => {
   await launchApp(page);
   await activatePro(page);
   const canvas = await createCanvas(page);
@@ -68,7 +63,7 @@ test("a clipped Multiply layer shows only over the lower layer's pixels", async 
   await page.getByRole("switch", { name: "Clip" }).click();
   await pressButton(page, "Blend mode, Normal");
   await page.getByRole("radio", { name: "Multiply" }).click();
-  await closeLayers(page);
+  await closeSheet(page);
   await selectHexColor(page, "#00ffff");
   await drawStroke(
     canvas,
@@ -85,7 +80,7 @@ test("a five-layer artwork opens and paints after Pro expires", async ({ page })
   await createCanvas(page);
   await openLayers(page);
   await addLayers(page, 4);
-  await closeLayers(page);
+  await closeSheet(page);
   await pressButton(page, "Gallery");
 
   await expirePro(page);
@@ -106,7 +101,7 @@ test("an opacity drag shows at once and is one undo step", async ({ page }) => {
   const canvas = await createCanvas(page);
   await openLayers(page);
   await selectLayerAction(page, "Layer 1", "Fill with current color");
-  const track = await getRestingBox(page.getByRole("slider", { name: "Layer opacity" }));
+  const track = await readStableBox(page.getByRole("slider", { name: "Layer opacity" }));
   const points = [0.95, 0.8, 0.65, 0.5].map((fraction) => ({
     x: track.x + track.width * fraction,
     y: track.y + track.height / 2,
@@ -115,7 +110,7 @@ test("an opacity drag shows at once and is one undo step", async ({ page }) => {
   await dragPointer(page, points, FINGER);
   await expectPixel(canvas, CENTER, [128, 128, 128]);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
-  await closeLayers(page);
+  await closeSheet(page);
   await pressButton(page, "Undo");
 
   await expectPixel(canvas, CENTER, BLACK);
@@ -131,19 +126,19 @@ test("dragging a row reorders the layers", async ({ page }) => {
     y: topY,
     width,
     height,
-  } = await getRestingBox(page.getByTestId("drag-handle-Layer 3"));
+  } = await readStableBox(page.getByTestId("drag-handle-Layer 3"));
   const y = topY + 2 * height;
   // The rows move down only after the added one has been measured.
-  await expect.poll(() => getHandleY(page, "Layer 1")).toBeCloseTo(y, 0);
+  await expect.poll(() => readHandleY(page, "Layer 1")).toBeCloseTo(y, 0);
   const points = Array.from({ length: 25 }, (_, index) => ({
     x: x + width / 2,
     y: y + height / 2 - (index * height) / 10,
   }));
 
   await dragPointer(page, points, FINGER);
-  await expect.poll(() => getHandleY(page, "Layer 3")).toBeGreaterThan(topY + 1);
+  await expect.poll(() => readHandleY(page, "Layer 3")).toBeGreaterThan(topY + 1);
   await sendPointer(page, "up", points.at(-1)!, FINGER);
-  await closeLayers(page);
+  await closeSheet(page);
   await openLayers(page);
 
   await expectLayerNames(page, ["Layer 1", "Layer 3", "Layer 2"]);

@@ -11,9 +11,11 @@ import {
   pressButton,
   selectMenuItem,
   setSlider,
+  waitForClosedSheets,
 } from "./support/canvas";
+import { readElementPoint, readStableBox } from "./support/elements";
 import { selectFile } from "./support/import";
-import { dragPointer, pinchFingers, type Point, sendPointer } from "./support/pointer";
+import { pinchFingers, type Point, sendStroke } from "./support/pointer";
 
 const BLUE = [28, 126, 214];
 const STROKE_POINTS = [156, 256, 356].map((x) => ({ x, y: 256 }));
@@ -30,27 +32,21 @@ async function openReferenceSheet(page: Page) {
   return canvas;
 }
 
-async function readCenter(locator: Locator) {
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 async function dragFromCenter(locator: Locator, distance: Point) {
-  const start = await readCenter(locator);
+  const start = await readElementPoint(locator);
   const points = [0, 0.5, 1].map((fraction) => ({
     x: start.x + distance.x * fraction,
     y: start.y + distance.y * fraction,
   }));
-  await dragPointer(locator.page(), points, { kind: "finger" });
-  await sendPointer(locator.page(), "up", points[2], { kind: "finger" });
+  await sendStroke(locator.page(), points, { kind: "finger" });
 }
 
 test("the window follows the artwork, and can be moved and resized", async ({ page }) => {
   const canvas = await openReferenceSheet(page);
   await pressButton(page, "Whole artwork");
   const content = page.getByRole("img", { name: "Whole artwork" });
-  const { x, y, width, height } = (await content.boundingBox())!;
-  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
+  const { x, y, width, height } = await readStableBox(content);
+  await waitForClosedSheets(page);
 
   await drawStroke(canvas, STROKE_POINTS);
   await dragFromCenter(page.getByLabel("Move reference"), { x: -40, y: 30 });
@@ -60,14 +56,15 @@ test("the window follows the artwork, and can be moved and resized", async ({ pa
   await expect
     .poll(() => content.boundingBox())
     .toMatchObject({ width: width + 50, height: height + 20 });
-  await expectPagePixel(page, await readCenter(content), BLACK);
+  await expectPagePixel(page, await readElementPoint(content), BLACK);
 });
 
 test("the eyedropper picks a color from a zoomed reference image", async ({ page }) => {
   const canvas = await openReferenceSheet(page);
   const buffer = await sharp(Buffer.from(REFERENCE_SVG)).png().toBuffer();
   await selectFile(page, "Choose from Photos", { name: "sky.png", buffer });
-  const { x, y } = await readCenter(page.getByRole("img", { name: "Reference image" }));
+  await waitForClosedSheets(page);
+  const { x, y } = await readElementPoint(page.getByRole("img", { name: "Reference image" }));
   const leftPoint = { x: x - 50, y };
   await expectPagePixel(page, leftPoint, [217, 72, 15]);
 
@@ -85,8 +82,7 @@ test("the eyedropper picks a color from a zoomed reference image", async ({ page
   await expectPagePixel(page, leftPoint, BLUE);
   await pressButton(page, "Eyedropper");
   await page.getByText("Touch the canvas to pick a color.").waitFor();
-  await sendPointer(page, "down", leftPoint);
-  await sendPointer(page, "up", leftPoint);
+  await sendStroke(page, [leftPoint]);
   await drawStroke(canvas, STROKE_POINTS);
 
   await expectPixel(canvas, { x: 256, y: 256 }, BLUE);

@@ -11,6 +11,7 @@ import {
   selectMenuItem,
   WHITE,
 } from "./support/canvas";
+import { readStableBox } from "./support/elements";
 import { downloadFile } from "./support/output";
 import type { Point } from "./support/pointer";
 import { activatePro } from "./support/subscription";
@@ -18,7 +19,7 @@ import { activatePro } from "./support/subscription";
 const CANVAS_SIDE = 512;
 
 async function expectReplayPixel(page: Page, { x, y }: Point, expectedColor: number[]) {
-  const box = (await page.getByRole("img", { name: "Replay" }).boundingBox())!;
+  const box = await readStableBox(page.getByRole("img", { name: "Replay" }));
   const scale = box.width / CANVAS_SIDE;
   await expectPagePixel(page, { x: box.x + x * scale, y: box.y + y * scale }, expectedColor);
 }

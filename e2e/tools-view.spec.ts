@@ -16,7 +16,7 @@ import {
   transformView,
   WHITE,
 } from "./support/canvas";
-import { dragPointer, sendPointer, tapFingers } from "./support/pointer";
+import { sendHeldStroke, sendPointer, tapFingers } from "./support/pointer";
 import { activatePro } from "./support/subscription";
 
 const RED = [255, 0, 0];
@@ -28,7 +28,7 @@ function getPolarPoint(radius: number, degrees: number) {
   return { x: CENTER.x + radius * Math.cos(angle), y: CENTER.y + radius * Math.sin(angle) };
 }
 
-/** A circle of radius 150 that wobbles by 5 px and leaves the last 20° open. */
+/** A circle of radius 150 that deviates by 5 px and leaves the last 20° open. */
 const ROUGH_CIRCLE = Array.from({ length: 18 }, (_, index) =>
   getPolarPoint(index % 2 === 0 ? 155 : 145, index * 20),
 );
@@ -46,13 +46,13 @@ test.beforeEach(async ({ page }) => {
   await setSlider(page, "Size", 0.37);
 });
 
-test("a held rough circle becomes a clean one, which finger taps undo and restore", async ({
+test("acceptance 5: a held rough circle becomes a clean one, which finger taps undo and restore", async ({
   page,
 }) => {
   const pagePoints = ROUGH_CIRCLE.map(canvas.mapToPage);
   const gapPoint = getPolarPoint(150, 350);
 
-  await dragPointer(page, pagePoints);
+  await sendHeldStroke(page, pagePoints);
   await expect(page.getByText("Circle · drag to resize")).toBeVisible();
   await sendPointer(page, "up", pagePoints.at(-1));
   await expectPixel(canvas, gapPoint, BLACK);
@@ -70,7 +70,7 @@ test("on a zoomed, rotated and mirrored view, a snapped line follows the drag", 
   const transformedCanvas = await transformView(canvas);
   const endPoint = transformedCanvas.mapToPage({ x: 340, y: 350 });
 
-  await dragPointer(page, createColumn(180).map(transformedCanvas.mapToPage));
+  await sendHeldStroke(page, createColumn(180).map(transformedCanvas.mapToPage));
   await expect(page.getByText("Line · drag to resize")).toBeVisible();
   await sendPointer(page, "move", endPoint);
   await sendPointer(page, "up", endPoint);

@@ -1,6 +1,8 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
 export function disableGestureHint() {
+  // An init script also runs on about:blank, where reading localStorage throws.
+  if (location.protocol === "about:") return;
   const state = { isGestureHintEnabled: false };
   localStorage.canvas ??= JSON.stringify({ formatVersion: 1, state });
 }

@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { dragPointer, pinchFingers, type Point, type PointerOptions, sendPointer } from "./pointer";
+import { readStableBox } from "./elements";
+import { pinchFingers, type Point, type PointerOptions, sendStroke } from "./pointer";
 
 export const BLACK = [0, 0, 0];
 export const WHITE = [255, 255, 255];
@@ -63,6 +64,16 @@ export async function pressButton(page: Page, name: string) {
   await getButton(page, name).click();
 }
 
+/** Waits until every sheet has slid away, because a closing sheet still covers the canvas. */
+export async function waitForClosedSheets(page: Page) {
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+}
+
+export async function closeSheet(page: Page) {
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await waitForClosedSheets(page);
+}
+
 /** Presses a control of the canvas's More sheet, and waits until the sheet has slid away. */
 export async function selectMenuItem(page: Page, name: string) {
   await pressButton(page, "More");
@@ -73,9 +84,7 @@ export async function selectMenuItem(page: Page, name: string) {
 /** Draws through `points`, given in canvas pixels, by default with a stylus at full pressure. */
 export async function drawStroke(canvas: TestCanvas, points: Point[], options?: PointerOptions) {
   await canvas.updateLayout();
-  const pagePoints = points.map(canvas.mapToPage);
-  await dragPointer(canvas.page, pagePoints, options);
-  await sendPointer(canvas.page, "up", pagePoints.at(-1)!, options);
+  await sendStroke(canvas.page, points.map(canvas.mapToPage), options);
 }
 
 /** Returns the [red, green, blue] that the screen shows at a point of the page. */
@@ -104,10 +113,18 @@ export async function expectPixel(canvas: TestCanvas, point: Point, expectedColo
   }, expectedColor);
 }
 
+/** Expects the color at the center of an artwork's square thumbnail in the Gallery. */
+export async function expectThumbnailPixel(page: Page, title: string, expectedColor: number[]) {
+  await expectColor(async () => {
+    const { x, y, width } = await readStableBox(getButton(page, `Open ${title}`));
+    return readPagePixel(page, { x: x + width / 2, y: y + width / 2 });
+  }, expectedColor);
+}
+
 /** Presses a slider at `fraction` of its track, from the left or from the bottom. */
 export async function setSlider(page: Page, name: string, fraction: number) {
   const slider = page.getByRole("slider", { name, exact: true });
-  const { width, height } = (await slider.boundingBox())!;
+  const { width, height } = await readStableBox(slider);
   const position =
     width > height
       ? { x: width * fraction, y: height / 2 }
@@ -119,8 +136,7 @@ export async function selectHexColor(page: Page, hexColor: string) {
   await pressButton(page, "Color");
   await page.getByRole("textbox", { name: "Hex" }).fill(hexColor);
   await page.keyboard.press("Enter");
-  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
-  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
+  await closeSheet(page);
 }
 
 /** Mirrors the view, zooms it by 1.25 and turns it 90° clockwise. Returns the canvas as shown. */

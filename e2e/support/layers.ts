@@ -12,12 +12,6 @@ export async function openLayers(page: Page) {
   await expect(page.getByRole("switch", { name: "Clip" })).toBeInViewport({ ratio: 1 });
 }
 
-/** Closes the sheet from any of its pages, and waits until it has slid away. */
-export async function closeLayers(page: Page) {
-  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
-  await expect(page.getByRole("dialog", { includeHidden: true })).toBeHidden();
-}
-
 /** Expects the open list to show `expectedNames`, top layer first. */
 export async function expectLayerNames(page: Page, expectedNames: string[]) {
   const rows = getLayersSheet(page).getByRole("radio");

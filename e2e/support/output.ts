@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { pressButton } from "./canvas";
+import { pressButton, selectMenuItem } from "./canvas";
 
 /** Presses the button that saves or shares a file, and returns what the preview downloads. */
 export async function downloadFile(page: Page, buttonName: string) {
@@ -22,4 +22,13 @@ export async function readImagePixel(bytes: Buffer, { x, y }: { x: number; y: nu
 
 export async function selectOption(page: Page, name: string) {
   await page.getByRole("radio", { name, exact: true }).click();
+}
+
+/** Exports the open artwork as a PSD, which needs Pro, and returns to the canvas. */
+export async function exportPsd(page: Page) {
+  await selectMenuItem(page, "Export");
+  await selectOption(page, "PSD");
+  const { bytes } = await downloadFile(page, "Share");
+  await pressButton(page, "Back");
+  return bytes;
 }

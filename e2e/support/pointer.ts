@@ -1,5 +1,7 @@
 import type { CDPSession, Page } from "@playwright/test";
 
+import { runWithStoppedClock } from "./clock";
+
 // Playwright has no stylus or multi-touch API, so these send DevTools input events.
 // Every point is in page coordinates.
 
@@ -66,17 +68,35 @@ export async function dragPointer(
   for (const point of others) await sendPointer(page, "move", point, options);
 }
 
+/** Drags a pointer through `points` and lifts it, without a hold. */
+export async function sendStroke(page: Page, points: Point[], options?: PointerOptions) {
+  await runWithStoppedClock(page, async () => {
+    await dragPointer(page, points, options);
+    await sendPointer(page, "up", points.at(-1)!, options);
+  });
+}
+
+/** Drags a stylus through `points` and leaves it down, so that it holds only at the last one. */
+export async function sendHeldStroke(page: Page, points: Point[]) {
+  await runWithStoppedClock(page, () => dragPointer(page, points));
+}
+
 export async function tapFingers(page: Page, fingerCount: number) {
   const { width, height } = page.viewportSize()!;
   const points = Array.from({ length: fingerCount }, (_, index) => ({
     x: width / 3 + index * 40,
     y: height / 2,
   }));
-  // Waiting for the first event's acknowledgment can exceed the tap timeout on a busy machine.
-  await Promise.all([sendTouches(page, "down", points), sendTouches(page, "up", points)]);
+  await runWithStoppedClock(page, async () => {
+    await sendTouches(page, "down", points);
+    await sendTouches(page, "up", points);
+  });
 }
 
 export async function pinchFingers(page: Page, start: [Point, Point], end: [Point, Point]) {
-  await Promise.all([sendTouches(page, "down", start), sendTouches(page, "move", end)]);
-  await sendTouches(page, "up", end);
+  await runWithStoppedClock(page, async () => {
+    await sendTouches(page, "down", start);
+    await sendTouches(page, "move", end);
+    await sendTouches(page, "up", end);
+  });
 }

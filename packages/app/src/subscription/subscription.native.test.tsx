@@ -47,17 +47,29 @@ describe("Paywall", () => {
   });
 
   test.each([
+    ["Subscribe", { purchaseOutcome: "failed" }, "The purchase didn't go through"],
     ["Subscribe", { purchaseOutcome: "pending" }, "Waiting for approval"],
     ["Subscribe", { purchaseOutcome: "suspended" }, "Your plan is paused or on hold"],
+    ["Restore", { hasRestorablePlan: true }, "Pro, yearly"],
     ["Restore", { hasRestorablePlan: false }, "Nothing to restore"],
     ["Restore", { isUnreachable: true }, "Purchases can't be restored"],
-  ])("%s with the store at %j shows %j", async (buttonName, storeFields, expectedTitle) => {
+  ])("%s with the store at %j shows %j", async (buttonName, storeFields, expectedText) => {
     Object.assign(services.billing, storeFields);
     await renderPaywall();
 
     await pressButton(buttonName);
 
-    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("shows no dialog when the payment is canceled", async () => {
+    services.billing.purchaseOutcome = "canceled";
+    await renderPaywall();
+
+    await pressButton("Subscribe");
+    await screen.findByRole("button", { name: "Subscribe", busy: false });
+
+    expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
   });
 
   test("closes when a purchase is approved outside the app", async () => {
