@@ -7,9 +7,9 @@ import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/re
 import { useLayoutEffect } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { selectColor, useColorStore } from "../color/color-store";
 import { installBackButton } from "../components/ui/testing/back-button";
 import { pressButton } from "../components/ui/testing/press-button";
+import { recordStylusSeen } from "../settings/settings-store";
 import { createTestServices, renderApp } from "../testing/render-app";
 import { useCanvasPreferences } from "./canvas-preferences";
 import { useCanvasStore } from "./canvas-store";
@@ -65,23 +65,13 @@ test("a finger that may not paint still closes the Color sheet", async () => {
   expect(useCanvasStore.getState().openSheet).toBeNull();
 });
 
-test("with palm rejection on, a held finger picks the color under it", async () => {
+test("with palm rejection on, the gesture hint leaves out the finger's eyedropper", async () => {
   await renderCanvas();
-  await dragStylus();
-  await liftStylus();
-  await act(() => selectColor("#ff0000"));
+  const eyedropperHint = screen.getByText("Pick a color");
 
-  await act(() => {
-    getGestureConfig().onTouchesDown(createTouchEvent(200));
-    getGestureConfig().onBegin({});
-  });
-  await screen.findByText("#000000");
-  await act(() => {
-    getGestureConfig().onTouchesUp(createTouchEvent(200));
-    getGestureConfig().onFinalize();
-  });
+  await act(recordStylusSeen);
 
-  await waitFor(() => expect(useColorStore.getState().color).toBe("#000000"));
+  expect(eyedropperHint).not.toBeOnTheScreen();
 });
 
 test.each([

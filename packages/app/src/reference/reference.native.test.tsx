@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { MemoryImportFile } from "@filbert/dev/fakes/import-services";
 import { openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { renderImage } from "@filbert/engine/graphics/images";
@@ -6,8 +8,10 @@ import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { STYLUS_POSE } from "../canvas/testing/canvas-input";
 import { useColorStore } from "../color/color-store";
 import { pressButton } from "../components/ui/testing/press-button";
+import { updateSettings } from "../settings/settings-store";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 /** Opens the Reference sheet of an orange artwork. */
@@ -30,17 +34,40 @@ async function chooseBluePhoto({ graphics, importPicker }) {
   await screen.findByRole("img", { name: "Reference image" });
 }
 
-async function pickWindowColor() {
-  await pressButton("Eyedropper");
+/** The duration is in steps of 50 ms, because a hold needs timer ticks as well as time. */
+async function touchWindow({ stylusData, stepCount = 0 } = {}) {
   const { config } = getByGestureTestId("reference-gesture");
   const event = { changedTouches: [{ id: 0, x: 70, y: 70 }] };
-  await act(() => {
+  await act(async () => {
     config.onTouchesDown(event);
-    config.onBegin({});
+    config.onBegin({ stylusData });
+    for (let step = 0; step < stepCount; step++) await setTimeout(50);
     config.onTouchesUp(event);
     config.onFinalize();
   });
 }
+
+async function pickWindowColor() {
+  await pressButton("Eyedropper");
+  await touchWindow();
+}
+
+test.each([
+  { name: "finger", stylusSeen: false, stylusData: undefined, expectedColor: "#d9480f" },
+  { name: "stylus", stylusSeen: true, stylusData: STYLUS_POSE, expectedColor: "#d9480f" },
+  { name: "palm", stylusSeen: true, stylusData: undefined, expectedColor: "#000000" },
+])(
+  "after a $name holds still on the window, the color is $expectedColor",
+  async ({ stylusSeen, stylusData, expectedColor }) => {
+    await renderReferenceSheet();
+    await pressButton("Whole artwork");
+    await act(() => updateSettings({ stylusSeen }));
+
+    await touchWindow({ stylusData, stepCount: 12 });
+
+    expect(useColorStore.getState().color).toBe(expectedColor);
+  },
+);
 
 test("the eyedropper picks from the whole artwork", async () => {
   await renderReferenceSheet();

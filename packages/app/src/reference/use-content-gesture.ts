@@ -15,6 +15,7 @@ import { useToolController } from "../canvas/artwork-editor-context";
 import { type InputGesture, useInputGesture } from "../canvas/surface/use-input-gesture";
 import type { EyedropperSampler } from "../canvas/tools/eyedropper-sampler";
 import { useServices } from "../services/services-context";
+import { isFingerRejected, useSettingsStore } from "../settings/settings-store";
 import { FITTED_VIEW, getContentTransform, pinchContent } from "./reference-view";
 
 interface ContentGesture {
@@ -31,6 +32,7 @@ export function useContentGesture(
   const { haptics } = useServices();
   const controller = useToolController();
   const isEyedropper = useStore(controller.store, ({ toolId }) => toolId === "eyedropper");
+  const isPalmRejectionOn = useSettingsStore(isFingerRejected);
   const view = useSharedValue(FITTED_VIEW);
   const transform = useDerivedValue(() =>
     getContentTransform(view.get(), contentSize, contentRect.get()),
@@ -70,6 +72,8 @@ export function useContentGesture(
         return;
       case "holdStroke":
         if (command.hasMoved || isSampling.get()) return;
+        // A resting palm cannot be told from a held finger, and must not change the color.
+        if (isPalmRejectionOn && command.sample.kind === "finger") return;
         isSampling.set(true);
         scheduleOnRN(playTick);
         return samplePoint(command.sample);
@@ -90,6 +94,6 @@ export function useContentGesture(
     }
   }
 
-  // Nothing is painted here, so a finger works while palm rejection is on.
+  // Nothing is painted here, so fingers pan and zoom while palm rejection is on.
   return { transform, gesture: useInputGesture(true, handleCommand, "reference-gesture") };
 }

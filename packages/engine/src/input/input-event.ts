@@ -47,6 +47,4 @@ export type InputCommand =
   | { readonly type: "redo" }
   | { readonly type: "toggleFullScreen" }
   /** A finger tried to paint while palm rejection was on. */
-  | { readonly type: "rejectFinger" }
-  /** A finger held still while palm rejection was on. The commands of a stroke follow it. */
-  | { readonly type: "holdFinger"; readonly sample: PointerSample };
+  | { readonly type: "rejectFinger" };

@@ -104,6 +104,12 @@ describe("palm rejection", () => {
     ]);
   });
 
+  test("a palm that rests and lifts gives no command", () => {
+    const events = [finger.down(0, 0, 0), ...createTicks(0, 1000), finger.up(0, 0, 1000)];
+
+    expect(getCommandTypes(events, { canFingerPaint: false })).toEqual([]);
+  });
+
   test("a rejected finger that drags is reported and paints nothing", () => {
     const events = [finger.down(0, 0, 0), finger.move(80, 0, 300), finger.up(80, 0, 400)];
 

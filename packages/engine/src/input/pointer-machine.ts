@@ -1,8 +1,6 @@
 import { createFingerGesture, type FingerGesture, reduceFingerGesture } from "./finger-gesture";
-import { isRestingPalm, updateHoldCandidate } from "./finger-hold";
 import type { InputCommand, InputEvent, PointerInputEvent } from "./input-event";
 import {
-  countTick,
   createTrackedStroke,
   extendTrackedStroke,
   hasStrokeMoved,
@@ -11,19 +9,11 @@ import {
   type TrackedStroke,
 } from "./stroke-tracker";
 
-interface GestureState {
-  readonly phase: "gesture";
-  readonly gesture: FingerGesture;
-  /** The gesture's only finger, while it can still become a hold. */
-  readonly holdCandidate: TrackedStroke | null;
-}
-
 /** A pointer that the state does not name, such as a resting palm, is ignored until it lifts. */
 export type InputState =
   | { readonly phase: "idle" }
   | { readonly phase: "stroke"; readonly stroke: TrackedStroke }
-  | { readonly phase: "fingerHold"; readonly hold: TrackedStroke }
-  | GestureState;
+  | { readonly phase: "gesture"; readonly gesture: FingerGesture };
 
 interface InputOptions {
   /** False while palm rejection or stylus-only drawing is on. */
@@ -59,50 +49,21 @@ function reduceIdle(event: InputEvent, options: InputOptions): InputTransition {
   const { pointerId, sample } = event;
   if (sample.kind === "stylus" || options.canFingerPaint) return beginStroke(event);
   const gesture = createFingerGesture(sample.timeMs, { pointerId, start: sample, current: sample });
-  const holdCandidate = createTrackedStroke(pointerId, sample);
-  return { state: { phase: "gesture", gesture, holdCandidate }, commands: [] };
+  return { state: { phase: "gesture", gesture }, commands: [] };
 }
 
-function reduceGesture(state: GestureState, event: InputEvent): InputTransition {
+function reduceGesture(gesture: FingerGesture, event: InputEvent): InputTransition {
   "worklet";
-  const holdCandidate = updateHoldCandidate(state.holdCandidate, event);
-  if (event.type === "tick") {
-    if (holdCandidate === null || !isHoldDue(holdCandidate, event.timeMs)) {
-      return { state: { ...state, holdCandidate }, commands: [] };
-    }
-    return {
-      state: { phase: "fingerHold", hold: holdCandidate },
-      commands: [{ type: "holdFinger", sample: holdCandidate.lastSample }],
-    };
-  }
-
-  const abortCommands: InputCommand[] = state.gesture.isPinching ? [{ type: "endPinch" }] : [];
+  const abortCommands: InputCommand[] = gesture.isPinching ? [{ type: "endPinch" }] : [];
+  if (event.type === "tick") return { state: { phase: "gesture", gesture }, commands: [] };
   if (event.type === "cancel") return { state: INITIAL_INPUT_STATE, commands: abortCommands };
   if (event.type === "down" && event.sample.kind === "stylus") {
     return prependCommands(abortCommands, beginStroke(event));
   }
-  const { gesture, commands } = reduceFingerGesture(state.gesture, event);
-  return { state: gesture ? { ...state, gesture, holdCandidate } : INITIAL_INPUT_STATE, commands };
-}
-
-function reduceFingerHold(hold: TrackedStroke, event: InputEvent): InputTransition {
-  "worklet";
-  const unchanged: InputTransition = { state: { phase: "fingerHold", hold }, commands: [] };
-  const canceled: InputTransition = {
-    state: INITIAL_INPUT_STATE,
-    commands: [{ type: "cancelStroke" }],
-  };
-  if (event.type === "tick") return isRestingPalm(hold, event.timeMs) ? canceled : unchanged;
-  if (event.type === "cancel") return canceled;
-  if (event.type === "down") {
-    const isStylus = event.sample.kind === "stylus";
-    return isStylus ? prependCommands(canceled.commands, beginStroke(event)) : canceled;
-  }
-  if (event.pointerId !== hold.pointerId) return unchanged;
-  if (event.type === "up") return { state: INITIAL_INPUT_STATE, commands: [{ type: "endStroke" }] };
+  const next = reduceFingerGesture(gesture, event);
   return {
-    state: { phase: "fingerHold", hold: extendTrackedStroke(hold, event.sample) },
-    commands: [{ type: "extendStroke", sample: event.sample }],
+    state: next.gesture ? { phase: "gesture", gesture: next.gesture } : INITIAL_INPUT_STATE,
+    commands: next.commands,
   };
 }
 
@@ -119,8 +80,7 @@ function addPointerToStroke(stroke: TrackedStroke, event: PointerInputEvent): In
 
   const firstFinger = { pointerId, start: firstSample, current: lastSample };
   const gesture = createFingerGesture(firstSample.timeMs, firstFinger);
-  const transition = reduceGesture({ phase: "gesture", gesture, holdCandidate: null }, event);
-  return prependCommands([{ type: "cancelStroke" }], transition);
+  return prependCommands([{ type: "cancelStroke" }], reduceGesture(gesture, event));
 }
 
 function detectHold(stroke: TrackedStroke, timeMs: number): InputTransition {
@@ -134,7 +94,9 @@ function detectHold(stroke: TrackedStroke, timeMs: number): InputTransition {
 
 function reduceStroke(stroke: TrackedStroke, event: InputEvent): InputTransition {
   "worklet";
-  if (event.type === "tick") return detectHold(countTick(stroke), event.timeMs);
+  if (event.type === "tick") {
+    return detectHold({ ...stroke, restTickCount: stroke.restTickCount + 1 }, event.timeMs);
+  }
   if (event.type === "cancel") {
     // An incoming call or a system gesture must not discard what was painted.
     const isPainting = stroke.firstSample.kind === "stylus" || isStrokeEstablished(stroke);
@@ -177,8 +139,6 @@ export function reduceInput(
     case "stroke":
       return reduceStroke(state.stroke, event);
     case "gesture":
-      return reduceGesture(state, event);
-    case "fingerHold":
-      return reduceFingerHold(state.hold, event);
+      return reduceGesture(state.gesture, event);
   }
 }

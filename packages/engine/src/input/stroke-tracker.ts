@@ -7,7 +7,7 @@ export const TAP_TIMEOUT_MS = 250;
 
 const HOLD_TIMEOUT_MS = 500;
 /** Tremor of a hand that holds still. */
-export const HOLD_SLOP_PT = 5;
+const HOLD_SLOP_PT = 5;
 /** After a stalled frame, the first tick can precede queued moves, so it proves no stillness. */
 const HOLD_MIN_TICK_COUNT = 4;
 /** How far the first finger of a fast pinch can travel before the second one lands. */
@@ -45,11 +45,6 @@ export function extendTrackedStroke(stroke: TrackedStroke, sample: PointerSample
   const extended = { ...stroke, lastSample: sample, extentPt };
   if (getDistance(stroke.restSample, sample) <= HOLD_SLOP_PT) return extended;
   return { ...extended, restSample: sample, restTickCount: 0, isHoldReported: false };
-}
-
-export function countTick(stroke: TrackedStroke): TrackedStroke {
-  "worklet";
-  return { ...stroke, restTickCount: stroke.restTickCount + 1 };
 }
 
 export function hasStrokeMoved(stroke: TrackedStroke): boolean {

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { Capsule } from "../../components/ui/capsule";
 import { IconButton } from "../../components/ui/icon-button";
 import { Text } from "../../components/ui/text";
+import { isFingerRejected, useSettingsStore } from "../../settings/settings-store";
 import { dismissGestureHint } from "../canvas-preferences";
 import { useCanvasStore } from "../canvas-store";
 import type { ToolController } from "../tool-controller";
@@ -29,7 +30,9 @@ export function GestureHint({ controller, insets }: GestureHintProps) {
   const { fontScale } = useWindowDimensions();
   const isPointerDown = useStore(controller.pointerDownStore);
   const isSheetOpen = useCanvasStore((state) => state.openSheet !== null);
+  const canFingerPickColor = !useSettingsStore(isFingerRejected);
   if (isPointerDown || isSheetOpen) return null;
+  const gestures = GESTURES.filter((gesture) => gesture !== "eyedropper" || canFingerPickColor);
   return (
     <View pointerEvents="box-none" style={[styles.area, insets]}>
       <View pointerEvents="box-none" style={styles.frame}>
@@ -38,7 +41,7 @@ export function GestureHint({ controller, insets }: GestureHintProps) {
             {t("canvas.gestureHint.title")}
           </Text>
           <View style={styles.grid}>
-            {GESTURES.map((gesture) => (
+            {gestures.map((gesture) => (
               <View
                 key={gesture}
                 accessible

@@ -1,4 +1,4 @@
-import type { InputCommand, PointerSample } from "@filbert/engine/input/input-event";
+import type { InputCommand } from "@filbert/engine/input/input-event";
 import { measurePinch } from "@filbert/engine/view/pinch";
 import { applyPinch, IDENTITY_VIEW, type ViewTransform } from "@filbert/engine/view/view-transform";
 import { useSharedValue } from "react-native-reanimated";
@@ -21,13 +21,6 @@ export function useCanvasGesture(
   const pinchStartView = useSharedValue(IDENTITY_VIEW);
   const isViewPinch = useSharedValue(false);
 
-  function beginFingerHold(sample: PointerSample, commandView: ViewTransform): void {
-    // Any other tool would treat the finger as a drag, which palm rejection forbids.
-    if (controller.store.getState().tool.holdPointer === undefined) return;
-    controller.handleStrokeCommand({ type: "beginStroke", sample }, commandView);
-    controller.handleStrokeCommand({ type: "holdStroke", sample, hasMoved: false }, commandView);
-  }
-
   function dispatchCommand(command: InputCommand, commandView: ViewTransform): void {
     trackStylus(command);
     switch (command.type) {
@@ -39,8 +32,6 @@ export function useCanvasGesture(
         return toggleCanvasMode("isFullScreen");
       case "rejectFinger":
         return handleRejectedFinger();
-      case "holdFinger":
-        return beginFingerHold(command.sample, commandView);
       case "beginPinch":
         return controller.beginPinch(command.start, commandView, () => isViewPinch.set(true));
       case "updatePinch":
