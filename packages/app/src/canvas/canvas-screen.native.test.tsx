@@ -1,6 +1,7 @@
 import { ScreenComposite } from "@filbert/engine/compositor/screen-composite";
 import { editCanvas } from "@filbert/engine/crop/edit-canvas";
 import { updateLayer } from "@filbert/engine/layers/layer-commands";
+import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { readCompositePixel, readLayerPixel } from "@filbert/engine/testing/pixels";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
 import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
@@ -16,7 +17,6 @@ import { useCanvasStore } from "./canvas-store";
 import { handleRejectedFinger } from "./surface/palm-rejection";
 import { useCanvasView } from "./surface/use-canvas-view";
 import {
-  createTouchEvent,
   dragStylus,
   getGestureConfig,
   liftStylus,
@@ -95,6 +95,26 @@ test.each([
   expect(globalThis._setGestureStateSync).toHaveBeenCalledTimes(contact.failureCount);
 });
 
+test("the stylus probe restarts when the stylus lifts before a later palm contact", async () => {
+  await renderCanvas();
+  globalThis._setGestureStateSync = jest.fn();
+  const probeConfig = getByGestureTestId("canvas-gesture-probe").config;
+  const [palm, stylus, laterPalm] = [0, 1, 2].map((id) => ({
+    changedTouches: [{ id, x: 0, y: 0 }],
+  }));
+  await act(() => {
+    getGestureConfig().onTouchesDown(palm);
+    getGestureConfig().onBegin({});
+    getGestureConfig().onTouchesDown(stylus);
+    probeConfig.onBegin({ stylusData: STYLUS_POSE });
+    getGestureConfig().onTouchesDown(laterPalm);
+  });
+
+  await act(() => probeConfig.onTouchesUp({ ...stylus, numberOfTouches: 1 }));
+
+  expect(globalThis._setGestureStateSync).toHaveBeenCalledTimes(1);
+});
+
 test("a hold at the end of a stroke snaps it with a haptic tick", async () => {
   const { services } = await renderCanvas();
   const playTick = jest.spyOn(services.haptics, "playTick");
@@ -118,6 +138,21 @@ test("with Shape Snap turned off, a hold leaves the stroke freehand", async () =
   tool.holdPointer(end, true);
 
   expect(playTick).not.toHaveBeenCalled();
+});
+
+test("the stroke after a snapped shape that failed to commit is painted", async () => {
+  const { editor } = await renderCanvas();
+  jest.spyOn(editor, "commitStroke").mockImplementationOnce(() => {
+    throw new StorageFullError("tile.png");
+  });
+  await dragStylus();
+  await screen.findByText("Line · drag to resize");
+  await liftStylus();
+
+  await dragStylus({ y: 300 });
+  await liftStylus({ y: 300 });
+
+  expect(readLayerPixel(editor, 200, 300)).toEqual(BLACK);
 });
 
 test("a stroke on a hidden layer paints nothing", async () => {

@@ -55,6 +55,15 @@ describe("strokes", () => {
     expect(getCommandTypes(events)).toEqual(["beginStroke", "extendStroke", "endStroke"]);
   });
 
+  test.each([
+    { name: "a second finger", event: secondFinger.down(90, 90, 400) },
+    { name: "a system cancel", event: { type: "cancel" } },
+  ])("$name keeps a short stroke that has come to rest", ({ event }) => {
+    const events = [finger.down(0, 0, 0), finger.move(30, 0, 100), ...createTicks(100, 400), event];
+
+    expect(getCommandTypes(events)).not.toContain("cancelStroke");
+  });
+
   test("a system cancel keeps a stroke that is under way", () => {
     const events = [finger.down(0, 0, 0), finger.move(200, 0, 300), { type: "cancel" }];
 

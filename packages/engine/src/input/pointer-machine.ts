@@ -6,6 +6,7 @@ import {
   hasStrokeMoved,
   isHoldDue,
   isStrokeEstablished,
+  recordTick,
   type TrackedStroke,
 } from "./stroke-tracker";
 
@@ -94,9 +95,7 @@ function detectHold(stroke: TrackedStroke, timeMs: number): InputTransition {
 
 function reduceStroke(stroke: TrackedStroke, event: InputEvent): InputTransition {
   "worklet";
-  if (event.type === "tick") {
-    return detectHold({ ...stroke, restTickCount: stroke.restTickCount + 1 }, event.timeMs);
-  }
+  if (event.type === "tick") return detectHold(recordTick(stroke, event.timeMs), event.timeMs);
   if (event.type === "cancel") {
     // An incoming call or a system gesture must not discard what was painted.
     const isPainting = stroke.firstSample.kind === "stylus" || isStrokeEstablished(stroke);

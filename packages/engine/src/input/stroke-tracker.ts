@@ -18,6 +18,8 @@ export interface TrackedStroke {
   readonly pointerId: number;
   readonly firstSample: PointerSample;
   readonly lastSample: PointerSample;
+  /** Time of the last sample or tick. A pointer at rest sends no samples. */
+  readonly lastTimeMs: number;
   /** Largest distance from `firstSample` so far. */
   readonly extentPt: number;
   /** Where the pointer came to rest. */
@@ -32,6 +34,7 @@ export function createTrackedStroke(pointerId: number, sample: PointerSample): T
     pointerId,
     firstSample: sample,
     lastSample: sample,
+    lastTimeMs: sample.timeMs,
     extentPt: 0,
     restSample: sample,
     restTickCount: 0,
@@ -42,9 +45,14 @@ export function createTrackedStroke(pointerId: number, sample: PointerSample): T
 export function extendTrackedStroke(stroke: TrackedStroke, sample: PointerSample): TrackedStroke {
   "worklet";
   const extentPt = Math.max(stroke.extentPt, getDistance(stroke.firstSample, sample));
-  const extended = { ...stroke, lastSample: sample, extentPt };
+  const extended = { ...stroke, lastSample: sample, lastTimeMs: sample.timeMs, extentPt };
   if (getDistance(stroke.restSample, sample) <= HOLD_SLOP_PT) return extended;
   return { ...extended, restSample: sample, restTickCount: 0, isHoldReported: false };
+}
+
+export function recordTick(stroke: TrackedStroke, timeMs: number): TrackedStroke {
+  "worklet";
+  return { ...stroke, lastTimeMs: timeMs, restTickCount: stroke.restTickCount + 1 };
 }
 
 export function hasStrokeMoved(stroke: TrackedStroke): boolean {
@@ -55,7 +63,7 @@ export function hasStrokeMoved(stroke: TrackedStroke): boolean {
 /** Whether the pointer is clearly painting, as opposed to being the first finger of a gesture. */
 export function isStrokeEstablished(stroke: TrackedStroke): boolean {
   "worklet";
-  const durationMs = stroke.lastSample.timeMs - stroke.firstSample.timeMs;
+  const durationMs = stroke.lastTimeMs - stroke.firstSample.timeMs;
   return durationMs < TAP_TIMEOUT_MS ? stroke.extentPt >= PINCH_LEAD_PT : hasStrokeMoved(stroke);
 }
 

@@ -23,8 +23,11 @@ export function useStylusProbe(
     },
     onUpdate: ({ stylusData }) => handleCallback({ type: "probeUpdate", pose: stylusData }),
     // A pan gesture ends by itself only when the last contact on the whole screen lifts.
-    onTouchesUp: ({ handlerTag, numberOfTouches }) => {
-      if (numberOfTouches === 0) GestureStateManager.fail(handlerTag);
+    onTouchesUp: ({ handlerTag, changedTouches }) => {
+      const stylus = adapterState.get().contacts.find(({ kind }) => kind === "stylus");
+      const isStylusDown =
+        stylus !== undefined && changedTouches.every(({ id }) => id !== stylus.id);
+      if (!isStylusDown) GestureStateManager.fail(handlerTag);
     },
     onFinalize: () => handleCallback({ type: "probeFinalize" }),
   });

@@ -22,27 +22,27 @@ export function getGestureConfig() {
   return getByGestureTestId("canvas-gesture").config;
 }
 
-export function createTouchEvent(x) {
-  return { changedTouches: [{ id: 0, x, y: 100 }] };
+function createTouchEvent(x, y) {
+  return { changedTouches: [{ id: 0, x, y }] };
 }
 
-/** Drags a stylus along y = 100 without lifting it. */
-export async function dragStylus() {
+/** Drags a stylus from x = 50 to x = 350 without lifting it. */
+export async function dragStylus({ y = 100 } = {}) {
   const config = getGestureConfig();
   const panEvent = { stylusData: STYLUS_POSE };
   await act(() => {
-    config.onTouchesDown(createTouchEvent(50));
+    config.onTouchesDown(createTouchEvent(50, y));
     config.onBegin(panEvent);
     for (const x of [150, 250, 350]) {
-      config.onTouchesMove(createTouchEvent(x));
+      config.onTouchesMove(createTouchEvent(x, y));
       config.onUpdate(panEvent);
     }
   });
 }
 
-export async function liftStylus() {
+export async function liftStylus({ y = 100 } = {}) {
   await act(() => {
-    getGestureConfig().onTouchesUp(createTouchEvent(350));
+    getGestureConfig().onTouchesUp(createTouchEvent(350, y));
     getGestureConfig().onFinalize();
   });
 }

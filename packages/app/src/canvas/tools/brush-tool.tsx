@@ -9,8 +9,8 @@ import { useCanvasPreferences } from "../canvas-preferences";
 import type { CanvasTool, ToolContext, ToolPointer } from "../canvas-tool";
 import { HintBar } from "../controls/hint-bar";
 import { createFrameTask } from "../frame-task";
-import { dragSnappedShape, type SnappedShape, snapShape } from "./snapped-shape";
 import { checkLayerVisible } from "../layer-visibility";
+import { dragSnappedShape, type SnappedShape, snapShape } from "./snapped-shape";
 import { getStrokeOptions } from "./stroke-options";
 
 function ShapeHint({ shapeStore }: { readonly shapeStore: StoreApi<SnappedShape | null> }) {
@@ -89,9 +89,12 @@ export function createBrushTool({ editor, services }: ToolContext): CanvasTool {
     endPointer() {
       // The notice waits for the lift, because the first finger of a pinch also begins a stroke.
       if (stroke === null) checkLayerVisible(editor);
-      repaintTask.flush();
-      stroke?.finish();
-      resetStroke();
+      try {
+        repaintTask.flush();
+        stroke?.finish();
+      } finally {
+        resetStroke();
+      }
     },
     cancelPointer() {
       stroke?.cancel();
