@@ -1,5 +1,7 @@
 import { catchTileReadError } from "@filbert/engine/tiles/tile-read-error";
 
+import { reportFatalError } from "../launch/fatal-errors";
+
 interface FrameTask {
   /** Schedules the callback for the next animation frame, unless it is scheduled already. */
   schedule(): void;
@@ -23,8 +25,16 @@ export function createFrameTask(callback: () => void): FrameTask {
     catchTileReadError(callback);
   }
 
+  function handleFrame(): void {
+    try {
+      flushFrame();
+    } catch (error) {
+      reportFatalError(error);
+    }
+  }
+
   function scheduleFrame(): void {
-    frameId ??= requestAnimationFrame(flushFrame);
+    frameId ??= requestAnimationFrame(handleFrame);
   }
 
   return { schedule: scheduleFrame, flush: flushFrame, cancel: cancelFrame };

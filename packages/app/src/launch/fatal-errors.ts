@@ -1,5 +1,9 @@
 import { useEffect, useState } from "react";
 
+/**
+ * Shows the recovery screen. Prefer it to throwing from a callback: React Native then drops every
+ * queued task, such as the rest of a stroke or the completion of a write that the save awaits.
+ */
 export function reportFatalError(error: unknown): void {
   ErrorUtils.getGlobalHandler()(error, true);
 }

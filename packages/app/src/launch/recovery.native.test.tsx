@@ -12,7 +12,9 @@ import {
   liftStylus,
   renderCanvas,
 } from "../canvas/testing/canvas-input";
+import { confirmAction } from "../components/ui/dialog-requests";
 import { pressButton } from "../components/ui/testing/press-button";
+import { emitAppEvent } from "../testing/app-events";
 
 const BLACK = [0, 0, 0, 255];
 
@@ -30,23 +32,12 @@ function failGestureWorklet() {
 }
 
 function failFrameCallback() {
-  // React Native passes an error of a frame callback to ErrorUtils, which its Jest mock does not.
-  jest.spyOn(globalThis, "requestAnimationFrame").mockImplementation((callback) =>
-    setTimeout(() => {
-      try {
-        callback();
-      } catch (error) {
-        ErrorUtils.reportFatalError(error);
-      }
-    }),
-  );
-  jest.spyOn(ScreenComposite.prototype, "recordPicture").mockImplementation(throwTestError);
+  jest.spyOn(ScreenComposite.prototype, "recordNextFrame").mockImplementation(throwTestError);
   emitAppEvent("change", "active");
 }
 
-function emitAppEvent(eventType, payload?) {
-  const calls = AppState.addEventListener.mock.calls.filter(([type]) => type === eventType);
-  for (const [, listener] of calls) listener(payload);
+function failTimerCallback() {
+  ErrorUtils.reportFatalError(new Error("test error"));
 }
 
 /** Opens a canvas with a stroke that is drawn on the screen, and neither committed nor saved. */
@@ -75,6 +66,7 @@ describe("an error", () => {
     ["rendering", failRender],
     ["a gesture worklet", failGestureWorklet],
     ["a frame callback", failFrameCallback],
+    ["a timer callback", failTimerCallback],
   ])("in %s shows the recovery screen and saves the stroke under way", async (_, causeError) => {
     const { editor } = await renderUnsavedStroke();
 
@@ -94,6 +86,17 @@ describe("an error", () => {
     services.fileStore.isFull = false;
 
     await expectStrokeInFiles(editor);
+  });
+
+  test("discards a dialog of the screen that it closed", async () => {
+    await renderCanvas();
+    await act(() => void confirmAction({ title: "Delete layer?", confirmLabel: "Delete" }));
+    await act(failRender);
+
+    await pressButton("Try again");
+
+    await screen.findByLabelText("Settings", { includeHiddenElements: true });
+    expect(screen.queryByText("Delete layer?")).not.toBeOnTheScreen();
   });
 
   test("that the canvas would throw again does not keep the artist from the Gallery", async () => {

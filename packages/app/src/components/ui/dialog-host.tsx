@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, ButtonRow } from "./button";
 import { DialogSurface } from "./dialog";
 import {
+  clearDialogQueue,
   type ConfirmationRequest,
   type MessageRequest,
   type PromptRequest,
@@ -14,6 +15,8 @@ import { TextField } from "./text-field";
 /** Shows the oldest dialog of the queue. */
 export function DialogHost() {
   const entry = useDialogQueue((queue) => queue.entries[0]);
+  // The recovery screen unmounts the host together with the screens that requested the dialogs.
+  useEffect(() => clearDialogQueue, []);
   if (entry === undefined) return null;
   const { id, request } = entry;
   switch (request.kind) {

@@ -59,6 +59,11 @@ export function promptForText(options: PromptOptions): Promise<string | null> {
   return enqueueDialog((onSettle) => ({ ...options, kind: "prompt", onSettle }));
 }
 
+/** Removes every dialog without settling its promise. */
+export function clearDialogQueue(): void {
+  useDialogQueue.setState({ entries: [] });
+}
+
 function enqueueDialog<Result>(
   createRequest: (onSettle: (result: Result) => void) => DialogRequest,
 ): Promise<Result> {
