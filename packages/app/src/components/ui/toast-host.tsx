@@ -14,6 +14,7 @@ const LONG_DURATION_MS = 6000;
 /** Clears a screen's header and the canvas's top capsules. */
 const TOP_OFFSET_PT = 64;
 
+/** Only the action button takes touches, so that a toast over the canvas blocks no stroke. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -32,7 +33,7 @@ export function ToastHost() {
   const { message, isError, action } = toast;
   return (
     <View
-      pointerEvents={action ? "box-none" : "none"}
+      pointerEvents="box-none"
       style={[
         styles.anchor,
         { left: insets.left, right: insets.right, top: insets.top + TOP_OFFSET_PT },
@@ -40,10 +41,13 @@ export function ToastHost() {
     >
       <View
         role={isError ? "alert" : "status"}
+        pointerEvents="box-none"
         style={[styles.toast, action && styles.toastWithAction]}
       >
-        {isError && <Icon icon={CircleAlert} tone="error" />}
-        <Text style={styles.message}>{message}</Text>
+        <View pointerEvents="none" style={styles.content}>
+          {isError && <Icon icon={CircleAlert} tone="error" />}
+          <Text style={styles.message}>{message}</Text>
+        </View>
         {action && (
           <Button
             label={action.label}
@@ -75,5 +79,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 6,
   },
   toastWithAction: { paddingRight: 6 },
+  content: { alignItems: "center", flexDirection: "row", flexShrink: 1, gap: theme.space.sm },
   message: { flexShrink: 1 },
 }));
