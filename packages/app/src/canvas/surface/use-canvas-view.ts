@@ -7,9 +7,9 @@ import {
   type ViewTransform,
 } from "@filbert/engine/view/view-transform";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
+import { useIsLandscape } from "../../components/ui/use-is-landscape";
 import { useCropBounds } from "../../crop/crop-session";
 import { useCanvasStore } from "../canvas-store";
 
@@ -46,8 +46,7 @@ export function useCanvasView(canvasSize: Size): CanvasView {
 
   // Turning the phone or resizing the canvas could leave a zoomed canvas off the screen, and the
   // crop handles are on its edges.
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const restoreFit = useEffectEvent(fitToScreen);
   useEffect(
     () => restoreFit(),

@@ -27,9 +27,7 @@ export function SymmetryGuides({ canvasSize, view }: ViewProps & { readonly canv
   if (symmetry === null) return null;
 
   const { center } = symmetry;
-  // A crop can leave the center outside the canvas.
-  const rayLength =
-    Math.hypot(center.x, center.y) + Math.hypot(canvasSize.width, canvasSize.height);
+  const rayLength = Math.hypot(canvasSize.width, canvasSize.height);
   const rays = getRayAngles(symmetry).map((angle): Segment => [
     center,
     { x: center.x + rayLength * Math.sin(angle), y: center.y - rayLength * Math.cos(angle) },

@@ -18,8 +18,6 @@ export function createSymmetryTool(
     segmentCount: DEFAULT_SEGMENT_COUNT,
   };
   useCanvasStore.setState({ symmetry });
-  // A crop can have left the handle outside the canvas.
-  moveSymmetryCenter(editor, symmetry.center);
 
   function createCenterHandle(): DragHandle {
     const center = useCanvasStore.getState().symmetry?.center ?? getCanvasCenter(editor);

@@ -11,7 +11,6 @@ interface IconButtonProps {
   /** The accessibility label. */
   readonly label: string;
   readonly onPress: () => void;
-  readonly onLongPress?: () => void;
   readonly isSelected?: boolean;
   readonly isDisabled?: boolean;
   /** Shows the Pro badge. The button stays pressable, so that it can open the Paywall. */
@@ -22,7 +21,6 @@ export function IconButton({
   icon,
   label,
   onPress,
-  onLongPress,
   isSelected,
   isDisabled,
   isLocked = false,
@@ -35,7 +33,6 @@ export function IconButton({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={({ pressed }) => [
         styles.button,
         isSelected && styles.selected,

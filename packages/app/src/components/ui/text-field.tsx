@@ -10,15 +10,12 @@ interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** Keeps `label` for screen readers only. */
   readonly isLabelHidden?: boolean;
   readonly error?: string;
-  /** Shown under the field while there is no `error`. */
-  readonly hint?: string;
 }
 
 export function TextField({
   label,
   isLabelHidden,
   error,
-  hint,
   onFocus,
   onBlur,
   ...inputProps
@@ -34,7 +31,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
-        accessibilityHint={error ?? hint}
+        accessibilityHint={error}
         placeholderTextColor={launchTheme.colors.mutedText}
         cursorColor={launchTheme.colors.accentIcon}
         // Without these two, the keyboard of a multiline field has no key that closes it on iOS.
@@ -59,11 +56,6 @@ export function TextField({
       {hasError && (
         <Text role="alert" aria-live="polite" variant="caption" tone="error">
           {error}
-        </Text>
-      )}
-      {!hasError && hint !== undefined && (
-        <Text variant="caption" tone="muted">
-          {hint}
         </Text>
       )}
     </View>

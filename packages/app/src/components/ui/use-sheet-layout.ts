@@ -3,6 +3,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TITLE_BAR_HEIGHT_PT } from "./sheet-title-bar";
+import { useIsLandscape } from "./use-is-landscape";
 
 const LANDSCAPE_WIDTH_PT = 380;
 const SCREEN_MARGIN_PT = 8;
@@ -15,7 +16,7 @@ export function useSheetLayout(maxHeightFraction: number) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const availableHeight = height - insets.top - SCREEN_MARGIN_PT;
   const portraitHeight = Math.min(height * maxHeightFraction + keyboardHeight, availableHeight);
   return {
