@@ -41,6 +41,16 @@ it.each([
   expect((await sendForwardedRead(url, "192.0.2.2")).status).toBe(expectedStatus);
 });
 
+it("counts the addresses of one IPv6 /64 network together", async () => {
+  const url = await fixture.startServer({
+    ADDRESS_READS_PER_MINUTE: "1",
+    TRUSTED_PROXY_COUNT: "1",
+  });
+  await sendForwardedRead(url, "2001:db8::1");
+
+  expect((await sendForwardedRead(url, "2001:db8::2")).status).toBe(429);
+});
+
 it("does not count a HEAD request as a write", async () => {
   const url = await fixture.startServer({ ADDRESS_WRITES_PER_MINUTE: "1" });
   await sendWrite(url);

@@ -1,12 +1,13 @@
 import type { Request, RequestHandler } from "express";
 
 import type { RateLimits } from "../rate-limits";
+import { getAddressKey } from "./address-key";
 
 const READ_METHODS = ["GET", "HEAD"];
 
-/** The address is undefined once the client has disconnected. */
+/** `request.ip` is undefined once the client has disconnected. */
 function getAddress(request: Request): string {
-  return request.ip ?? "";
+  return getAddressKey(request.ip ?? "");
 }
 
 export function createRequestLimiter(rateLimits: RateLimits): RequestHandler {
