@@ -7,6 +7,7 @@ import {
   createCanvas,
   drawStroke,
   expectPixel,
+  expectThumbnailPixel,
   locateCanvas,
   pressButton,
   selectMenuItem,
@@ -50,18 +51,21 @@ test("after a restart, a stroke snaps toward the moved vanishing point", async (
     { x: 256, y: 205 },
     { x: 400, y: 100 },
   ]);
+  await pressButton(page, "Done");
+  // Edits are saved in order, so a later dot in the thumbnail shows that the guide is saved.
+  await drawStroke(canvas, [{ x: 256, y: 256 }]);
   await pressButton(page, "Gallery");
-  await page.getByRole("button", { name: /^Open / }).waitFor();
+  await expectThumbnailPixel(page, "Untitled", BLACK);
 
   await launchApp(page);
-  await page.getByRole("button", { name: /^Open / }).click();
+  await pressButton(page, "Open Untitled");
   canvas = await locateCanvas(page);
   await drawStroke(
     canvas,
     [0, 1, 2, 3].map((index) => ({ x: 100 + 100 * index, y: 400 - 60 * index })),
   );
 
-  await expectPixel(canvas, { x: 250, y: 250 }, BLACK);
+  await expectPixel(canvas, { x: 200, y: 300 }, BLACK);
   await expectPixel(canvas, { x: 300, y: 280 }, WHITE);
 });
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { readStableBox } from "./elements";
+import { readElementPoint, readStableBox } from "./elements";
 import { pinchFingers, type Point, type PointerOptions, sendStroke } from "./pointer";
 
 export const BLACK = [0, 0, 0];
@@ -113,12 +113,11 @@ export async function expectPixel(canvas: TestCanvas, point: Point, expectedColo
   }, expectedColor);
 }
 
-/** Expects the color at the center of an artwork's square thumbnail in the Gallery. */
+/** Expects the color at the center of an artwork's thumbnail in the Gallery. */
 export async function expectThumbnailPixel(page: Page, title: string, expectedColor: number[]) {
-  await expectColor(async () => {
-    const { x, y, width } = await readStableBox(getButton(page, `Open ${title}`));
-    return readPagePixel(page, { x: x + width / 2, y: y + width / 2 });
-  }, expectedColor);
+  // The frame is measured, because a new thumbnail replaces the image element in it.
+  const frame = getButton(page, `Open ${title}`).locator("div").first();
+  await expectColor(async () => readPagePixel(page, await readElementPoint(frame)), expectedColor);
 }
 
 /** Presses a slider at `fraction` of its track, from the left or from the bottom. */
