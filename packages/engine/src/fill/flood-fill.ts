@@ -7,13 +7,14 @@ import { type Bitmap, TILE_SIZE } from "../tiles/tile";
 import type { TileCache } from "../tiles/tile-cache";
 import { getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
+import { drawTilePixels } from "./draw-pixels";
 import { blendEdgePixel } from "./edge-blending";
 import { getPixel, TRANSPARENT_PIXEL } from "./pixel-source";
 import { EMPTY_REGION, type Region } from "./region";
 import { dilateRegion } from "./region-morphology";
 import { intersectRegions, unionRegions } from "./region-operations";
 import { type RegionSearchSettings, searchRegion } from "./region-search";
-import { drawTilePixels, forEachTileRun, isWholeTile, splitRegionByTile } from "./region-tiles";
+import { forEachTileRun, isWholeTile, splitRegionByTile } from "./region-tiles";
 import { sampleBitmap, type SampleMode, sampleRevision } from "./sampling";
 
 export interface FillRequest extends RegionSearchSettings {

@@ -49,12 +49,12 @@ function subtractRow(first: RegionRow, second: RegionRow, secondOffsetX: number)
 }
 
 /** De Morgan's law. Dropping the two outermost boundaries inverts the intersection. */
-function uniteRowPair(first: RegionRow, second: RegionRow, secondOffsetX: number): RegionRow {
+function unionRowPair(first: RegionRow, second: RegionRow, secondOffsetX: number): RegionRow {
   return intersectRows(invertRow(first), invertRow(second), secondOffsetX).slice(1, -1);
 }
 
 export const SetOperation = {
-  union: uniteRowPair,
+  union: unionRowPair,
   intersection: intersectRows,
   difference: subtractRow,
 } as const;
@@ -88,11 +88,11 @@ export function subtractRegion(first: Region, second: Region, { signal }: TaskOp
   return combineRegions(first, SetOperation.difference, second, { signal });
 }
 
-/** Unites halves recursively, because adding rows one at a time takes quadratic time. */
+/** Merges halves recursively, because adding rows one at a time takes quadratic time. */
 function unionRows(rows: readonly RegionRow[]): RegionRow {
   if (rows.length < 2) return rows[0] ?? [];
   const middle = rows.length >> 1;
-  return uniteRowPair(unionRows(rows.slice(0, middle)), unionRows(rows.slice(middle)), 0);
+  return unionRowPair(unionRows(rows.slice(0, middle)), unionRows(rows.slice(middle)), 0);
 }
 
 export async function unionRegions(regions: readonly Region[], { signal }: TaskOptions) {

@@ -1,17 +1,6 @@
-import {
-  AlphaType,
-  ColorType,
-  type SkCanvas,
-  type SkImage,
-} from "@shopify/react-native-skia/lib/module/skia/types";
-
-import type { Rect, Size } from "../geometry/rect";
-import type { Graphics } from "../graphics/graphics";
+import type { Size } from "../geometry/rect";
 import type { TaskOptions } from "../tasks/task";
 import { TILE_SIZE } from "../tiles/tile";
-import { getAllTileIndexes, getTileRect } from "../tiles/tile-grid";
-import type { TileSource } from "../tiles/tile-source";
-import type { PixelSource } from "./pixel-source";
 import { forEachRun, type Region } from "./region";
 
 /** Pairs of start and exclusive end indexes into one tile's row-major pixels. */
@@ -53,39 +42,4 @@ export function forEachTileRun(
   for (let index = 0; index < runs.length; index += 2) {
     visitRun(runs[index] ?? 0, runs[index + 1] ?? 0);
   }
-}
-
-/** `pixels` are packed and in row-major order. The caller disposes the image. */
-export function createPixelImage(
-  { skia }: Graphics,
-  pixels: Int32Array,
-  { width, height }: Size,
-): SkImage {
-  const info = { width, height, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
-  const data = skia.Data.fromBytes(new Uint8Array(pixels.buffer));
-  const image = skia.Image.MakeImage(info, data, width * pixels.BYTES_PER_ELEMENT);
-  data.dispose();
-  if (image === null) throw new Error(`Image.MakeImage failed for ${width}×${height} pixels`);
-  return image;
-}
-
-export function drawTilePixels(
-  graphics: Graphics,
-  canvas: SkCanvas,
-  pixels: Int32Array,
-  rect: Rect,
-): void {
-  const image = createPixelImage(graphics, pixels, rect);
-  canvas.drawImage(image, rect.x, rect.y);
-  image.dispose();
-}
-
-export function createPixelTileSource(graphics: Graphics, source: PixelSource): TileSource {
-  return {
-    tileIndexes: new Set(getAllTileIndexes(source)),
-    drawTile(canvas, tileIndex) {
-      const pixels = source.getTilePixels(tileIndex);
-      if (pixels !== null) drawTilePixels(graphics, canvas, pixels, getTileRect(source, tileIndex));
-    },
-  };
 }

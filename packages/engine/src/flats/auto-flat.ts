@@ -1,5 +1,5 @@
 import { createLayer, getLayer, type Layer, type Revision } from "../artwork/revision";
-import { createPixelTileSource } from "../fill/region-tiles";
+import { createPixelTileSource } from "../fill/draw-pixels";
 import { sampleBitmap } from "../fill/sampling";
 import { insertLayer } from "../layers/layer-commands";
 import { applyPaintInSlices } from "../paint/apply-paint";

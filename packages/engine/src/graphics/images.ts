@@ -60,6 +60,21 @@ export function renderImage(graphics: Graphics, size: Size, draw: DrawCallback):
   return renderToSurface(graphics, size, draw, (surface) => surface.makeImageSnapshot(bounds));
 }
 
+/** The whole buffer of `pixels` is RGBA bytes, row by row. The caller disposes the image. */
+export function createPixelImage(
+  { skia }: Graphics,
+  pixels: Uint8Array | Int32Array,
+  { width, height }: Size,
+  alphaType: AlphaType = AlphaType.Premul,
+): SkImage {
+  const imageInfo = { width, height, alphaType, colorType: ColorType.RGBA_8888 };
+  const data = skia.Data.fromBytes(new Uint8Array(pixels.buffer));
+  const image = skia.Image.MakeImage(imageInfo, data, 4 * width);
+  data.dispose();
+  if (image === null) throw new Error(`Image.MakeImage failed for ${width}×${height} pixels`);
+  return image;
+}
+
 export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }

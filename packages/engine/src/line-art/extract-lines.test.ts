@@ -1,8 +1,8 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { expect, test } from "vitest";
 
-import { createPixelImage } from "../fill/region-tiles";
 import { paintCircle } from "../fill/testing/paint-circle";
+import { createPixelImage } from "../graphics/images";
 import { createImageSource } from "../paint/tile-sources";
 import { getEditTarget } from "../selection/edit-target";
 import { selectRect } from "../selection/testing/select-rect";

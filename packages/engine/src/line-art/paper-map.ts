@@ -3,13 +3,12 @@ import { AlphaType, type SkImage } from "@shopify/react-native-skia/lib/module/s
 import { TRANSPARENT_PIXEL } from "../fill/pixel-source";
 import { processRows } from "../fill/region";
 import { getDoublingSteps } from "../fill/region-morphology";
-import { createPixelImage } from "../fill/region-tiles";
 import type { Point } from "../geometry/point";
 import type { Rect, Size } from "../geometry/rect";
 import { getReductionFactor, reduceImage } from "../graphics/downscale";
 import { copyImage } from "../graphics/drawing";
 import type { Graphics } from "../graphics/graphics";
-import { readSurfacePixels } from "../graphics/images";
+import { createPixelImage, readSurfacePixels } from "../graphics/images";
 import { getSubtaskOptions, processInSlices, type TaskOptions } from "../tasks/task";
 import { renderBitmapRegion } from "../tiles/draw-bitmap";
 import type { Bitmap } from "../tiles/tile";

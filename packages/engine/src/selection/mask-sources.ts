@@ -1,10 +1,6 @@
+import { drawTilePixels } from "../fill/draw-pixels";
 import type { Region } from "../fill/region";
-import {
-  drawTilePixels,
-  forEachTileRun,
-  isWholeTile,
-  splitRegionByTile,
-} from "../fill/region-tiles";
+import { forEachTileRun, isWholeTile, splitRegionByTile } from "../fill/region-tiles";
 import type { Point } from "../geometry/point";
 import { getPointBounds, inflateRect, type Size } from "../geometry/rect";
 import type { Graphics } from "../graphics/graphics";

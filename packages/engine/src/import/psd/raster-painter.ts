@@ -1,6 +1,5 @@
 import {
   AlphaType,
-  ColorType,
   type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia/lib/module/skia/types";
@@ -9,7 +8,7 @@ import { intersectRects, type Rect, type Size } from "../../geometry/rect";
 import { getReductionFactor, reduceImage } from "../../graphics/downscale";
 import { copyImage, drawImage } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
-import { renderImage } from "../../graphics/images";
+import { createPixelImage, renderImage } from "../../graphics/images";
 import { type ColorProfile, convertFromProfile } from "./color-profile";
 import { runDecoder } from "./psd-error";
 import type { Raster, RowDecoder } from "./rasters";
@@ -30,18 +29,6 @@ function premultiplyImage(graphics: Graphics, image: SkImage, size: Size): SkIma
   const result = renderImage(graphics, size, (canvas) => copyImage(graphics, canvas, image));
   image.dispose();
   return result;
-}
-
-function createUnpremultipliedImage({ skia }: Graphics, pixels: Uint8Array, size: Size): SkImage {
-  const data = skia.Data.fromBytes(pixels);
-  const image = skia.Image.MakeImage(
-    { ...size, alphaType: AlphaType.Unpremul, colorType: ColorType.RGBA_8888 },
-    data,
-    pixels.length / size.height,
-  );
-  data.dispose();
-  if (image === null) throw new Error(`Image.MakeImage failed for ${pixels.length} bytes`);
-  return image;
 }
 
 /** Decodes the band of rows under each rectangle, and keeps it for the rest of that tile row. */
@@ -96,7 +83,7 @@ export class RasterPainter implements Painter {
     const pixels = runDecoder(() => this.decodeRows(range));
     const image = this.colorProfile
       ? convertFromProfile(graphics, pixels, size, this.colorProfile)
-      : createUnpremultipliedImage(graphics, pixels, size);
+      : createPixelImage(graphics, pixels, size, AlphaType.Unpremul);
     if (this.scale === 1) return image;
     return reduceImage(graphics, premultiplyImage(graphics, image, size), this.reductionFactor);
   }
