@@ -1,22 +1,15 @@
 // fflate's own readers do not fit: unzipSync needs the whole archive in memory, Unzip ends a stored
 // entry at any zip signature in its data, and neither verifies CRCs.
-import { Inflate, ZipPassThrough } from "fflate";
+import { Inflate } from "fflate";
 
 import type { ByteSource } from "./bytes";
+import { computeCrc } from "./crc";
 import { readCompressedBytes, type ZipEntry, ZipFormatError } from "./zip-directory";
 
 const STORED_METHOD = 0;
 const DEFLATED_METHOD = 8;
 /** Deflate expands at most 1032 times, so one chunk allocates at most about 16 MiB. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
-
-export function computeCrc(bytes: Uint8Array): number {
-  // This stream is the only way that fflate exposes its CRC-32.
-  const stream = new ZipPassThrough("");
-  stream.ondata = () => {};
-  stream.push(bytes, true);
-  return stream.crc;
-}
 
 function inflateEntry(entry: ZipEntry, compressedBytes: Uint8Array): Uint8Array {
   const bytes = new Uint8Array(entry.byteCount);

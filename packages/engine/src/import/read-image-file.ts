@@ -9,7 +9,6 @@ import {
   SIGNATURE_BYTE_COUNT,
 } from "./headers/image-header";
 import { ImageImportError } from "./image-import-error";
-import { rejectJpegZeroRuns } from "./integrity/jpeg-zero-runs";
 import { verifyPngChecksums } from "./integrity/png-checksums";
 import { readAllBytes } from "./read-all-bytes";
 
@@ -46,6 +45,5 @@ export async function readImageFile(
   const header = parseImageHeader(bytes, format);
   checkImageSize(header);
   if (format === "png") await verifyPngChecksums(bytes, task);
-  if (format === "jpeg") rejectJpegZeroRuns(bytes);
   return { bytes, header };
 }

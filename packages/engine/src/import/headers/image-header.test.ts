@@ -6,9 +6,10 @@ import { detectImageFormat, parseImageHeader } from "./image-header";
 function encodeTopDownBmp(width, height) {
   const bytes = Buffer.alloc(54 + width * height * 3);
   bytes.write("BM");
-  bytes.writeUInt32LE(bytes.length, 2);
+  bytes.writeUInt32LE(54, 10);
   bytes.writeInt32LE(width, 18);
   bytes.writeInt32LE(-height, 22);
+  bytes.writeUInt16LE(24, 28);
   return bytes;
 }
 
@@ -62,8 +63,16 @@ test("an OS/2 BMP declares its size in 16-bit fields", () => {
   const bytes = encodeTopDownBmp(120, 80);
   bytes.writeUInt32LE(12, 14);
   bytes.writeUInt16LE(80, 20);
+  bytes.writeUInt16LE(24, 24);
 
   expect(parseImageHeader(bytes, "bmp")).toMatchObject({ width: 120, height: 80 });
+});
+
+test("a BMP may overstate its file size", () => {
+  const bytes = encodeTopDownBmp(120, 80);
+  bytes.writeUInt32LE(bytes.length + 2, 2);
+
+  expect(parseImageHeader(bytes, "bmp").width).toBe(120);
 });
 
 test("the end marker of an embedded thumbnail does not complete a JPEG", async () => {

@@ -1,4 +1,4 @@
-import { createDataView } from "../../formats/bytes";
+import { createDataView, readText } from "../../formats/bytes";
 import { ImageImportError } from "../image-import-error";
 import type { ImageProperties } from "./header-fields";
 
@@ -20,12 +20,11 @@ export const JPEG_MARKERS = {
   comment: 0xfe,
 };
 
-/** Baseline and extended, with Huffman coding. */
-export const SEQUENTIAL_FRAME_MARKERS = [0xc0, 0xc1];
-/** The rest are progressive, and both kinds with arithmetic coding. */
-const FRAME_MARKERS = [...SEQUENTIAL_FRAME_MARKERS, 0xc2, 0xc9, 0xca];
+/** Baseline, extended and progressive, then the last two with arithmetic coding. */
+const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
+const SAMSUNG_TRAILER_SIGNATURE = "SEFT";
 
-export interface JpegSegment {
+interface JpegSegment {
   readonly marker: number;
   /** The offset after the marker and the length field. */
   readonly startOffset: number;
@@ -60,6 +59,12 @@ function findScanEnd(bytes: Uint8Array, view: DataView, startOffset: number): nu
   }
 }
 
+/** A Samsung panorama has no end marker. Its trailer ends the file, so nothing is cut off. */
+function hasSamsungTrailer(bytes: Uint8Array): boolean {
+  const { length } = SAMSUNG_TRAILER_SIGNATURE;
+  return readText(bytes, bytes.length - length, length) === SAMSUNG_TRAILER_SIGNATURE;
+}
+
 /** The EXIF thumbnail has its own end marker, and a motion photo has a video after the last one. */
 export function listJpegSegments(bytes: Uint8Array): JpegSegment[] {
   const view = createDataView(bytes);
@@ -69,6 +74,9 @@ export function listJpegSegments(bytes: Uint8Array): JpegSegment[] {
     const marker = view.getUint8(offset + 1);
     const headerEnd = offset + 2 + view.getUint16(offset + 2);
     const isScan = marker === JPEG_MARKERS.startOfScan;
+    if (isScan && hasSamsungTrailer(bytes)) {
+      return [...segments, { marker, startOffset: offset + 4, endOffset: bytes.length }];
+    }
     const endOffset = isScan ? findScanEnd(bytes, view, headerEnd) : headerEnd;
     // Some encoders leave bytes between the header's segments, but none do between scans.
     if (

@@ -11,8 +11,6 @@ import { JPEG_MARKERS, listJpegSegments } from "../headers/jpeg-header";
 const EMPTY_BLOCK_COLOR = [128, 128, 128, 255];
 const PIXEL_SIZE = { width: 1, height: 1 };
 const PREVIEW_SIZE = { width: 256, height: 256 };
-/** Any byte that is not a marker prefix and has both bit values. */
-const PADDING_BYTE = 0x5b;
 
 /** EXIF orientation can move the last block to any corner. */
 function hasEmptyCorner(graphics: Graphics, image: SkImage): boolean {
@@ -50,7 +48,8 @@ function padLastScan(bytes: Uint8Array): Uint8Array {
     ({ marker }) => marker === JPEG_MARKERS.startOfScan,
   );
   const endOffset = scan?.endOffset ?? bytes.length;
-  const padding = new Uint8Array(endOffset).fill(PADDING_BYTE);
+  // An arithmetic encoder omits trailing zeros, so any other value would change an intact picture.
+  const padding = new Uint8Array(endOffset);
   return concatenateBytes([bytes.subarray(0, endOffset), padding, bytes.subarray(endOffset)]);
 }
 

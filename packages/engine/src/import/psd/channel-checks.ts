@@ -26,7 +26,8 @@ export function assertPackBitsRow(row: Uint8Array, expectedByteCount: number): v
       offset += 1;
     }
   }
-  if (byteCount === expectedByteCount && offset <= row.length) return;
+  // A last packet that passes the end of the row loses no pixel, and ag-psd clips it.
+  if (byteCount >= expectedByteCount && offset <= row.length) return;
   throw new RangeError(`row of ${row.length} bytes does not unpack to ${expectedByteCount}`);
 }
 

@@ -3,7 +3,7 @@ import type { Psd } from "ag-psd";
 import { strFromU8, strToU8, zlibSync } from "fflate";
 
 import { concatenateBytes, createDataView } from "../../formats/bytes";
-import { computeCrc } from "../../formats/zip-entry";
+import { computeCrc } from "../../formats/crc";
 import type { Size } from "../../geometry/rect";
 import type { Graphics } from "../../graphics/graphics";
 import { renderImage } from "../../graphics/images";

@@ -195,6 +195,16 @@ it.each([
   await expect(importTestPsd(graphics, bytes)).rejects.toMatchObject({ reason: "damaged" });
 });
 
+it("clips a PackBits run that passes the end of its row", async () => {
+  const channels = [{ id: 0, compression: 1, data: Uint8Array.of(0, 2, 0xf0, 255) }];
+  const rawData = { colorMode: 3, bitsPerChannel: 8, large: false, channels };
+  const bytes = writeTestPsd([{ left: 0, top: 0, right: 4, bottom: 1, rawData }]);
+
+  const editor = await importTestPsd(graphics, bytes);
+
+  expect([3, 4].map((x) => readCompositePixel(editor, x, 0))).toEqual([RED, TRANSPARENT]);
+});
+
 it("stops when canceled", async () => {
   const bytes = writeTestPsd([createPsdLayer("Paint")]);
 
