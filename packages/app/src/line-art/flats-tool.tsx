@@ -6,7 +6,6 @@ import type { CanvasTool, ToolContext } from "../canvas/canvas-tool";
 import { checkLayerVisible } from "../canvas/layer-visibility";
 import { showToast } from "../components/ui/toast";
 import { checkLayerLimit } from "../layers/layer-limit";
-import { useToolPreferences } from "../tools/tool-preferences";
 import { FlatsBar } from "./flats-bar";
 import { FlatsSession } from "./flats-session";
 
@@ -18,13 +17,6 @@ function checkLineLayer(editor: ArtworkEditor): boolean {
     return false;
   }
   return checkLayerVisible(editor) && checkLayerLimit(revision);
-}
-
-/** Selects Fill, with settings under which one tap covers exactly one flat. */
-function startRecoloring(context: ToolContext): void {
-  const { threshold, sampleMode, gapSize } = useToolPreferences.getInitialState();
-  useToolPreferences.setState({ threshold, sampleMode, gapSize });
-  context.selectTool("fill");
 }
 
 export function createFlatsTool(context: ToolContext): CanvasTool {
@@ -39,7 +31,7 @@ export function createFlatsTool(context: ToolContext): CanvasTool {
     renderBar: () => (
       <FlatsBar
         session={session}
-        onRecolor={() => startRecoloring(context)}
+        onRecolor={() => context.selectTool("fill")}
         onDone={() => context.exitTool()}
       />
     ),

@@ -1,4 +1,5 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
+import { loadReferenceImage } from "@filbert/engine/gallery/reference-image";
 import type { Size } from "@filbert/engine/geometry/rect";
 import { drawImage, recordPicture } from "@filbert/engine/graphics/drawing";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
@@ -18,7 +19,6 @@ import {
 } from "../canvas/tools/eyedropper-sampler";
 import { sampleColor, sampleImageColor } from "../canvas/tools/sample-color";
 import { showToast } from "../components/ui/toast";
-import { loadReferenceImage } from "@filbert/engine/gallery/reference-image";
 import { closeReference, type ReferenceSource } from "./reference-store";
 
 /** The window follows a stroke at a lower rate than the canvas, to leave it the frame time. */

@@ -1,3 +1,9 @@
+import {
+  deleteReferenceImage,
+  findReferenceImagePath,
+  MAX_REFERENCE_SIDE,
+  saveReferenceImage,
+} from "@filbert/engine/gallery/reference-image";
 import { useQuery } from "@tanstack/react-query";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Frame from "lucide-react-native/icons/frame";
@@ -14,12 +20,6 @@ import { useLongAction } from "../export/use-long-action";
 import type { ImportSource } from "../import/import-services";
 import { pickImage } from "../import/pick-image";
 import { useServices } from "../services/services-context";
-import {
-  deleteReferenceImage,
-  findReferenceImagePath,
-  MAX_REFERENCE_SIDE,
-  saveReferenceImage,
-} from "@filbert/engine/gallery/reference-image";
 import { closeReference, type ReferenceSource, useReferenceStore } from "./reference-store";
 
 const MAX_IMAGE_SIZE = { width: MAX_REFERENCE_SIDE, height: MAX_REFERENCE_SIDE };

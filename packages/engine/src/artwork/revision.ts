@@ -38,6 +38,8 @@ export interface Layer {
   readonly reference: boolean;
   /** The Studio Assist job that generated the layer's pixels, for reporting them. */
   readonly assistJobId: string | null;
+  /** Set by Auto-flat. Its areas meet without a line, so fill matches their colors exactly. */
+  readonly isFlats?: boolean;
   readonly bitmap: Bitmap;
 }
 

@@ -6,7 +6,7 @@ import { paintCircle } from "../fill/testing/paint-circle";
 import { getEditTarget } from "../selection/edit-target";
 import { selectRect } from "../selection/testing/select-rect";
 import { getAlphaChannel, readLayerPixel, readLayerPixels } from "../testing/pixels";
-import { createTestEditor } from "../testing/test-editor";
+import { createTestEditor, reopenEditor } from "../testing/test-editor";
 import { addFlatsLayer } from "./auto-flat";
 
 const graphics = await loadGraphics();
@@ -22,7 +22,7 @@ async function createRingEditor(lineColor = "black") {
 }
 
 async function commitFlats(editor, options) {
-  const request = { newLayer: { id: "flats", name: "Flats" }, gapSize: 4 };
+  const request = { newLayer: { id: editor.host.createId(), name: "Flats" }, gapSize: 4 };
   const result = await addFlatsLayer(editor.tileCache, getEditTarget(editor), request, options);
   editor.commit(result.revision);
   return result;
@@ -39,6 +39,15 @@ test("the flats go on a new layer below the unchanged lines", async () => {
   const { revision } = await commitFlats(editor);
 
   expect(revision.layers).toEqual([expect.objectContaining({ name: "Flats" }), lineLayer]);
+});
+
+test("the layer is still marked as flats after a restart", async () => {
+  const editor = await createRingEditor();
+  await commitFlats(editor);
+
+  const { store } = await reopenEditor(editor);
+
+  expect(store.getState().revision.layers[0].isFlats).toBe(true);
 });
 
 test("the flats have no holes", async () => {
@@ -64,7 +73,12 @@ test.each([20, 170, 215, 260])("a fill at x = %i recolors one flat and nothing e
   const flatPixel = pixels[60 * SIZE.width + x];
   const expectedPixels = pixels.map((pixel) => (pixel === flatPixel ? RED_PIXEL : pixel));
   const settings = { sampleMode: "activeLayer", threshold: 20, gapSize: 0, expansion: 2 };
-  const request = { layerId: "flats", point: { x, y: 60 }, color: "red", selection: null };
+  const request = {
+    layerId: revision.layers[0].id,
+    point: { x, y: 60 },
+    color: "red",
+    selection: null,
+  };
 
   editor.commit(await applyFloodFill(editor.tileCache, revision, { ...settings, ...request }));
 

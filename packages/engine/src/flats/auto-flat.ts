@@ -26,7 +26,7 @@ export async function addFlatsLayer(
   const source = createPixelTileSource(tileCache.graphics, flats);
   const flattedRevision = await applyPaintInSlices(
     tileCache,
-    insertLayer(revision, createLayer(newLayer), { side: "below", layerId }),
+    insertLayer(revision, createLayer({ ...newLayer, isFlats: true }), { side: "below", layerId }),
     {
       layerId: newLayer.id,
       source,

@@ -36,6 +36,7 @@ export const layerRecordSchema = z.object({
   clipped: z.boolean(),
   reference: z.boolean(),
   assistJobId: z.string().nullable(),
+  isFlats: z.boolean().optional(),
   index: z.int().nonnegative(),
 });
 

@@ -1,3 +1,4 @@
+import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import { SAMPLE_MODES } from "@filbert/engine/fill/sampling";
 import Check from "lucide-react-native/icons/check";
 import Settings2 from "lucide-react-native/icons/settings-2";
@@ -7,12 +8,14 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { useArtworkEditor } from "../../canvas/artwork-editor-context";
 import { toggleCanvasMode, useCanvasStore } from "../../canvas/canvas-store";
 import { IconButton } from "../../components/ui/icon-button";
 import { SegmentedControl } from "../../components/ui/segmented-control";
 import { InlineSlider } from "../controls/inline-slider";
 import type { RepeatableEdit } from "../repeatable-edit";
-import { SEARCH_SETTING_MAXIMUMS, useToolPreferences } from "../tool-preferences";
+import { SEARCH_SETTING_MAXIMUMS } from "../tool-preferences";
+import { getSearchSettingsStore, type SearchSettings } from "./search-settings";
 import { useReferenceSampling } from "./use-reference-sampling";
 
 interface SearchOptionsProps {
@@ -24,14 +27,17 @@ interface SearchOptionsProps {
 /** The settings of the region search, which fill and select by color share. */
 export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
   const { t } = useTranslation();
-  const preferences = useToolPreferences();
+  const settingsStore = useStore(useArtworkEditor().store, (state) =>
+    getSearchSettingsStore(getActiveLayer(state)),
+  );
+  const settings = useStore(settingsStore);
   const hasResult = useStore(edit.store, (lastEdit) => lastEdit !== null);
   const isExpanded = useCanvasStore((state) => state.isBarExpanded);
   useEffect(() => () => useCanvasStore.setState({ isBarExpanded: false }), []);
   useReferenceSampling();
 
-  function updateSettings(settings: Partial<typeof preferences>): void {
-    useToolPreferences.setState(settings);
+  function updateSettings(changes: Partial<SearchSettings>): void {
+    settingsStore.setState(changes);
     edit.repeatEdit();
   }
 
@@ -41,7 +47,7 @@ export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
         label={t(`tools.fill.${setting}`)}
         unit={unit}
         maximum={SEARCH_SETTING_MAXIMUMS[setting]}
-        value={preferences[setting]}
+        value={settings[setting]}
         onChange={(value) => updateSettings({ [setting]: value })}
       />
     );
@@ -57,7 +63,7 @@ export function SearchOptions({ edit, hasExpansion }: SearchOptionsProps) {
               value,
               label: t(`tools.fill.sampleModes.${value}`),
             }))}
-            value={preferences.sampleMode}
+            value={settings.sampleMode}
             onChange={(sampleMode) => updateSettings({ sampleMode })}
           />
           <View style={styles.sliders}>

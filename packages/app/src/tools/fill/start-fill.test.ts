@@ -12,6 +12,7 @@ import { useToolPreferences } from "../tool-preferences";
 import { startFill } from "./start-fill";
 
 const BLACK = [0, 0, 0, 255];
+const WHITE = [255, 255, 255, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 const LINE_RECT = { x: 60, y: 0, width: 8, height: 128 };
 
@@ -24,9 +25,9 @@ async function fillLeftOfLine() {
   await runner.waitUntilIdle();
 }
 
-function addEmptyLayer() {
+function addEmptyLayer(properties = {}) {
   const { revision, activeLayerId } = editor.store.getState();
-  const layer = createLayer({ id: "color", name: "Color" });
+  const layer = createLayer({ id: "color", name: "Color", ...properties });
   editor.commit(insertLayer(revision, layer, { side: "below", layerId: activeLayerId }));
 }
 
@@ -71,3 +72,18 @@ test("a fill on the layer of the lines shows no notice", async () => {
 
   expect(useToastStore.getState().toast).toBeNull();
 });
+
+test.each(["activeLayer", "visibleLayers"])(
+  "a fill of one flat stops at a similar color when the preferred source is %s",
+  async (sampleMode) => {
+    useToolPreferences.setState({ sampleMode });
+    paintRect(editor, { x: 0, y: 0, width: 128, height: 128 }, "red");
+    addEmptyLayer({ isFlats: true });
+    paintRect(editor, { x: 0, y: 0, width: 64, height: 128 }, "#ececec");
+    paintRect(editor, { x: 64, y: 0, width: 64, height: 128 }, "white");
+
+    await fillLeftOfLine();
+
+    expect([63, 64].map((x) => readLayerPixel(editor, x, 10))).toEqual([BLACK, WHITE]);
+  },
+);

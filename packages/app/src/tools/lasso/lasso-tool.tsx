@@ -1,3 +1,4 @@
+import { getLayer, type Layer } from "@filbert/engine/artwork/revision";
 import { getDistance, type Point } from "@filbert/engine/geometry/point";
 import {
   type SelectionMode,
@@ -10,6 +11,7 @@ import { createStore } from "zustand";
 import type { CanvasTool, ToolContext } from "../../canvas/canvas-tool";
 import { createFrameTask } from "../../canvas/frame-task";
 import { OverlayPoints } from "../controls/overlay-points";
+import { getSearchSettingsStore } from "../fill/search-settings";
 import { RepeatableEdit } from "../repeatable-edit";
 import { TaskRunner } from "../task-runner";
 import { useToolPreferences } from "../tool-preferences";
@@ -38,10 +40,10 @@ export function createLassoTool(context: ToolContext): CanvasTool {
     overlayTask.schedule();
   }
 
-  function startSelection(getShape: (layerId: string) => SelectionShape): void {
+  function startSelection(getShape: (layer: Layer) => SelectionShape): void {
     const mode = modeStore.getState();
     edit.startEdit(async ({ revision, layerId, selection: current }, options) => {
-      const request = { current, mode, shape: getShape(layerId) };
+      const request = { current, mode, shape: getShape(getLayer(revision, layerId)) };
       const selection = await selectShape(editor.tileCache, revision, request, options);
       // An undo step takes a revision of its own.
       return { selection, revision: selection === current ? revision : { ...revision } };
@@ -56,11 +58,11 @@ export function createLassoTool(context: ToolContext): CanvasTool {
   }
 
   function selectByColor(point: Point): void {
-    startSelection((layerId) => ({
-      ...useToolPreferences.getState(),
+    startSelection((layer) => ({
+      ...getSearchSettingsStore(layer).getState(),
       kind: "color",
       point,
-      layerId,
+      layerId: layer.id,
     }));
   }
 
