@@ -1,5 +1,5 @@
 import type { Artwork } from "../artwork/artwork";
-import type { Layer } from "../artwork/revision";
+import { isLayerHidden, type Layer } from "../artwork/revision";
 import type { EngineHost } from "../editor/engine-host";
 import { ThumbnailWriter } from "../editor/thumbnail";
 import { createHistory } from "../history/history";
@@ -31,11 +31,12 @@ async function saveLayers(
     .writeThumbnail(revision)
     .finally(() => thumbnailWriter.dispose());
   const artwork = { ...blankArtwork, thumbnailPath, layerOrder: layers.map(({ id }) => id) };
+  const activeLayer = layers.findLast(({ id }) => !isLayerHidden(revision, id)) ?? layers.at(-1);
   const storage = new ArtworkStorage(host, artwork.id, tileCache);
   await storage.saveState({
     ...(await storage.loadState()),
     artwork,
-    activeLayerId: artwork.layerOrder.at(-1) ?? "",
+    activeLayerId: activeLayer?.id ?? "",
     isThumbnailCurrent: true,
     history: createHistory(revision),
   });

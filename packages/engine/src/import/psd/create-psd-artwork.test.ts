@@ -3,6 +3,7 @@ import { zlibSync } from "fflate";
 import sharp from "sharp";
 import { expect, it } from "vitest";
 
+import { getActiveLayer } from "../../editor/editor-state";
 import { TaskCanceledError } from "../../tasks/task";
 import { getMaxDifference, readCompositePixel, readCompositePixels } from "../../testing/pixels";
 import { createTestHost } from "../../testing/test-editor";
@@ -43,6 +44,14 @@ it.each([
   const editor = await importTestPsd(graphics, bytes);
 
   expect(getMaxDifference(readCompositePixels(editor), tallImage.data)).toBe(0);
+});
+
+it("opens on the top visible layer, which can be painted", async () => {
+  const layers = [createPsdLayer("Paint"), createPsdLayer("Sketch", BLUE, { hidden: true })];
+
+  const editor = await importTestPsd(graphics, writeTestPsd(layers));
+
+  expect(getActiveLayer(editor.store.getState()).name).toBe("Paint");
 });
 
 it("imports the stored composite as the flattened picture", async () => {
