@@ -1,13 +1,14 @@
 import { createFakeImportServices, MemoryImportFile } from "@filbert/dev/fakes/import-services";
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { getRandomValue } from "../../brush/random";
-import { readImagePixels } from "../../graphics/images";
+import { readImagePixels, renderImage } from "../../graphics/images";
 import { getMaxDifference } from "../../testing/pixels";
 import { decodeImageFile } from "../decode-image-file";
 import { createSolidImage } from "../testing/test-images";
+import { isPartlyDecoded } from "./partial-decoding";
 
 const graphics = await loadGraphics();
 const host = { graphics, ...createFakeImportServices(graphics) };
@@ -109,4 +110,25 @@ test.each([
   const bytes = await createSolidImage(512, 512, "#808080").toFormat(format, options).toBuffer();
 
   expect((await decodeBytes(bytes)).width).toBe(512);
+});
+
+// CanvasKit refuses such files when it opens them. Native Skia opens them and then draws nothing.
+describe("a failed decoding is detected", () => {
+  const size = { width: 96, height: 96 };
+  const blankImage = renderImage(graphics, size, () => {});
+
+  test("for a JPEG", () => {
+    const header = { ...size, format: "jpeg" };
+
+    expect(isPartlyDecoded(graphics, header, SAMPLES.JPEG, blankImage)).toBe(true);
+  });
+
+  test("for a lossless WebP", async () => {
+    const svg = '<svg width="96" height="96"><circle cx="48" cy="48" r="40"/></svg>';
+    const bytes = await sharp(Buffer.from(svg)).webp({ lossless: true }).toBuffer();
+    const damagedBytes = new Uint8Array(bytes).fill(0, bytes.length >> 1);
+    const header = { ...size, format: "webp" };
+
+    expect(isPartlyDecoded(graphics, header, damagedBytes, blankImage)).toBe(true);
+  });
 });

@@ -13,19 +13,22 @@ const PIXEL_SIZE = { width: 1, height: 1 };
 const PREVIEW_SIZE = { width: 256, height: 256 };
 
 /** EXIF orientation can move the last block to any corner. */
-function hasEmptyCorner(graphics: Graphics, image: SkImage): boolean {
+function readCornerPixels(graphics: Graphics, image: SkImage): Uint8Array[] {
   const origins = [0, 1 - image.width()].flatMap((x) =>
     [0, 1 - image.height()].map((y) => ({ x, y })),
   );
-  return origins.some((origin) => {
-    const pixel = renderToSurface(
+  return origins.map((origin) =>
+    renderToSurface(
       graphics,
       PIXEL_SIZE,
       (canvas) => copyImage(graphics, canvas, image, origin),
       (surface) => readSurfacePixels(surface, PIXEL_SIZE),
-    );
-    return pixel.every((channel, index) => channel === EMPTY_BLOCK_COLOR[index]);
-  });
+    ),
+  );
+}
+
+function hasEmptyBlockColor(pixel: Uint8Array): boolean {
+  return pixel.every((channel, index) => channel === EMPTY_BLOCK_COLOR[index]);
 }
 
 function decodePreview(graphics: Graphics, bytes: Uint8Array): Uint8Array {
@@ -59,7 +62,10 @@ function padLastScan(bytes: Uint8Array): Uint8Array {
  * file is decoded again with padding, which a decoder reads only if it ran out of data.
  */
 export function hasJpegUnderrun(graphics: Graphics, bytes: Uint8Array, image: SkImage): boolean {
-  if (!hasEmptyCorner(graphics, image)) return false;
+  const cornerPixels = readCornerPixels(graphics, image);
+  // Native Skia draws nothing when no block decodes, and a JPEG has no transparency of its own.
+  if (cornerPixels.some((pixel) => pixel[3] === 0)) return true;
+  if (!cornerPixels.some(hasEmptyBlockColor)) return false;
   const paddedPixels = decodePreview(graphics, padLastScan(bytes));
   return decodePreview(graphics, bytes).some((channel, index) => channel !== paddedPixels[index]);
 }
