@@ -62,7 +62,7 @@ function createStampStages(
   const renderer = new StampRenderer(graphics, buffer, options);
   if (colorMap === null) return { buffer, renderer };
 
-  const context = { sampler: new LayerSampler(target), colorMap, color, strength };
+  const context = { sampler: new LayerSampler(target), buffer, colorMap, color, strength };
   const pickups = Array.from({ length: copyCount }, () => new ColorPickup(context));
   return { buffer, renderer, pickups };
 }
