@@ -6,7 +6,7 @@ import type { StrokeOptions } from "../stroke-options";
 
 // Below this brush size in pixels, or this flow, the grain's effect fades out.
 const MIN_GRAINED_SIZE = 4;
-const MIN_GRAINED_FLOW = 0.2;
+const MIN_GRAINED_FLOW = 0.33;
 
 /** What every material's filter is made from. */
 export interface FilterContext {

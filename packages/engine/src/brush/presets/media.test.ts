@@ -168,13 +168,19 @@ describe("airbrush", () => {
 });
 
 describe("flow", () => {
-  function measureCoverage(brushId, flow) {
-    const brush = createBrush(brushId, { flow });
-    return getMean(renderStroke(createLineSamples(), { brush, size: 30 }).getLineAlphas());
+  function measureCoverage(brushId, flow, pressure = 1) {
+    const parameters = { brush: createBrush(brushId, { flow }), size: 30 };
+    return getMean(renderStroke(createLineSamples({ pressure }), parameters).getLineAlphas());
   }
 
   it.each(["softAirbrush", "hardAirbrush", "roundBrush"])("darkens %s as it rises", (brushId) => {
     const coverages = [0.05, 0.1, 0.19, 0.2, 0.25].map((flow) => measureCoverage(brushId, flow));
+
+    expect(Math.min(...getSlopes(coverages))).toBeGreaterThan(0);
+  });
+
+  it.each(["gouache", "oilBristle"])("darkens a light stroke of %s as it rises", (brushId) => {
+    const coverages = [0.05, 0.1, 0.2, 0.3].map((flow) => measureCoverage(brushId, flow, 0.35));
 
     expect(Math.min(...getSlopes(coverages))).toBeGreaterThan(0);
   });
