@@ -101,6 +101,17 @@ test("the selection follows its pixels", async () => {
   expect(editor.store.getState().selection.bounds).toEqual(square);
 });
 
+test("the selection stays aligned with its pixels after a quarter turn about a half pixel", async () => {
+  const editor = await createTestEditor(graphics, { width: 128, height: 128 });
+  paintRect(editor, { x: 4, y: 20, width: 17, height: 12 }, "red");
+  await selectRect(editor, { x: 4, y: 20, width: 47, height: 80 });
+
+  await transformContent(editor, rotateQuarterTurn);
+
+  const { bounds, selection } = await liftContent(editor.tileCache, getEditTarget(editor));
+  expect(selection.bounds.y).toBe(bounds.y);
+});
+
 test("the tiles inside a rotated selection share one tile", async () => {
   const size = { width: 1024, height: 768 };
   const editor = await createTestEditor(graphics, size);

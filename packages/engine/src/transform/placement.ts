@@ -3,6 +3,8 @@ import { getPointBounds, type Rect, type Size } from "../geometry/rect";
 import { rotatePoint } from "../geometry/rotation";
 
 const QUARTER_TURN_RADIANS = Math.PI / 2;
+/** Exceeds floating-point error, so that pixels and their mask round a half pixel the same way. */
+const ROUNDING_BIAS = 1e-6;
 
 /** Positions content of `size`: scale about its center, rotate, then move the center to `center`. */
 export interface Placement {
@@ -81,7 +83,8 @@ export function getPlacementMatrix(placement: Placement): number[] {
   const yAxis = rotatePoint({ x: 0, y: placement.scaleY }, placement.rotation);
   const origin = getAnchorPoint(placement, { x: -1, y: -1 });
   const matrix = [xAxis.x, yAxis.x, origin.x, xAxis.y, yAxis.y, origin.y, 0, 0, 1];
-  return isPixelExact(placement) ? matrix.map(Math.round) : matrix;
+  if (!isPixelExact(placement)) return matrix;
+  return matrix.map((value) => Math.round(value + ROUNDING_BIAS));
 }
 
 /** Whether `placement` leaves content that was lifted from `bounds` where it was. */
