@@ -81,7 +81,7 @@ const stepsArbitrary = fc.array(
         radius: fc.integer({ min: 4, max: 50 }),
       }),
       color: fc.constantFrom("crimson", "teal", "gold", "rgba(20, 40, 200, 0.3)"),
-      mode: fc.constantFrom("paint", "paint", "erase", "multiply", "behind", "replace"),
+      mode: fc.constantFrom("paint", "paint", "erase", "multiply", "replace"),
       opacity: opacityArbitrary,
       changes: fc.oneof(
         fc.record({ opacity: opacityArbitrary }),

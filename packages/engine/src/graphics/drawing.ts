@@ -11,6 +11,7 @@ import {
 
 import type { Point } from "../geometry/point";
 import type { Rect } from "../geometry/rect";
+import { createMatrixFilter } from "./color-filters";
 import type { Graphics } from "./graphics";
 
 export type DrawCallback = (canvas: SkCanvas) => void;
@@ -26,17 +27,14 @@ export interface DrawStyle {
 /** Draws some content, as one unit, in the given style. */
 export type Drawable = (style: DrawStyle) => void;
 
-// A color matrix works on unpremultiplied colors and clamps its result.
-const OPAQUE_COLOR_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 255, 0];
-
 /** Returns a paint without antialiasing, which would leave seams between adjacent tiles. */
-export function createPaint({ skia }: Graphics, style: DrawStyle = {}): SkPaint {
-  const paint = skia.Paint();
+export function createPaint(graphics: Graphics, style: DrawStyle = {}): SkPaint {
+  const paint = graphics.skia.Paint();
   paint.setAntiAlias(false);
   paint.setBlendMode(style.blendMode ?? BlendMode.SrcOver);
   paint.setAlphaf(style.opacity ?? 1);
   if (style.isOpaque) {
-    const colorFilter = skia.ColorFilter.MakeMatrix(OPAQUE_COLOR_MATRIX);
+    const colorFilter = createMatrixFilter(graphics, { alpha: { alpha: 255 } });
     paint.setColorFilter(colorFilter);
     colorFilter.dispose();
   }

@@ -16,7 +16,7 @@ const graphics = await loadGraphics();
 const SIZE = { width: 300, height: 100 };
 const CANVAS_RECT = { x: 0, y: 0, ...SIZE };
 const LEFT_RECT = { x: 0, y: 0, width: 50, height: 100 };
-const PAINT_MODES = ["paint", "erase", "multiply", "behind", "replace"];
+const PAINT_MODES = ["paint", "erase", "multiply", "replace"];
 
 function getActiveBitmap(editor) {
   return editor.store.getState().revision.layers.at(-1).bitmap;
@@ -27,7 +27,6 @@ describe("modes", () => {
     { mode: "paint", expectedPixel: [128, 255, 128, 255] },
     { mode: "erase", expectedPixel: [128, 128, 0, 128] },
     { mode: "multiply", expectedPixel: [128, 255, 0, 255] },
-    { mode: "behind", expectedPixel: [255, 255, 0, 255] },
     { mode: "replace", expectedPixel: [128, 255, 128, 255] },
   ])("$mode applies cyan at half opacity to yellow", async ({ mode, expectedPixel }) => {
     const editor = await createTestEditor(graphics, SIZE);

@@ -2,10 +2,10 @@ import type { Bitmap } from "../tiles/tile";
 import type { TileSource } from "../tiles/tile-source";
 
 /**
- * How a source meets a layer. `behind` paints under the layer's pixels. In `replace`, the source
- * draws the complete new content of each of its tiles, as smudge and adjustments do.
+ * How a source meets a layer. In `replace`, the source draws the complete new content of each of
+ * its tiles, as smudge and adjustments do.
  */
-export type PaintMode = "paint" | "erase" | "multiply" | "behind" | "replace";
+export type PaintMode = "paint" | "erase" | "multiply" | "replace";
 
 export interface PaintOperation {
   readonly layerId: string;

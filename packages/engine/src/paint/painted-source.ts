@@ -13,7 +13,6 @@ const PAINT_BLEND_MODES = {
   paint: BlendMode.SrcOver,
   erase: BlendMode.DstOut,
   multiply: BlendMode.Multiply,
-  behind: BlendMode.DstOver,
 };
 
 /** The one place where selection, alpha lock, opacity and erasing meet a layer's pixels. */
@@ -123,7 +122,7 @@ export function createPaintedSource(
   function canChangeTile(tileIndex: number): boolean {
     if (isHidden || operation.opacity === 0) return false;
     if (selection !== null && !selection.has(tileIndex)) return false;
-    if (layer.alphaLock && (mode === "erase" || mode === "behind")) return false;
+    if (layer.alphaLock && mode === "erase") return false;
     return layer.bitmap.has(tileIndex) || (!layer.alphaLock && mode !== "erase");
   }
 

@@ -1,4 +1,4 @@
-import { BlendMode, type SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+import type { SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
 import type { Rect, Size } from "../geometry/rect";
 import { drawImage } from "../graphics/drawing";
@@ -19,28 +19,13 @@ export function createBitmapSource(tileCache: TileCache, size: Size, bitmap: Bit
   };
 }
 
-/** A CSS color over the whole canvas, or with the alpha of `mask` as its coverage. */
-export function createColorSource(
-  tileCache: TileCache,
-  size: Size,
-  cssColor: string,
-  mask?: Bitmap,
-): TileSource {
+/** A CSS color over the whole canvas. */
+export function createColorSource(tileCache: TileCache, size: Size, cssColor: string): TileSource {
   const color = tileCache.graphics.skia.Color(cssColor);
-  if (mask === undefined) {
-    return {
-      tileIndexes: new Set(getAllTileIndexes(size)),
-      drawTile: (canvas) => canvas.drawColor(color),
-      getTileKey: () => cssColor,
-    };
-  }
-  const maskSource = createBitmapSource(tileCache, size, mask);
   return {
-    ...maskSource,
-    drawTile(canvas, tileIndex) {
-      maskSource.drawTile(canvas, tileIndex);
-      canvas.drawColor(color, BlendMode.SrcIn);
-    },
+    tileIndexes: new Set(getAllTileIndexes(size)),
+    drawTile: (canvas) => canvas.drawColor(color),
+    getTileKey: () => cssColor,
   };
 }
 
