@@ -17,6 +17,8 @@ import sharp from "sharp";
 
 const FONT_MODULE = "@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf";
 const CELL_SIZE = { width: 1040, height: 300 };
+/** A sheet of more than two columns is scaled down. */
+const MAX_OUTPUT_WIDTH = 2 * CELL_SIZE.width;
 
 /** The colors of the first stroke and of the strokes over it. */
 const CATEGORY_COLORS: Record<BrushCategory, readonly [string, string]> = {
@@ -112,8 +114,11 @@ async function main(): Promise<void> {
   });
   await mkdir(path.dirname(values.output), { recursive: true });
   // This file is committed, and brush grain makes a PNG several times larger.
-  const encoder = sharp(await graphics.encodePng(sheet)).removeAlpha();
-  await encoder.webp({ quality: 85, smartSubsample: true }).toFile(values.output);
+  await sharp(await graphics.encodePng(sheet))
+    .removeAlpha()
+    .resize({ width: MAX_OUTPUT_WIDTH, withoutEnlargement: true })
+    .webp({ quality: 75, smartSubsample: true })
+    .toFile(values.output);
   console.log(`Wrote ${cells.length} brushes to ${values.output}`);
 }
 
