@@ -130,4 +130,7 @@ test("a memory warning keeps the pixels that are not saved yet", async () => {
 
   expect(evictStoredTiles).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
   expect(readCompositePixel(editor, 200, 100)).toEqual(BLACK);
+  // The editor retries its save until there is room, which would keep Jest running.
+  services.fileStore.isFull = false;
+  await act(() => editor.flush());
 });

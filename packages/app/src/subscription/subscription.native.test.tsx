@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { pressButton } from "../components/ui/testing/press-button";
+import { emitAppEvent } from "../testing/app-events";
 import { createTestServices, renderApp } from "../testing/render-app";
 
 let services;
@@ -18,11 +19,6 @@ async function renderSettings() {
 async function renderPaywall() {
   await renderSettings();
   await pressButton("Get Filbert Pro");
-}
-
-function emitAppState(appState) {
-  const registrations = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
-  for (const [, listener] of registrations) listener(appState);
 }
 
 function mockEntitlement(entitlement) {
@@ -144,7 +140,7 @@ describe("Settings", () => {
     await screen.findByText("Free");
     mockEntitlement({ tier: "pro", plan: "yearly", periodEnd });
 
-    await act(() => emitAppState("active"));
+    await act(() => emitAppEvent("change", "active"));
 
     expect(await screen.findByText("Pro, yearly")).toBeOnTheScreen();
   });
