@@ -1,11 +1,11 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { copyFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { API_PORT_OFFSET } from "../api-url";
 import { startDevBackend } from "../backend/start-dev-backend";
+import { copyCanvasKit } from "./copy-canvaskit";
 
 const projectDirectory = path.dirname(__dirname);
 
@@ -13,13 +13,6 @@ const BACKEND_DESCRIPTIONS = {
   real: "the real server on DATABASE_URL, with fake models and stores",
   fake: "the fake server, because DATABASE_URL is not set",
 };
-
-function copyCanvasKit(): void {
-  for (const fileName of ["canvaskit.js", "canvaskit.wasm"]) {
-    const sourcePath = require.resolve(`canvaskit-wasm/bin/full/${fileName}`);
-    copyFileSync(sourcePath, path.join(projectDirectory, "public", fileName));
-  }
-}
 
 function spawnExpo(expoArguments: string[]): ChildProcess {
   const polyfillPath = require.resolve("./node-20-polyfills.js");
