@@ -253,6 +253,7 @@ export class ArtworkEditor {
       },
       activeLayerId: getNextActiveLayerId(state.revision, revision, state.activeLayerId),
       isThumbnailCurrent: isSelectionStep && state.isThumbnailCurrent,
+      isEarlierVersion: isSelectionStep && state.isEarlierVersion,
       selection,
     });
     this.autosave.requestSave();

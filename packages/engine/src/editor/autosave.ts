@@ -42,13 +42,17 @@ export class Autosave {
     return !this.isStopped;
   }
 
+  private get canWrite(): boolean {
+    return !this.isStopped && !this.store.getState().isEarlierVersion;
+  }
+
   private get isSaved(): boolean {
     return this.store.getState().saveStatus === "saved";
   }
 
   /** Starts a save without a timer, or queues one more behind the save that is running. */
   requestSave(): void {
-    if (this.isSaveQueued || this.isStopped) return;
+    if (this.isSaveQueued || !this.canWrite) return;
     this.isSaveQueued = true;
     clearTimeout(this.retryTimer);
     // A failure stays visible until a save succeeds.
@@ -106,7 +110,7 @@ export class Autosave {
 
   private async updateThumbnail(): Promise<void> {
     const { revision, isThumbnailCurrent } = this.store.getState();
-    if (isThumbnailCurrent || !this.isSaved || this.isStopped) return;
+    if (isThumbnailCurrent || !this.isSaved || !this.canWrite) return;
     // After a failure the previous thumbnail stays marked as stale, and the next flush retries.
     const thumbnailPath = await this.thumbnailWriter.writeThumbnail(revision).catch(() => null);
     if (thumbnailPath === null) return;

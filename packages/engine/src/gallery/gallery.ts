@@ -16,7 +16,7 @@ import { type ArtworkSnapshot, readStoredSnapshot } from "../storage/artwork-sna
 import { type FileStore, StorageFullError } from "../storage/file-store";
 import { readNewestManifest, writeManifest } from "../storage/manifests";
 import { listPublishedIds, publishArtwork, stageArtwork } from "../storage/staging";
-import { ArtworkVersionError } from "../storage/storage-errors";
+import { ArtworkDamagedError, ArtworkVersionError } from "../storage/storage-errors";
 import { processInSlices } from "../tasks/task";
 
 export type GalleryEntry =
@@ -142,7 +142,11 @@ export function renameArtwork(
       return saveOpenEditor(editor);
     }
     const reader = await ArtworkReader.openDirectory(fileStore, artworkId);
-    const { manifest } = await reader.readLatestVersion();
+    const version = await reader.readLatestVersion();
+    if (await reader.hasDamagedSuccessor(version)) {
+      throw new ArtworkDamagedError(artworkId, "the newest version is incomplete");
+    }
+    const { manifest } = version;
     const artwork = { ...manifest.artwork, title };
     return writeManifest(fileStore, reader.nextManifestSequence, { ...manifest, artwork });
   });

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { CONTENT_DIRECTORIES, getArtworkPath, getTilePath } from "./artwork-paths";
 import type { FileStore } from "./file-store";
 import { readJsonFile } from "./json-file";
-import { listManifestSequences, readManifest } from "./manifests";
+import { listManifestSequences, readManifest, readNewestManifest } from "./manifests";
 import {
   type BitmapRecord,
   bitmapRecordSchema,
@@ -75,6 +75,15 @@ export class ArtworkReader {
       if (version !== null) return version;
     }
     throw new ArtworkDamagedError(this.artworkId, "no manifest has a complete current revision");
+  }
+
+  /** Whether an edit was saved after `version`, the latest complete one, and has lost a file since. */
+  async hasDamagedSuccessor({ sequence, manifest }: StoredVersion): Promise<boolean> {
+    // A crash can leave one manifest unfinished. Skipping more than that means damage.
+    const skippedSaveCount = this.nextManifestSequence - 1 - sequence;
+    if (skippedSaveCount > 1) return true;
+    const newestManifest = await readNewestManifest(this.fileStore, this.artworkId);
+    return newestManifest.history.current !== manifest.history.current;
   }
 
   async readVersion(sequence: number): Promise<StoredVersion | null> {

@@ -9,7 +9,7 @@ import { getArtworkPath, getBitmapPath, getRevisionPath } from "./artwork-paths"
 import { ArtworkReader, type StoredRevision } from "./artwork-reader";
 import { findUnreachablePaths } from "./cleanup";
 import { writeJsonFile } from "./json-file";
-import { readNewestManifest, writeManifest } from "./manifests";
+import { writeManifest } from "./manifests";
 import {
   type BitmapRecord,
   type RevisionRecord,
@@ -26,7 +26,10 @@ export interface ArtworkState {
 }
 
 export interface LoadedState extends ArtworkState {
-  /** Whether a later edit was saved, but has lost a file since. */
+  /**
+   * Whether a later edit was saved, but has lost a file since. Nothing is saved until the next edit,
+   * because a new manifest would hide the rest of that one from recovery and release it to cleanup.
+   */
   readonly isEarlierVersion: boolean;
 }
 
@@ -48,7 +51,8 @@ export class ArtworkStorage {
   /** Reads the newest complete version. Tile files are not read until they are drawn. */
   async loadState(): Promise<LoadedState> {
     const reader = await ArtworkReader.openDirectory(this.host.fileStore, this.artworkId);
-    const { sequence, manifest, revision } = await reader.readLatestVersion();
+    const version = await reader.readLatestVersion();
+    const { manifest, revision } = version;
     const storedHistory = {
       undoStack: await reader.readRevisionStack(manifest.history.undoStack),
       current: revision,
@@ -56,12 +60,7 @@ export class ArtworkStorage {
     };
     this.nextManifestSequence = reader.nextManifestSequence;
     const history = mapHistory(storedHistory, (stored) => this.restoreRevision(stored));
-    const newestManifest = await readNewestManifest(this.host.fileStore, this.artworkId);
-    // A crash can leave one manifest unfinished. Skipping more than that means damage.
-    const skippedSaveCount = reader.nextManifestSequence - 1 - sequence;
-    const isEarlierVersion =
-      skippedSaveCount > 1 || newestManifest.history.current !== manifest.history.current;
-    return { ...manifest, history, isEarlierVersion };
+    return { ...manifest, history, isEarlierVersion: await reader.hasDamagedSuccessor(version) };
   }
 
   /** Writes the files that do not exist yet, and then the manifest. */
