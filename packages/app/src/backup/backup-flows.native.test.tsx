@@ -1,5 +1,5 @@
 import { MemoryPickedFile } from "@filbert/dev/fakes/output/document-picker";
-import { createBackup } from "@filbert/engine/backup/testing/test-gallery";
+import { addPaintedArtwork, createBackup } from "@filbert/engine/backup/testing/test-gallery";
 import { closeArtworkEditor, openArtworkEditor } from "@filbert/engine/editor/open-editors";
 import { listArtworks } from "@filbert/engine/gallery/gallery";
 import { createTestArtwork } from "@filbert/engine/testing/test-editor";
@@ -48,6 +48,18 @@ test("a backup's result names a damaged artwork", async () => {
   await startBackup(services);
 
   expect(await screen.findByText(/damaged and was left out: “Harbor”/)).toBeOnTheScreen();
+});
+
+test("a backup's result names the layers that have a damaged tile", async () => {
+  const services = createTestServices();
+  const id = await addPaintedArtwork(services, "Harbor");
+  for (const path of services.fileStore.getFilePaths(`artworks/${id}/tiles`)) {
+    services.fileStore.files.get(path).fill(0);
+  }
+
+  await startBackup(services);
+
+  expect(await screen.findByText(/layers are missing: “Layer 1”, “線画”/)).toBeOnTheScreen();
 });
 
 test("a free artist restores a Pro artwork whole", async () => {

@@ -30,10 +30,16 @@ function formatLocalDate(date: Date): string {
   return parts.map((part) => String(part).padStart(2, "0")).join("-");
 }
 
-function describeDamagedArtworks(damagedTitles: readonly (string | null)[]): string[] {
+function describeDamagedArtworks({ damagedTitles, incompleteArtworks }: BackupResult): string[] {
   const knownTitles = damagedTitles.filter((title) => title !== null);
   const unreadableCount = damagedTitles.length - knownTitles.length;
-  const sentences: string[] = [];
+  const sentences: string[] = incompleteArtworks.map(({ title, damagedLayerNames }) =>
+    t("backup.incompleteArtwork", {
+      title,
+      count: damagedLayerNames.length,
+      names: quoteNames(damagedLayerNames),
+    }),
+  );
   if (knownTitles.length > 0) {
     const titles = quoteNames(knownTitles);
     sentences.push(t("backup.damagedArtworks", { count: knownTitles.length, titles }));
@@ -44,10 +50,10 @@ function describeDamagedArtworks(damagedTitles: readonly (string | null)[]): str
 }
 
 /** The share sheet does not report its outcome, so the result is shown before it opens. */
-async function confirmBackup({ artworkCount, damagedTitles }: BackupResult): Promise<void> {
+async function confirmBackup(result: BackupResult): Promise<void> {
   const isConfirmed = await confirmAction({
-    title: t("backup.ready", { count: artworkCount }),
-    message: [...describeDamagedArtworks(damagedTitles), t("backup.readyMessage")].join("\n\n"),
+    title: t("backup.ready", { count: result.artworkCount }),
+    message: [...describeDamagedArtworks(result), t("backup.readyMessage")].join("\n\n"),
     confirmLabel: t("backup.saveFile"),
   });
   if (!isConfirmed) throw new TaskCanceledError();
@@ -84,9 +90,9 @@ async function restoreFile(
 }
 
 function reportRestore(result: RestoreResult): void {
-  const { artworkCount, damagedTitles, damagedFrameCount, damagedReferenceCount } = result;
+  const { artworkCount, damagedFrameCount, damagedReferenceCount } = result;
   const title = t("backup.restored", { count: artworkCount });
-  const omissions = describeDamagedArtworks(damagedTitles);
+  const omissions = describeDamagedArtworks(result);
   if (damagedFrameCount > 0)
     omissions.push(t("backup.damagedFrames", { count: damagedFrameCount }));
   if (damagedReferenceCount > 0)

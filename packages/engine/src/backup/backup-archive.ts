@@ -44,6 +44,13 @@ export class BackupArchive {
     return new BackupArchive(source, entriesByName, findRootPrefix(entries));
   }
 
+  /** Returns the declared byte count of each entry below `directory`, by its path from there. */
+  getFileSizes(directory: string): Map<string, number> {
+    const prefix = `${this.rootPrefix}${directory}/`;
+    const entries = [...this.entriesByName.values()].filter(({ name }) => name.startsWith(prefix));
+    return new Map(entries.map(({ name, byteCount }) => [name.slice(prefix.length), byteCount]));
+  }
+
   async readFile(path: string): Promise<Uint8Array> {
     const entry = this.entriesByName.get(this.rootPrefix + path);
     if (entry === undefined) throw new BackupCorruptError(`${path} is missing`);

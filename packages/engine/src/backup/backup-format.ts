@@ -25,11 +25,6 @@ export const backupManifestSchema = z.object({
 
 export type BackupManifest = z.infer<typeof backupManifestSchema>;
 
-/** An artwork is kept without a time-lapse frame, its reference image or its thumbnail. */
-export function isOptionalFile({ path }: { readonly path: string }): boolean {
-  return !path.startsWith("tiles/");
-}
-
 export class BackupCorruptError extends Error {
   override name = "BackupCorruptError";
 }

@@ -27,8 +27,8 @@ async function readArtworkContents(host) {
   for (const { id } of await listArtworks(host)) {
     const editor = await openArtworkEditor(host, id);
     const pixels = Buffer.from(readCompositePixels(editor)).toString("base64");
-    const { revision, hasDamagedTiles } = editor.store.getState();
-    contents.push({ pixels, layerCount: revision.layers.length, hasDamagedTiles });
+    const { artwork, revision } = editor.store.getState();
+    contents.push({ title: artwork.title, pixels, layerCount: revision.layers.length });
     await editor.discard();
   }
   return contents;
@@ -73,10 +73,11 @@ describe("a restore", () => {
       await checkArchives(name, async (bytes) => {
         const host = createTestHost(graphics);
 
-        await restoreOrRefuse(bytes, host);
+        const result = await restoreOrRefuse(bytes, host);
 
-        for (const { pixels, hasDamagedTiles } of await readArtworkContents(host)) {
-          expect(pixels === originalContent.pixels || hasDamagedTiles).toBe(true);
+        for (const { title, pixels } of await readArtworkContents(host)) {
+          const isReported = result.incompleteArtworks.some((artwork) => artwork.title === title);
+          expect(pixels === originalContent.pixels || isReported).toBe(true);
         }
       });
     },

@@ -6,6 +6,8 @@ import { z } from "zod";
 import { editCanvas } from "../crop/edit-canvas";
 import { openArtworkEditor } from "../editor/open-editors";
 import { listArtworks } from "../gallery/gallery";
+import { getArtworkPath, getTilePath } from "../storage/artwork-paths";
+import { readStoredSnapshot } from "../storage/artwork-snapshot";
 import { TaskCanceledError } from "../tasks/task";
 import { readLayerPixels } from "../testing/pixels";
 import { copyTestHost, createTestHost } from "../testing/test-editor";
@@ -18,6 +20,8 @@ const originalHost = createTestHost(graphics);
 const harborId = await addPaintedArtwork(originalHost, "Harbor");
 await addPaintedArtwork(originalHost, "Fox");
 const { archive } = await createBackup(originalHost, { preferences: { edge: "right" } });
+const topLayer = (await readStoredSnapshot(originalHost.fileStore, harborId)).layers[1];
+const topTilePath = getArtworkPath(harborId, getTilePath(topLayer.tiles[0][1]));
 
 function restoreWithPreferences(bytes, host = createTestHost(graphics), task = {}) {
   const preferencesSchema = z.object({ edge: z.string() });
@@ -36,8 +40,10 @@ async function readLayers(host, title) {
   }));
 }
 
-function findEntryPath(pathPart) {
-  return Object.keys(unzipSync(archive)).find((path) => path.includes(pathPart));
+function flipEntryBit(path) {
+  const entries = unzipSync(archive);
+  entries[path][100] ^= 1;
+  return zipSync(entries);
 }
 
 function editEntryText(path, editText) {
@@ -130,18 +136,39 @@ describe("a damaged backup", () => {
     await expect(restoreWithPreferences(newerArchive)).rejects.toThrow(BackupVersionError);
   });
 
-  it("names an artwork with a missing tile and restores the rest", async () => {
+  it("names an artwork without an intact tile and restores the rest", async () => {
     const result = await restoreWithPreferences(omitEntries(`${harborId}/tiles/`));
 
     expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
   });
 
-  it("names an artwork whose tile was truncated before being zipped again", async () => {
-    const tilePath = findEntryPath(`${harborId}/tiles/`);
+  describe.each([
+    ["a missing tile", () => omitEntries(topTilePath)],
+    ["a tile that changed before being zipped again", () => flipEntryBit(topTilePath)],
+    ["a missing bitmap record", () => omitEntries(topLayer.bitmapPath)],
+  ])("with %s", (_description, createArchive) => {
+    it("names the artwork and the layer", async () => {
+      const { incompleteArtworks } = await restoreWithPreferences(createArchive());
 
-    const result = await restoreWithPreferences(editEntryText(tilePath, () => ""));
+      expect(incompleteArtworks).toMatchObject([{ title: "Harbor", damagedLayerNames: ["線画"] }]);
+    });
 
-    expect(result).toMatchObject({ artworkCount: 1, damagedTitles: ["Harbor"] });
+    it("restores the artwork's other layer", async () => {
+      const host = createTestHost(graphics);
+      const [expectedLayer] = await readLayers(copyTestHost(originalHost), "Harbor");
+
+      await restoreWithPreferences(createArchive(), host);
+
+      expect((await readLayers(host, "Harbor"))[0]).toEqual(expectedLayer);
+    });
+  });
+
+  it("restores the time-lapse of an artwork whose file list is missing", async () => {
+    const host = createTestHost(graphics);
+
+    await restoreWithPreferences(omitEntries("files.json"), host);
+
+    expect(await listFrames(host.fileStore, await findArtwork(host, "Fox"))).toHaveLength(1);
   });
 
   it("names an artwork that lacks a layer record", async () => {

@@ -63,14 +63,22 @@ it.each([
 it.each([
   ["timelapse", []],
   ["thumbnails", []],
-  ["tiles", ["Harbor"]],
-])("with an unreadable file in %s, leaves out %j", async (directory, expectedTitles) => {
+  ["tiles", [{ title: "Harbor", damagedLayerNames: ["Layer 1", "線画"] }]],
+])("keeps an artwork whose %s files are unreadable", async (directory, incompleteArtworks) => {
   const readFile = host.fileStore.readFile.bind(host.fileStore);
   vi.spyOn(host.fileStore, "readFile").mockImplementation((path) =>
     readFile(path.replace(`/${directory}/`, "/missing/")),
   );
 
-  expect((await createBackup(host)).damagedTitles).toEqual(expectedTitles);
+  expect(await createBackup(host)).toMatchObject({ artworkCount: 1, incompleteArtworks });
+});
+
+it("reports an artwork whose tiles do not match their checksums", async () => {
+  for (const path of host.fileStore.getFilePaths(`artworks/${artworkId}/tiles`)) {
+    host.fileStore.files.get(path)[100] ^= 1;
+  }
+
+  expect((await createBackup(host)).incompleteArtworks).toMatchObject([{ title: "Harbor" }]);
 });
 
 it("stops when canceled", async () => {

@@ -3,9 +3,9 @@ import type { ByteSink } from "../formats/bytes";
 import { ZipWriter } from "../formats/zip-writer";
 import { listArtworks, readArtworkSnapshot } from "../gallery/gallery";
 import { getArtworkPath } from "../storage/artwork-paths";
-import type { ArtworkSnapshot } from "../storage/artwork-snapshot";
 import { StorageFullError } from "../storage/file-store";
 import { encodeJson } from "../storage/json-file";
+import type { PartialSnapshot } from "../storage/partial-snapshot";
 import { ArtworkDamagedError } from "../storage/storage-errors";
 import { createCheckpoint, type TaskOptions } from "../tasks/task";
 import {
@@ -14,8 +14,8 @@ import {
   BACKUP_VERSION,
   type BackupManifest,
   FILE_LIST_NAME,
-  isOptionalFile,
 } from "./backup-format";
+import { type IncompleteArtwork, SnapshotVerifier } from "./snapshot-verifier";
 
 interface BackupOptions extends TaskOptions {
   /** Stored as additional fields of the manifest. */
@@ -26,15 +26,16 @@ export interface BackupResult {
   readonly artworkCount: number;
   /** The artworks that were left out. A title is null when it cannot be read either. */
   readonly damagedTitles: readonly (string | null)[];
+  readonly incompleteArtworks: readonly IncompleteArtwork[];
 }
 
-/** Rejects with ArtworkDamagedError when a file that the layers need cannot be read. */
+/** Omits damaged files. Rejects with ArtworkDamagedError when the artwork cannot be opened. */
 async function addArtwork(
   host: EngineHost,
   zip: ZipWriter,
   artworkId: string,
   passCheckpoint: (fraction: number) => Promise<void>,
-): Promise<ArtworkSnapshot> {
+): Promise<PartialSnapshot> {
   function rethrowReadError(error: unknown): never {
     // Reading a snapshot first saves an open editor, which can fill the disk.
     if (error instanceof StorageFullError) throw error;
@@ -42,12 +43,11 @@ async function addArtwork(
   }
 
   const snapshot = await readArtworkSnapshot(host, artworkId).catch(rethrowReadError);
+  const verifier = new SnapshotVerifier(snapshot);
   for (const [index, file] of snapshot.files.entries()) {
     await passCheckpoint(index / snapshot.files.length);
     const path = getArtworkPath(artworkId, file.path);
-    const bytes = await host.fileStore
-      .readFile(path)
-      .catch((error: unknown) => (isOptionalFile(file) ? null : rethrowReadError(error)));
+    const bytes = verifier.verifyFile(file, await host.fileStore.readFile(path).catch(() => null));
     if (bytes !== null) await zip.addEntry(path, bytes);
   }
   // A duplicated layer shares its bitmap with the original.
@@ -56,7 +56,7 @@ async function addArtwork(
     await zip.addEntry(getArtworkPath(artworkId, bitmapPath), encodeJson(bitmap));
   }
   await zip.addEntry(getArtworkPath(artworkId, FILE_LIST_NAME), encodeJson(snapshot.files));
-  return snapshot;
+  return { ...snapshot, damagedLayerNames: verifier.getDamagedLayerNames() };
 }
 
 /** Streams every readable artwork to `sink`, one file at a time. */
@@ -73,22 +73,29 @@ export async function writeBackup(
     layers: [],
   };
   const damagedTitles: (string | null)[] = [];
+  const incompleteArtworks: IncompleteArtwork[] = [];
   const passCheckpoint = createCheckpoint(options);
   const entries = await listArtworks(host);
   for (const [index, entry] of entries.entries()) {
     try {
-      const { artwork, layers } = await addArtwork(host, zip, entry.id, (fraction) =>
-        passCheckpoint((index + fraction) / entries.length),
+      const { artwork, layers, damagedLayerNames } = await addArtwork(
+        host,
+        zip,
+        entry.id,
+        (fraction) => passCheckpoint((index + fraction) / entries.length),
       );
       manifest.artworks.push(artwork);
       manifest.layers.push(...layers.map(({ tiles: _tiles, ...layer }) => layer));
+      if (damagedLayerNames.length > 0) {
+        incompleteArtworks.push({ title: artwork.title, damagedLayerNames });
+      }
     } catch (error) {
       if (!(error instanceof ArtworkDamagedError)) throw error;
       damagedTitles.push(entry.status === "ready" ? entry.artwork.title : null);
     }
   }
-  // The manifest is last, so that it lists only the artworks that are complete in the archive.
+  // The manifest is last, so that it lists only the artworks that are in the archive.
   await zip.addEntry(BACKUP_MANIFEST_NAME, encodeJson({ ...manifest, ...options.preferences }));
   await zip.finishArchive();
-  return { artworkCount: manifest.artworks.length, damagedTitles };
+  return { artworkCount: manifest.artworks.length, damagedTitles, incompleteArtworks };
 }

@@ -124,8 +124,8 @@ export async function duplicateArtwork(
 ): Promise<Artwork> {
   const snapshot = await readArtworkSnapshot(host, artworkId);
   const artwork = artworkSchema.parse({ ...snapshot.artwork, ...getCreationDates(), title });
-  const copy = await stageArtwork(host, { ...snapshot, artwork }, (relativePath) =>
-    host.fileStore.readFile(getArtworkPath(artworkId, relativePath)),
+  const copy = await stageArtwork(host, { ...snapshot, artwork }, ({ path }) =>
+    host.fileStore.readFile(getArtworkPath(artworkId, path)),
   );
   await publishArtwork(host.fileStore, copy.id);
   return copy;

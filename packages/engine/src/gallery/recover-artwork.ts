@@ -47,7 +47,7 @@ export async function recoverArtwork(
     const artwork = await stageArtwork(
       host,
       { ...snapshot, artwork: { ...snapshot.artwork, title, updatedAt: new Date().toISOString() } },
-      (relativePath) => fileStore.readFile(getArtworkPath(artworkId, relativePath)),
+      ({ path }) => fileStore.readFile(getArtworkPath(artworkId, path)),
       getSubtaskOptions(options, READ_FRACTION, 1),
     );
     return { artwork, damagedLayerNames: snapshot.damagedLayerNames };

@@ -21,6 +21,12 @@ const snapshotFileSchema = z.object({
   byteCount: z.int().nonnegative().max(MAX_FILE_BYTE_COUNT),
 });
 
+export type SnapshotFile = z.infer<typeof snapshotFileSchema>;
+
+export function isSnapshotFile(file: unknown): boolean {
+  return snapshotFileSchema.safeParse(file).success;
+}
+
 const snapshotFieldsSchema = z.object({
   artwork: artworkSchema,
   layers: z.array(layerRecordSchema.extend(bitmapRecordSchema.shape)).min(1).max(MAX_LAYER_COUNT),
@@ -53,11 +59,11 @@ export const artworkSnapshotSchema = snapshotFieldsSchema.refine(isSnapshotConsi
 export async function listOptionalFiles(
   fileStore: FileStore,
   artworkId: string,
-): Promise<ArtworkSnapshot["files"]> {
+): Promise<SnapshotFile[]> {
   const entries = await fileStore.listDirectory(getArtworkPath(artworkId, TIMELAPSE_DIRECTORY));
   const frameFiles = entries
     .map(({ name, byteCount }) => ({ path: `${TIMELAPSE_DIRECTORY}/${name}`, byteCount }))
-    .filter((file) => snapshotFileSchema.safeParse(file).success);
+    .filter(isSnapshotFile);
   const referenceFiles = (await listReferenceFiles(fileStore, artworkId))
     .slice(0, 1)
     .map(({ path, byteCount }) => ({ path, byteCount }));

@@ -8,8 +8,9 @@ import {
   getArtworkPath,
   getBitmapPath,
   getRevisionPath,
+  getTilePath,
 } from "./artwork-paths";
-import type { ArtworkSnapshot } from "./artwork-snapshot";
+import type { ArtworkSnapshot, SnapshotFile } from "./artwork-snapshot";
 import type { FileStore } from "./file-store";
 import { writeJsonFile } from "./json-file";
 import { writeManifest } from "./manifests";
@@ -70,30 +71,38 @@ async function writeRecords(
 
 /**
  * Writes `snapshot` as an artwork with new ids, which the gallery omits until it is published.
- * `readFile` supplies each of `snapshot.files`. A failure or cancellation leaves nothing behind.
+ * `readFile` supplies each of `snapshot.files`, or null to omit the file and any tile that it holds.
+ * A failure or cancellation leaves nothing behind.
  */
 export async function stageArtwork(
   host: EngineHost,
   snapshot: ArtworkSnapshot,
-  readFile: (relativePath: string) => Promise<Uint8Array>,
+  readFile: (file: SnapshotFile) => Promise<Uint8Array | null>,
   options: TaskOptions = {},
 ): Promise<Artwork> {
   const { fileStore } = host;
   const artworkId = host.createId();
+  const copiedPaths = new Set<string>();
 
-  async function copyFile({ path, byteCount }: ArtworkSnapshot["files"][number]): Promise<void> {
-    const bytes = await readFile(path);
+  async function copyFile({ path, byteCount }: SnapshotFile): Promise<void> {
+    const bytes = await readFile({ path, byteCount });
+    if (bytes === null) return;
     if (bytes.length !== byteCount) {
       const reason = `${path} has ${bytes.length} bytes, expected ${byteCount}`;
       throw new ArtworkDamagedError(snapshot.artwork.id, reason);
     }
     await fileStore.createFile(getArtworkPath(artworkId, path), bytes);
+    copiedPaths.add(path);
   }
 
   try {
     await fileStore.createFile(getMarkerPath(artworkId), new TextEncoder().encode(artworkId));
     await processInSlices(snapshot.files, copyFile, options);
-    return await writeRecords(host, artworkId, snapshot);
+    const layers = snapshot.layers.map((layer) => ({
+      ...layer,
+      tiles: layer.tiles.filter(([, tileId]) => copiedPaths.has(getTilePath(tileId))),
+    }));
+    return await writeRecords(host, artworkId, { ...snapshot, layers });
   } catch (error) {
     await discardArtwork(fileStore, artworkId);
     throw error;
