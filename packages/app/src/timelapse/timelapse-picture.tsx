@@ -5,7 +5,7 @@ import { getCanvasRect } from "@filbert/engine/tiles/tile-grid";
 import { drawLetterboxedImage } from "@filbert/engine/timelapse/letterbox";
 import type { Timelapse } from "@filbert/engine/timelapse/timelapse";
 import { Canvas, Group, Picture, type SkPicture } from "@shopify/react-native-skia";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { createSharedPicture } from "../canvas/surface/shared-picture";
 import { useServices } from "../services/services-context";
@@ -14,6 +14,8 @@ interface TimelapsePictureProps {
   readonly timelapse: Timelapse;
   readonly pictureIndex: number;
   readonly scale: number;
+  /** Called after each picture is loaded. */
+  readonly onLoad: () => void;
 }
 
 async function loadSkiaPicture(
@@ -30,15 +32,23 @@ async function loadSkiaPicture(
 }
 
 /** Loads one picture at a time, and skips those that playback has passed by then. */
-export function TimelapsePicture({ timelapse, pictureIndex, scale }: TimelapsePictureProps) {
+export function TimelapsePicture({
+  timelapse,
+  pictureIndex,
+  scale,
+  onLoad,
+}: TimelapsePictureProps) {
   const { graphics } = useServices();
   const [{ picture, replacePicture }] = useState(createSharedPicture);
   const [queue] = useState(() => new TaskQueue());
+  const reportLoad = useEffectEvent(onLoad);
 
   useEffect(() => {
     let isSuperseded = false;
     void queue.runTask(async () => {
-      if (!isSuperseded) replacePicture(await loadSkiaPicture(graphics, timelapse, pictureIndex));
+      if (isSuperseded) return;
+      replacePicture(await loadSkiaPicture(graphics, timelapse, pictureIndex));
+      reportLoad();
     });
     return () => {
       isSuperseded = true;

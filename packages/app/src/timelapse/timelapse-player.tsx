@@ -28,7 +28,12 @@ interface TimelapsePlayerProps {
 export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePlayerProps) {
   const { t } = useTranslation();
   const [speed, setSpeed] = useState(1);
-  const playback = usePlayback(getHistoryFrameCount(timelapse.pictureCount), speed);
+  const [hasPicture, setHasPicture] = useState(false);
+  // The position stays at the start until there is a picture to show.
+  const playback = usePlayback(
+    getHistoryFrameCount(timelapse.pictureCount),
+    hasPicture ? speed : 0,
+  );
   const { isPlaying, togglePlayback } = playback;
 
   return (
@@ -36,7 +41,12 @@ export function TimelapsePlayer({ timelapse, strokeCount, actions }: TimelapsePl
       pictureSize={timelapse.size}
       pictureLabel={t("timelapse.replay")}
       renderPicture={(scale) => (
-        <CurrentPicture timelapse={timelapse} playback={playback} scale={scale} />
+        <CurrentPicture
+          timelapse={timelapse}
+          playback={playback}
+          scale={scale}
+          onLoad={() => setHasPicture(true)}
+        />
       )}
       caption={t("timelapse.strokeCount", { count: strokeCount })}
       actions={actions}
@@ -72,15 +82,16 @@ interface PlaybackProps {
   readonly playback: Playback;
 }
 
-function CurrentPicture({
-  timelapse,
-  playback,
-  scale,
-}: PlaybackProps & { readonly scale: number }) {
+interface CurrentPictureProps extends PlaybackProps {
+  readonly scale: number;
+  readonly onLoad: () => void;
+}
+
+function CurrentPicture({ timelapse, playback, ...props }: CurrentPictureProps) {
   const pictureIndex = useStore(playback.store, ({ position }) =>
     getPictureIndex(timelapse.pictureCount, Math.floor(position)),
   );
-  return <TimelapsePicture timelapse={timelapse} pictureIndex={pictureIndex} scale={scale} />;
+  return <TimelapsePicture timelapse={timelapse} pictureIndex={pictureIndex} {...props} />;
 }
 
 function PositionSlider({ timelapse: { pictureCount }, playback }: PlaybackProps) {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton } from "../components/ui/testing/press-button";
 import { pressControl, renderArtworkScreen } from "../export/testing/render-artwork-screen";
@@ -14,8 +14,12 @@ afterEach(() => jest.restoreAllMocks());
 
 test("the replay stops at its end", async () => {
   await renderArtworkScreen("timelapse");
-
   await pressControl("radio", "8×");
+
+  // The replay starts once its picture has a size and is loaded.
+  await fireEvent(screen.getByRole("img").parent, "layout", {
+    nativeEvent: { layout: { width: 300, height: 300 } },
+  });
 
   expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
