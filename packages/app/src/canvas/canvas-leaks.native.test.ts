@@ -3,7 +3,7 @@ import { countLiveSkiaObjects } from "@filbert/engine/testing/skia-object-tracke
 
 import { commitLayerChanges } from "../layers/layer-actions";
 import { CanvasDriver } from "./testing/canvas-driver";
-import { drawStroke, renderTrackedApp, STRESS_ACTIONS } from "./testing/stress-workload";
+import { drawStrokes, renderTrackedApp, STRESS_ACTIONS } from "./testing/stress-workload";
 
 const PREVIEW_TOOL_IDS = ["extractLines", "autoFlat", "crop", "guides", "symmetry"];
 
@@ -14,7 +14,7 @@ function clearLayer(editor) {
 async function runSession({ services, artworkId }) {
   const driver = await CanvasDriver.openArtwork(services, artworkId);
   await driver.runAction(() => clearLayer(driver.editor));
-  for (const tool of ["paint", "erase", "smudge"]) await drawStroke(driver, { tool });
+  for (const tool of ["paint", "erase", "smudge"]) await drawStrokes(driver, { tool });
   for (const runAction of Object.values(STRESS_ACTIONS)) await runAction(driver);
   for (const toolId of PREVIEW_TOOL_IDS) await driver.selectTool(toolId);
   await driver.closeArtwork();

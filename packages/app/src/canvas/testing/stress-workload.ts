@@ -60,14 +60,17 @@ function createStrokePoints({ editor }, seed, strokeIndex) {
   });
 }
 
-/** Consecutive values of `strokeIndex` cycle through every brush. */
-export async function drawStroke(driver, { tool = "paint", seed = 1, strokeIndex = 0 } = {}) {
+/** Draws `strokeCount` strokes. Consecutive values of `brushIndex` cycle through every brush. */
+export async function drawStrokes(driver, options = {}) {
+  const { tool = "paint", seed = 1, brushIndex = 0, strokeCount = 1 } = options;
   await driver.selectTool(tool);
   await driver.runAction(() => {
-    selectBrush(tool, BRUSH_PRESETS[strokeIndex % BRUSH_PRESETS.length].id);
-    setColor(COLORS[strokeIndex % COLORS.length]);
+    selectBrush(tool, BRUSH_PRESETS[brushIndex % BRUSH_PRESETS.length].id);
+    setColor(COLORS[brushIndex % COLORS.length]);
   });
-  await driver.dragStylus(createStrokePoints(driver, seed, strokeIndex));
+  for (let index = 0; index < strokeCount; index++) {
+    await driver.dragStylus(createStrokePoints(driver, seed, brushIndex * strokeCount + index));
+  }
 }
 
 async function cancelStroke(driver) {
@@ -128,7 +131,7 @@ async function editLayers(driver) {
   for (const command of commands) {
     await driver.runAction(() => command(getActiveLayer(editor.store.getState())));
   }
-  await drawStroke(driver);
+  await drawStrokes(driver);
   const { activeLayerId } = editor.store.getState();
   await driver.runAction(() =>
     editor.runEdit((revision) => mergeLayerDown(editor.tileCache, revision, activeLayerId)),
