@@ -6,7 +6,12 @@ import { updateLayer } from "../layers/layer-commands";
 import { getEditTarget } from "../selection/edit-target";
 import { selectRect } from "../selection/testing/select-rect";
 import { paintRect } from "../testing/paint-rect";
-import { getMaxDifference, readLayerPixel, readLayerPixels } from "../testing/pixels";
+import {
+  getAlphaChannel,
+  getMaxDifference,
+  readLayerPixel,
+  readLayerPixels,
+} from "../testing/pixels";
 import { createTestEditor } from "../testing/test-editor";
 import { liftContent, placeContent, placeSelection } from "./floating-content";
 import { createPlacement, flipPlacement, rotateQuarterTurn } from "./placement";
@@ -33,7 +38,7 @@ function moveContent(editor, offset) {
 }
 
 function readAlphas(editor, rect) {
-  return readLayerPixels(editor, undefined, rect).filter((_value, index) => index % 4 === 3);
+  return getAlphaChannel(readLayerPixels(editor, undefined, rect));
 }
 
 /** Returns an editor with a red square whose top left pixel is blue. */

@@ -15,6 +15,17 @@ it("reuses an image at another whole-pixel position", () => {
   expect(stamp.image).toBe(image);
 });
 
+it("has a new image of a soft tip for every 2.5% of diameter", () => {
+  const cache = new TipCache(graphics);
+  const softTip = { ...tip, hardness: 0 };
+
+  const images = [100, 102.5, 105.1, 107.7].map(
+    (diameter) => cache.getStamp(softTip, { ...dab, diameter }, 1).image,
+  );
+
+  expect(new Set(images).size).toBe(4);
+});
+
 it("stays within 32 MiB when asked for 48 MiB of images", () => {
   const cache = new TipCache(graphics);
   const nib = { shape: "nib", thickness: 0.1 };

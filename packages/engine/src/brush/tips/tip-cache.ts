@@ -52,7 +52,7 @@ export class TipCache {
     const tip = getDrawableTip(brushTip, dab.diameter);
     const exactDiameter = tip === HAIRLINE_TIP ? HAIRLINE_DIAMETER : dab.diameter;
     const variant = getTipVariant(tip, dab.index, seed);
-    const diameterIndex = getDiameterIndex(tip, exactDiameter);
+    const diameterIndex = getDiameterIndex(exactDiameter);
     const diameter = getIndexedDiameter(diameterIndex);
     const isRound = tip.shape === "round";
     const angleIndex = isRound ? 0 : getAngleIndex(dab.angle, diameter);

@@ -7,9 +7,6 @@ import { type BrushTip, TIP_VARIANT_COUNT } from "./brush-tip";
 const DIAMETER_STEP = Math.log(1.02);
 /** Added to the diameter before it is quantized, so that no step is below an eighth of a pixel. */
 const DIAMETER_OFFSET = 6;
-// A round tip within these limits has a wide edge.
-const MAX_SOFT_HARDNESS = 0.25;
-const MIN_SOFT_DIAMETER = 8;
 export const DIAMETER_INDEX_COUNT = 512;
 export const ANGLE_INDEX_COUNT = 128;
 export const MAX_SUBPIXEL_COUNT = 4;
@@ -33,11 +30,8 @@ export function getTipVariant(tip: BrushTip, dabIndex: number, seed: number): nu
   return Math.floor(start + drift) % TIP_VARIANT_COUNT;
 }
 
-export function getDiameterIndex(tip: BrushTip, diameter: number): number {
-  // A wide edge hides twice the step, which halves the number of images to render.
-  const isSoft = tip.shape === "round" && tip.hardness <= MAX_SOFT_HARDNESS;
-  const stride = isSoft && diameter >= MIN_SOFT_DIAMETER ? 2 : 1;
-  return Math.round(Math.log(diameter + DIAMETER_OFFSET) / (DIAMETER_STEP * stride)) * stride;
+export function getDiameterIndex(diameter: number): number {
+  return Math.round(Math.log(diameter + DIAMETER_OFFSET) / DIAMETER_STEP);
 }
 
 export function getIndexedDiameter(diameterIndex: number): number {
