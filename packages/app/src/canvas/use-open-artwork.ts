@@ -7,6 +7,7 @@ import { useEffect, useState } from "react";
 
 import { dismissToast, showToast } from "../components/ui/toast";
 import { GALLERY_QUERY_KEY } from "../gallery/gallery-query";
+import { LAYER_THUMBNAIL_QUERY_KEY } from "../layers/layer-thumbnail";
 import type { Services } from "../services/services";
 import { useServices } from "../services/services-context";
 import type { OpenArtwork } from "./artwork-editor-context";
@@ -59,6 +60,8 @@ async function closeArtwork(
 ): Promise<void> {
   await controller.dispose();
   await closeArtworkEditor(editor);
+  // Their query functions would retain the editor and its history until the cache evicts them.
+  queryClient.removeQueries({ queryKey: LAYER_THUMBNAIL_QUERY_KEY, type: "inactive" });
   const { artwork, saveStatus } = editor.store.getState();
   if (saveStatus === "storageFull" || saveStatus === "failed") {
     showToast({

@@ -11,6 +11,8 @@ import { CheckerboardFill } from "../components/ui/checkerboard-fill";
 
 const FRAME_SIDE_PT = 46;
 
+export const LAYER_THUMBNAIL_QUERY_KEY = ["layer-thumbnail"];
+
 // React Query hashes keys as JSON, and a bitmap's identity is what tells its versions apart.
 const bitmapKeys = new WeakMap<Bitmap, string>();
 
@@ -28,7 +30,7 @@ interface LayerThumbnailProps {
 export function LayerThumbnail({ editor, layer }: LayerThumbnailProps) {
   const { revision } = editor.store.getState();
   const { data: uri } = useQuery({
-    queryKey: ["layerThumbnail", getBitmapKey(editor, layer.bitmap)],
+    queryKey: [...LAYER_THUMBNAIL_QUERY_KEY, getBitmapKey(editor, layer.bitmap)],
     queryFn: ({ signal }) => editor.layerThumbnails.renderThumbnail(revision, layer, { signal }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
