@@ -113,6 +113,12 @@ describe("an intact backup", () => {
 
     expect(await restoreWithPreferences(rezippedArchive)).toMatchObject({ artworkCount: 2 });
   });
+
+  it("restores after its manifest was saved with a byte order mark", async () => {
+    const editedArchive = editEntryText("manifest.json", (text) => `\ufeff${text}\r\n`);
+
+    expect(await restoreWithPreferences(editedArchive)).toMatchObject({ artworkCount: 2 });
+  });
 });
 
 describe("a damaged backup", () => {

@@ -1,12 +1,12 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
+import { unzipSync, zipSync } from "fflate";
+import { expect, test } from "vitest";
+
+import { createBackup, restoreArchive } from "../backup/testing/test-gallery";
 import { readImagePixels, renderImage } from "../graphics/images";
 import { StorageFullError } from "../storage/file-store";
 import { createTestEditor, createTestHost } from "../testing/test-editor";
-import { unzipSync, zipSync } from "fflate";
-import { expect, test } from "vitest";
-import { createBackup, restoreArchive } from "../backup/testing/test-gallery";
 import { duplicateArtwork, listArtworks } from "./gallery";
-
 import {
   deleteReferenceImage,
   findReferenceImagePath,
