@@ -25,7 +25,7 @@ import { closeSheet } from "../canvas-store";
 const COLORS = ["#d9480f", "#1c7ed6", "#2f9e44", "#f59f00", "#212529"];
 const STROKE_SAMPLE_COUNT = 12;
 /** As a fraction of the canvas's width. */
-const STROKE_LENGTH = 0.25;
+const STROKE_LENGTH = 0.125;
 
 /** Renders the Gallery of a Pro artist with one empty artwork, and tracks the app's Skia objects. */
 export async function renderTrackedApp(canvasSize) {
