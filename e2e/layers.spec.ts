@@ -29,6 +29,17 @@ async function readHandleY(page: Page, layerName: string) {
   return (await page.getByTestId(`drag-handle-${layerName}`).boundingBox())!.y;
 }
 
+test("a stroke beside Layers closes it and paints where the canvas was shown", async ({ page }) => {
+  await launchApp(page);
+  const canvas = await createCanvas(page);
+  await openLayers(page);
+
+  await drawStroke(canvas, [{ x: 100, y: 256 }, CENTER, { x: 400, y: 256 }]);
+
+  await expect(getLayersSheet(page)).toBeHidden();
+  await expectPixel(canvas, CENTER, BLACK);
+});
+
 test("acceptance 2: a free artist's fourth layer opens the Paywall and is not added", async ({
   page,
 }) => {

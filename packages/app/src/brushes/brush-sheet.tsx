@@ -58,7 +58,7 @@ export function BrushSheet({ tool, isOpen, onClose }: BrushSheetProps) {
     <Sheet
       isOpen={isOpen}
       title={draft === null ? t(`brushes.titles.${tool}`) : name}
-      backdrop="clear"
+      backdrop={draft === null ? "none" : "clear"}
       layout="custom"
       maxHeightFraction={draft === null ? 0.8 : 0.95}
       isSwipeEnabled={!hasUnsavedChanges}

@@ -104,6 +104,31 @@ test.each([
   expect(calls.at(-1)).toBe(expectedCall);
 });
 
+test("a change of view during a stroke does not move its points", async () => {
+  const movePointer = vi.fn();
+  const { sendStroke } = createTestController({ movePointer });
+
+  sendStroke("beginStroke");
+  sendStroke("extendStroke", ZOOMED_MIRRORED_VIEW);
+  await waitForMicrotasks();
+
+  expect(movePointer).toHaveBeenCalledWith(expect.objectContaining({ x: SAMPLE.x, y: SAMPLE.y }));
+});
+
+test("runAfterStroke delays its action until the stroke ends", async () => {
+  const { controller, sendStroke } = createTestController();
+  const action = vi.fn();
+  sendStroke("beginStroke");
+  await waitForMicrotasks();
+
+  controller.runAfterStroke(action);
+  expect(action).not.toHaveBeenCalled();
+  sendStroke("endStroke");
+  await waitForMicrotasks();
+
+  expect(action).toHaveBeenCalledOnce();
+});
+
 test("a change of tool ends the stroke and keeps the rest of it from the next tool", async () => {
   const { controller, calls, sendStroke } = createTestController();
 

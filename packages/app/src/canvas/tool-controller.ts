@@ -3,6 +3,7 @@ import type { InputCommand, PointerSample } from "@filbert/engine/input/input-ev
 import { TaskQueue } from "@filbert/engine/tasks/task-queue";
 import { getPairCenter, measurePinch, type PointPair } from "@filbert/engine/view/pinch";
 import {
+  IDENTITY_VIEW,
   mapScreenAngleToCanvas,
   mapScreenToCanvas,
   type ViewTransform,
@@ -60,6 +61,8 @@ export class ToolController {
   private readonly options: ToolControllerOptions;
   private readonly queue = new TaskQueue();
   private readonly sheetDismissal = new SheetDismissal();
+  /** The view when the stroke began. A later one, as after a rotation, would make it jump. */
+  private strokeView = IDENTITY_VIEW;
   private isPinchCaptured = false;
 
   constructor(options: ToolControllerOptions) {
@@ -76,6 +79,15 @@ export class ToolController {
       await this.tool.commit?.();
     });
     this.enqueueTask(action);
+  }
+
+  /** Runs `action` when the stroke under way ends, or at once if there is none. */
+  runAfterStroke(action: () => void): void {
+    if (!this.pointerDownStore.getState()) return action();
+    const unsubscribe = this.pointerDownStore.subscribe(() => {
+      unsubscribe();
+      action();
+    });
   }
 
   selectTool(toolId: ToolId): void {
@@ -115,16 +127,23 @@ export class ToolController {
 
   handleStrokeCommand(command: StrokeCommand, view: ViewTransform): void {
     this.enqueueTask(() => {
-      if (command.type === "beginStroke") this.pointerDownStore.setState(true);
+      if (command.type === "beginStroke") {
+        this.strokeView = view;
+        this.pointerDownStore.setState(true);
+      }
       if (!this.pointerDownStore.getState()) return;
       this.sheetDismissal.trackCommand(command);
+      const { tool, strokeView } = this;
       switch (command.type) {
         case "beginStroke":
-          return this.tool.beginPointer?.(createToolPointer(command.sample, view));
+          return tool.beginPointer?.(createToolPointer(command.sample, strokeView));
         case "extendStroke":
-          return this.tool.movePointer?.(createToolPointer(command.sample, view));
+          return tool.movePointer?.(createToolPointer(command.sample, strokeView));
         case "holdStroke":
-          return this.tool.holdPointer?.(createToolPointer(command.sample, view), command.hasMoved);
+          return tool.holdPointer?.(
+            createToolPointer(command.sample, strokeView),
+            command.hasMoved,
+          );
         case "endStroke":
           if (this.sheetDismissal.isClosingTap) return this.releasePointer("cancelPointer");
           dismissGestureHint();

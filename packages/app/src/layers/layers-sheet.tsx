@@ -22,6 +22,8 @@ type Page = "list" | "blendMode" | "menu";
 interface LayersSheetProps {
   readonly editor: ArtworkEditor;
   readonly isOpen: boolean;
+  /** Whether touches beside the sheet reach the canvas instead of only closing the sheet. */
+  readonly isCanvasTouchable: boolean;
   readonly onClose: () => void;
   /** Adds Report to the menu of a layer that Studio Assist generated. */
   readonly onReportLayer?: (assistJobId: string) => void;
@@ -30,7 +32,13 @@ interface LayersSheetProps {
 /** The largest share of a portrait screen that the pages which change the picture cover. */
 export const LAYERS_SHEET_HEIGHT_FRACTION = 0.55;
 
-export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSheetProps) {
+export function LayersSheet({
+  editor,
+  isOpen,
+  isCanvasTouchable,
+  onClose,
+  onReportLayer,
+}: LayersSheetProps) {
   const { t } = useTranslation();
   const limits = useTierLimits();
   const layerCount = useStore(editor.store, ({ revision }) => revision.layers.length);
@@ -72,7 +80,7 @@ export function LayersSheet({ editor, isOpen, onClose, onReportLayer }: LayersSh
         {...headers[page]}
         isOpen={isOpen}
         onClose={onClose}
-        backdrop="clear"
+        backdrop={isCanvasTouchable ? "none" : "clear"}
         layout={page === "menu" ? "rows" : "custom"}
         maxHeightFraction={page === "menu" ? undefined : LAYERS_SHEET_HEIGHT_FRACTION}
       >

@@ -1,6 +1,6 @@
 import Minimize from "lucide-react-native/icons/minimize-2";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
@@ -38,12 +38,17 @@ export function CanvasControls({ controller, canvasView }: CanvasControlsProps) 
   const isGestureHintEnabled = useCanvasPreferences((state) => state.isGestureHintEnabled);
   const toolbar = <Toolbar controller={controller} />;
 
+  // A stroke that closes Layers enlarges the viewport, and the canvas must not move under it.
+  function handleViewportLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    controller.runAfterStroke(() => canvasView.changeViewport(layout));
+  }
+
   return (
     <>
       <View
         testID="canvas-viewport"
         pointerEvents="none"
-        onLayout={(event) => canvasView.changeViewport(event.nativeEvent.layout)}
+        onLayout={handleViewportLayout}
         style={[styles.overlay, viewportInsets]}
       />
       {isGestureHintEnabled && isBrushTool(toolId) && !isFullScreen && (

@@ -9,7 +9,7 @@ import { LayersSheet } from "../../layers/layers-sheet";
 import { ReferenceSheet } from "../../reference/reference-sheet";
 import { useArtworkEditor } from "../artwork-editor-context";
 import { closeSheet, useCanvasStore } from "../canvas-store";
-import type { ToolController } from "../tool-controller";
+import { isBrushTool, type ToolController } from "../tool-controller";
 import { CanvasMenu } from "./canvas-menu";
 
 export function CanvasSheets({ controller }: { readonly controller: ToolController }) {
@@ -25,6 +25,8 @@ export function CanvasSheets({ controller }: { readonly controller: ToolControll
       <LayersSheet
         editor={editor}
         isOpen={openSheet === "layers"}
+        // Another tool could begin a pending edit of a layer that the sheet then deletes.
+        isCanvasTouchable={isBrushTool(toolId)}
         onClose={closeSheet}
         onReportLayer={setReportedJobId}
       />

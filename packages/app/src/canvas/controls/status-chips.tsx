@@ -23,6 +23,9 @@ export function StatusChips({ controller }: { readonly controller: ToolControlle
   const toolId = useStore(controller.store, (state) => state.toolId);
   const editor = useArtworkEditor();
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
+  const isLayersOpen = useCanvasStore((state) => state.openSheet === "layers");
+  // Layers shrinks the canvas so much that the chips would cover a large part of it.
+  if (isLayersOpen) return null;
   return (
     <View pointerEvents="box-none" style={styles.row}>
       {isMirrored && (

@@ -6,9 +6,11 @@ import { useSheetLayout } from "../../components/ui/use-sheet-layout";
 import { LAYERS_SHEET_HEIGHT_FRACTION } from "../../layers/layers-sheet";
 import { useSettingsStore } from "../../settings/settings-store";
 import { launchTheme } from "../../styles/launch-theme";
+import { useCanvasSize } from "../artwork-editor-context";
 import { useCanvasStore } from "../canvas-store";
 import type { ToolId } from "../canvas-tool";
 import { isBrushTool } from "../tool-controller";
+import { getBarInset } from "./bar-inset";
 
 const MARGIN_PT = launchTheme.space.sm;
 /** The space that a capsule takes from the edge of the control area. */
@@ -16,6 +18,9 @@ export const CAPSULE_EXTENT_PT = launchTheme.size.capsule + MARGIN_PT;
 /** The width from which the toolbar fits between the top bar's capsules. */
 const WIDE_MIN_WIDTH_PT = 600;
 export const LANDSCAPE_OPTIONS_WIDTH_PT = 344;
+const FILL_BAR_EXTENT_PT = 60;
+/** The tallest bar. Shorter ones share it, so the canvas stays still from Lasso to Transform. */
+const TOOL_BAR_EXTENT_PT = 132;
 const EXPANDED_FILL_BAR_EXTENT_PT = 200;
 const EXPANDED_LASSO_BAR_EXTENT_PT = 264;
 const ADJUST_SHEET_EXTENT_PT = 296;
@@ -36,12 +41,13 @@ interface CanvasLayout {
 
 export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   const { width, height } = useWindowDimensions();
+  const canvasSize = useCanvasSize();
   const isLandscape = useIsLandscape();
   const safeAreaInsets = useSafeAreaInsets();
   const sheetFrame = useSheetLayout(LAYERS_SHEET_HEIGHT_FRACTION).frameStyle;
   const sliderEdge = useSettingsStore((state) => state.sliderEdge);
   const isFullScreen = useCanvasStore((state) => state.isFullScreen);
-  const isLayersOpen = useCanvasStore((state) => state.openSheet === "layers");
+  const openSheet = useCanvasStore((state) => state.openSheet);
   const isBarExpanded = useCanvasStore((state) => state.isBarExpanded);
 
   const controlInsets = {
@@ -65,6 +71,13 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   if (isBarExpanded && !isLandscape) {
     viewportInsets.bottom +=
       toolId === "lasso" ? EXPANDED_LASSO_BAR_EXTENT_PT : EXPANDED_FILL_BAR_EXTENT_PT;
+  } else if (!isLandscape && !isBrushTool(toolId) && toolId !== "crop") {
+    const viewportSize = {
+      width: width - viewportInsets.left - viewportInsets.right,
+      height: height - viewportInsets.top - viewportInsets.bottom,
+    };
+    const barExtent = toolId === "fill" ? FILL_BAR_EXTENT_PT : TOOL_BAR_EXTENT_PT;
+    viewportInsets.bottom += getBarInset(viewportSize, canvasSize, barExtent);
   }
   if (toolId === "crop") {
     for (const edge of ["top", "right", "bottom", "left"] as const) {
@@ -72,12 +85,16 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     }
     if (!isLandscape) viewportInsets.bottom += CROP_BAR_EXTENT_PT;
   }
-  // These two sheets change the artwork, so it has to stay visible beside them.
-  if (isLayersOpen || toolId === "adjust") {
-    const layersSheetHeight = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION);
-    if (isLandscape) viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
-    else if (isLayersOpen) viewportInsets.bottom = layersSheetHeight + MARGIN_PT;
-    else viewportInsets.bottom = controlInsets.bottom + ADJUST_SHEET_EXTENT_PT;
+  // Layers and Adjust change the artwork, so it stays visible beside them. In landscape, Color and
+  // the Brush Library could cover all of it.
+  const isToolbarSheetOpen =
+    openSheet === "layers" || openSheet === "color" || openSheet === "brushes";
+  if (isLandscape && (isToolbarSheetOpen || toolId === "adjust")) {
+    viewportInsets.right = sheetFrame.right + sheetFrame.width + MARGIN_PT;
+  } else if (openSheet === "layers") {
+    viewportInsets.bottom = Math.round(height * LAYERS_SHEET_HEIGHT_FRACTION) + MARGIN_PT;
+  } else if (toolId === "adjust") {
+    viewportInsets.bottom = controlInsets.bottom + ADJUST_SHEET_EXTENT_PT;
   }
   return { isLandscape, isWide, sideControlsEdge, controlInsets, viewportInsets };
 }
