@@ -39,6 +39,13 @@ interface CanvasLayout {
   readonly viewportInsets: EdgeInsets;
 }
 
+/** Returns the height that a tool's options cover in portrait. Crop reserves its own margins. */
+function getBarExtent(toolId: ToolId, isBarExpanded: boolean): number {
+  if (isBrushTool(toolId) || toolId === "crop") return 0;
+  if (toolId === "fill") return isBarExpanded ? EXPANDED_FILL_BAR_EXTENT_PT : FILL_BAR_EXTENT_PT;
+  return isBarExpanded ? EXPANDED_LASSO_BAR_EXTENT_PT : TOOL_BAR_EXTENT_PT;
+}
+
 export function useCanvasLayout(toolId: ToolId): CanvasLayout {
   const { width, height } = useWindowDimensions();
   const canvasSize = useCanvasSize();
@@ -68,15 +75,12 @@ export function useCanvasLayout(toolId: ToolId): CanvasLayout {
     if (!isWide) viewportInsets.bottom += CAPSULE_EXTENT_PT;
   }
   if (hasRightOptions) viewportInsets.right += LANDSCAPE_OPTIONS_WIDTH_PT + MARGIN_PT;
-  if (isBarExpanded && !isLandscape) {
-    viewportInsets.bottom +=
-      toolId === "lasso" ? EXPANDED_LASSO_BAR_EXTENT_PT : EXPANDED_FILL_BAR_EXTENT_PT;
-  } else if (!isLandscape && !isBrushTool(toolId) && toolId !== "crop") {
+  if (!isLandscape) {
     const viewportSize = {
       width: width - viewportInsets.left - viewportInsets.right,
       height: height - viewportInsets.top - viewportInsets.bottom,
     };
-    const barExtent = toolId === "fill" ? FILL_BAR_EXTENT_PT : TOOL_BAR_EXTENT_PT;
+    const barExtent = getBarExtent(toolId, isBarExpanded);
     viewportInsets.bottom += getBarInset(viewportSize, canvasSize, barExtent);
   }
   if (toolId === "crop") {
