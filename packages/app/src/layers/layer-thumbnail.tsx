@@ -38,7 +38,8 @@ export function LayerThumbnail({ editor, layer }: LayerThumbnailProps) {
   return (
     <View style={styles.frame}>
       <View style={[styles.picture, fitSize(revision, FRAME_SIDE_PT)]}>
-        <CheckerboardFill />
+        {/* A checkerboard without its picture would look like an empty layer. */}
+        {uri !== undefined && <CheckerboardFill />}
         <Image source={uri} cachePolicy="none" contentFit="fill" style={{ flex: 1 }} />
       </View>
     </View>
