@@ -3,7 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
 import "../i18n/i18next";
 import "../styles/unistyles";
-import { timeoutManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 import { useDialogQueue } from "../components/ui/dialog-requests";
@@ -49,6 +49,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// With the default timer, a query's update would arrive after the `act` scope that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(() => useDialogQueue.setState({ entries: [] }));
 
