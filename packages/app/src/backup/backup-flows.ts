@@ -30,7 +30,10 @@ function formatLocalDate(date: Date): string {
   return parts.map((part) => String(part).padStart(2, "0")).join("-");
 }
 
-function describeDamagedArtworks({ damagedTitles, incompleteArtworks }: BackupResult): string[] {
+function describeDamagedArtworks({
+  damagedTitles,
+  incompleteArtworks,
+}: Omit<BackupResult, "outdatedTitles">): string[] {
   const knownTitles = damagedTitles.filter((title) => title !== null);
   const unreadableCount = damagedTitles.length - knownTitles.length;
   const sentences: string[] = incompleteArtworks.map(({ title, damagedLayerNames }) =>
@@ -51,9 +54,14 @@ function describeDamagedArtworks({ damagedTitles, incompleteArtworks }: BackupRe
 
 /** The share sheet does not report its outcome, so the result is shown before it opens. */
 async function confirmBackup(result: BackupResult): Promise<void> {
+  const paragraphs = [
+    ...describeDamagedArtworks(result),
+    ...result.outdatedTitles.map((title) => t("backup.outdatedArtwork", { title })),
+    t("backup.readyMessage"),
+  ];
   const isConfirmed = await confirmAction({
     title: t("backup.ready", { count: result.artworkCount }),
-    message: [...describeDamagedArtworks(result), t("backup.readyMessage")].join("\n\n"),
+    message: paragraphs.join("\n\n"),
     confirmLabel: t("backup.saveFile"),
   });
   if (!isConfirmed) throw new TaskCanceledError();

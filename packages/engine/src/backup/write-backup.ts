@@ -3,6 +3,7 @@ import type { ByteSink } from "../formats/bytes";
 import { ZipWriter } from "../formats/zip-writer";
 import { listArtworks, readArtworkSnapshot } from "../gallery/gallery";
 import { getArtworkPath } from "../storage/artwork-paths";
+import type { StoredSnapshot } from "../storage/artwork-snapshot";
 import { StorageFullError } from "../storage/file-store";
 import { encodeJson } from "../storage/json-file";
 import type { PartialSnapshot } from "../storage/partial-snapshot";
@@ -27,6 +28,8 @@ export interface BackupResult {
   /** The artworks that were left out. A title is null when it cannot be read either. */
   readonly damagedTitles: readonly (string | null)[];
   readonly incompleteArtworks: readonly IncompleteArtwork[];
+  /** The artworks that were copied at an earlier version, because the newest is damaged. */
+  readonly outdatedTitles: readonly string[];
 }
 
 /** Omits damaged files. Rejects with ArtworkDamagedError when the artwork cannot be opened. */
@@ -35,7 +38,7 @@ async function addArtwork(
   zip: ZipWriter,
   artworkId: string,
   passCheckpoint: (fraction: number) => Promise<void>,
-): Promise<PartialSnapshot> {
+): Promise<PartialSnapshot & StoredSnapshot> {
   function rethrowReadError(error: unknown): never {
     // Reading a snapshot first saves an open editor, which can fill the disk.
     if (error instanceof StorageFullError) throw error;
@@ -74,11 +77,12 @@ export async function writeBackup(
   };
   const damagedTitles: (string | null)[] = [];
   const incompleteArtworks: IncompleteArtwork[] = [];
+  const outdatedTitles: string[] = [];
   const passCheckpoint = createCheckpoint(options);
   const entries = await listArtworks(host);
   for (const [index, entry] of entries.entries()) {
     try {
-      const { artwork, layers, damagedLayerNames } = await addArtwork(
+      const { artwork, layers, damagedLayerNames, isEarlierVersion } = await addArtwork(
         host,
         zip,
         entry.id,
@@ -89,6 +93,7 @@ export async function writeBackup(
       if (damagedLayerNames.length > 0) {
         incompleteArtworks.push({ title: artwork.title, damagedLayerNames });
       }
+      if (isEarlierVersion) outdatedTitles.push(artwork.title);
     } catch (error) {
       if (!(error instanceof ArtworkDamagedError)) throw error;
       damagedTitles.push(entry.status === "ready" ? entry.artwork.title : null);
@@ -97,5 +102,10 @@ export async function writeBackup(
   // The manifest is last, so that it lists only the artworks that are in the archive.
   await zip.addEntry(BACKUP_MANIFEST_NAME, encodeJson({ ...manifest, ...options.preferences }));
   await zip.finishArchive();
-  return { artworkCount: manifest.artworks.length, damagedTitles, incompleteArtworks };
+  return {
+    artworkCount: manifest.artworks.length,
+    damagedTitles,
+    incompleteArtworks,
+    outdatedTitles,
+  };
 }

@@ -12,7 +12,7 @@ import {
   TIMELAPSE_DIRECTORY,
 } from "../storage/artwork-paths";
 import { ArtworkReader } from "../storage/artwork-reader";
-import { type ArtworkSnapshot, readStoredSnapshot } from "../storage/artwork-snapshot";
+import { readStoredSnapshot, type StoredSnapshot } from "../storage/artwork-snapshot";
 import { type FileStore, StorageFullError } from "../storage/file-store";
 import { readNewestManifest, writeManifest } from "../storage/manifests";
 import { listPublishedIds, publishArtwork, stageArtwork } from "../storage/staging";
@@ -109,7 +109,7 @@ async function saveOpenEditor(editor: ArtworkEditor | null): Promise<void> {
 export function readArtworkSnapshot(
   { fileStore }: EngineHost,
   artworkId: string,
-): Promise<ArtworkSnapshot> {
+): Promise<StoredSnapshot> {
   return lockArtwork(fileStore, artworkId, async ({ editor }) => {
     await saveOpenEditor(editor);
     return readStoredSnapshot(fileStore, artworkId);
@@ -123,6 +123,9 @@ export async function duplicateArtwork(
   title: string,
 ): Promise<Artwork> {
   const snapshot = await readArtworkSnapshot(host, artworkId);
+  if (snapshot.isEarlierVersion) {
+    throw new ArtworkDamagedError(artworkId, "the newest version is incomplete");
+  }
   const artwork = artworkSchema.parse({ ...snapshot.artwork, ...getCreationDates(), title });
   const copy = await stageArtwork(host, { ...snapshot, artwork }, ({ path }) =>
     host.fileStore.readFile(getArtworkPath(artworkId, path)),

@@ -70,18 +70,24 @@ export async function listOptionalFiles(
   return [...frameFiles, ...referenceFiles];
 }
 
+export interface StoredSnapshot extends ArtworkSnapshot {
+  /** Whether a later version was saved and is damaged. */
+  readonly isEarlierVersion: boolean;
+}
+
 export async function readStoredSnapshot(
   fileStore: FileStore,
   artworkId: string,
-): Promise<ArtworkSnapshot> {
+): Promise<StoredSnapshot> {
   const reader = await ArtworkReader.openDirectory(fileStore, artworkId);
-  const { manifest, revision } = await reader.readLatestVersion();
-  const { artwork } = manifest;
-  const tilePaths = revision.layers.flatMap(({ tiles }) => tiles.map(([, id]) => getTilePath(id)));
+  const version = await reader.readLatestVersion();
+  const { artwork } = version.manifest;
+  const { layers } = version.revision;
+  const tilePaths = layers.flatMap(({ tiles }) => tiles.map(([, id]) => getTilePath(id)));
   const imagePaths = new Set([artwork.thumbnailPath, ...tilePaths]);
   const imageFiles = [...reader.fileSizes]
     .filter(([path]) => imagePaths.has(path))
     .map(([path, byteCount]) => ({ path, byteCount }));
   const files = [...imageFiles, ...(await listOptionalFiles(fileStore, artworkId))];
-  return { artwork, layers: revision.layers, files };
+  return { artwork, layers, files, isEarlierVersion: await reader.hasDamagedSuccessor(version) };
 }

@@ -1,8 +1,9 @@
 import { loadGraphics } from "@filbert/dev/fakes/node-graphics";
 import { describe, expect, it } from "vitest";
 
+import { createBackup } from "../backup/testing/test-gallery";
 import { closeArtworkEditor, openArtworkEditor } from "../editor/open-editors";
-import { renameArtwork } from "../gallery/gallery";
+import { duplicateArtwork, renameArtwork } from "../gallery/gallery";
 import { recoverArtwork } from "../gallery/recover-artwork";
 import { paintRect } from "../testing/paint-rect";
 import { readLayerPixel } from "../testing/pixels";
@@ -52,6 +53,20 @@ describe("an artwork that opened at an earlier version", () => {
     await closeArtworkEditor(editor);
 
     await expect(renameArtwork(host, id, "Fox")).rejects.toThrow(ArtworkDamagedError);
+  });
+
+  it("refuses to be duplicated without the latest changes", async () => {
+    const { host, id } = await openEarlierVersion();
+
+    await expect(duplicateArtwork(host, id, "Copy")).rejects.toThrow(ArtworkDamagedError);
+  });
+
+  it("is reported as outdated by a backup", async () => {
+    const { editor, host } = await openEarlierVersion();
+
+    const { outdatedTitles } = await createBackup(host);
+
+    expect(outdatedTitles).toEqual([editor.store.getState().artwork.title]);
   });
 
   it("saves an edit", async () => {

@@ -20,6 +20,8 @@ export const backupMessages = {
   restored_other: "{{count}} artworks restored",
   incompleteArtwork_one: "“{{title}}” is damaged. Parts of this layer are missing: {{names}}.",
   incompleteArtwork_other: "“{{title}}” is damaged. Parts of these layers are missing: {{names}}.",
+  outdatedArtwork:
+    "“{{title}}” is damaged, so this backup has an earlier version. Open it to recover a copy.",
   damagedArtworks_one: "This artwork is damaged and was left out: {{titles}}.",
   damagedArtworks_other: "These artworks are damaged and were left out: {{titles}}.",
   unreadableArtworks_one: "{{count}} artwork that can't be opened was left out.",
