@@ -70,18 +70,29 @@ class TilePainter {
   }
 
   private blendSource(blendMode: BlendMode): void {
-    this.blendThroughSelection(blendMode, () => this.drawSource());
+    const { source, opacity } = this.operation;
+    if (source.blendTile === undefined || this.maskTile !== undefined) {
+      this.blendThroughSelection(blendMode, () => this.drawSource());
+    } else {
+      this.drawInChangedRect(() =>
+        source.blendTile?.(this.canvas, this.tileIndex, { blendMode, opacity }),
+      );
+    }
   }
 
   private blendThroughSelection(blendMode: BlendMode, draw: () => void): void {
-    const { source, opacity } = this.operation;
-    const bounds = source.getChangedRect?.(this.tileIndex) ?? this.bounds;
-    this.canvas.save();
-    clipCanvas(this.canvas, bounds);
-    this.drawGroup({ blendMode, opacity }, () => {
-      draw();
-      this.drawTile(this.maskTile, BlendMode.DstIn);
+    this.drawInChangedRect(() => {
+      this.drawGroup({ blendMode, opacity: this.operation.opacity }, () => {
+        draw();
+        this.drawTile(this.maskTile, BlendMode.DstIn);
+      });
     });
+  }
+
+  private drawInChangedRect(draw: () => void): void {
+    this.canvas.save();
+    clipCanvas(this.canvas, this.operation.source.getChangedRect?.(this.tileIndex) ?? this.bounds);
+    draw();
     this.canvas.restore();
   }
 
@@ -126,6 +137,7 @@ export function createPaintedSource(
     return layer.bitmap.has(tileIndex) || (!layer.alphaLock && mode !== "erase");
   }
 
+  const canLowerAlpha = mode === "erase" || mode === "replace";
   const tileIndexes = new Set([...source.tileIndexes].filter(canChangeTile));
   return {
     tileIndexes,
@@ -135,6 +147,7 @@ export function createPaintedSource(
       else if (layer.alphaLock) painter.drawAlphaLocked();
       else painter.drawUnlocked();
     },
+    canBeTransparent: (tileIndex) => canLowerAlpha || !layer.bitmap.has(tileIndex),
     getTileKey(tileIndex) {
       const sourceKey = source.getTileKey?.(tileIndex) ?? tileIndex;
       return [layer.bitmap.get(tileIndex)?.id, selection?.get(tileIndex)?.id, sourceKey].join();

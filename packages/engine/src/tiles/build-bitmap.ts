@@ -52,6 +52,7 @@ class BitmapBuilder {
 
   private renderTile(tileIndex: number): Tile | null {
     const rect = getClippedTileRect(this.size, tileIndex);
+    const canBeTransparent = this.source.canBeTransparent?.(tileIndex) ?? true;
     const image = renderToSurface(
       this.tileCache.graphics,
       TILE_DIMENSIONS,
@@ -60,7 +61,8 @@ class BitmapBuilder {
         clipCanvas(canvas, rect);
         this.source.drawTile(canvas, tileIndex);
       },
-      (surface) => (isTransparent(surface) ? null : surface.makeImageSnapshot()),
+      (surface) =>
+        canBeTransparent && isTransparent(surface) ? null : surface.makeImageSnapshot(),
     );
     return image && this.tileCache.addTile(image);
   }
@@ -90,6 +92,7 @@ export async function buildBitmapInSlices(
   await processInSlices(
     [...source.tileIndexes],
     async (tileIndex) => {
+      await source.prepareTile?.(tileIndex);
       await tileCache.waitForCapacity();
       builder.buildTile(tileIndex);
     },

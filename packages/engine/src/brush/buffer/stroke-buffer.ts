@@ -1,11 +1,16 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
+import {
+  BlendMode,
+  type SkCanvas,
+  type SkImage,
+} from "@shopify/react-native-skia/lib/module/skia/types";
 
 import { intersectRects, type Rect, type Size, unionRects } from "../../geometry/rect";
+import { drawImage, type DrawStyle } from "../../graphics/drawing";
 import { getTileIndexes } from "../../tiles/tile-grid";
 import type { TileSource } from "../../tiles/tile-source";
 import type { MaterialRenderer } from "../materials/material-renderer";
 import { addRectToRegion } from "./dirty-region";
-import { clearTile, drawTileSurface, type TileSurface, type TileSurfaces } from "./tile-surfaces";
+import { clearTile, type TileSurface, type TileSurfaces } from "./tile-surfaces";
 
 /** The changed part of each tile, by tile index. */
 type DirtyRects = Map<number, Rect>;
@@ -86,11 +91,18 @@ export class StrokeBuffer implements TileSource {
   }
 
   drawTile(canvas: SkCanvas, tileIndex: number): void {
+    this.blendTile(canvas, tileIndex, { blendMode: BlendMode.Src });
+  }
+
+  blendTile(canvas: SkCanvas, tileIndex: number, style: DrawStyle): void {
     const dabTile = this.dabSurfaces.getTile(tileIndex);
     const region = this.unshadedRegions.get(tileIndex);
     this.unshadedRegions.delete(tileIndex);
     if (region !== undefined) this.material?.shadeRegion(tileIndex, dabTile, region);
-    drawTileSurface(canvas, this.material?.shadedSurfaces.getTile(tileIndex) ?? dabTile);
+    const { surface, rect } = this.material?.shadedSurfaces.getTile(tileIndex) ?? dabTile;
+    const image = surface.makeImageSnapshot();
+    drawImage(this.dabSurfaces.graphics, canvas, image, { ...style, origin: rect });
+    image.dispose();
   }
 
   dispose(): void {

@@ -36,7 +36,7 @@ export class TileSurfaces {
   private readonly pool: SkSurface[];
 
   constructor(
-    private readonly graphics: Graphics,
+    readonly graphics: Graphics,
     private readonly size: Size,
     /** Draws what a tile holds before it is first used. */
     private readonly initializeTile?: (tile: TileSurface, tileIndex: number) => void,
