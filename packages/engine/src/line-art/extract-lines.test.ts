@@ -104,6 +104,17 @@ test("faint pencil becomes black", async () => {
   expect(readLayerPixel(editor, 41, 30)).toEqual(BLACK);
 });
 
+test("a one-pixel mark on blank paper is kept in every row", async () => {
+  const editor = await createTestEditor(graphics, { width: 1024, height: 64 });
+  paintRect(editor, { x: 0, y: 0, width: 1024, height: 64 }, "white");
+  const marks = Array.from({ length: 64 }, (_mark, y) => ({ x: (y % 32) * 33, y }));
+  for (const mark of marks) paintRect(editor, { ...mark, width: 1, height: 1 }, "black");
+
+  await commitExtraction(editor);
+
+  expect(marks.map(({ x, y }) => readLayerPixel(editor, x, y))).toEqual(marks.map(() => BLACK));
+});
+
 test("a wide area of ink stays solid", async () => {
   const editor = await createSketchEditor();
   paintRect(editor, { x: 101, y: 0, width: 90, height: 64 }, "#222");

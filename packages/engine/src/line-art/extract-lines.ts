@@ -9,9 +9,11 @@ import { drawSelectedEdit } from "../selection/draw-selected-edit";
 import type { EditTarget } from "../selection/edit-target";
 import { getSubtaskOptions, type TaskOptions } from "../tasks/task";
 import type { TileCache } from "../tiles/tile-cache";
+import { getTileRect } from "../tiles/tile-grid";
 import type { TileSource } from "../tiles/tile-source";
 import { renderContentImage } from "../transform/content-image";
 import { drawLines, type Sketch } from "./line-shader";
+import { findMarkedBlocks } from "./marked-blocks";
 import { createPaperImage, estimatePaper } from "./paper-map";
 import { hasPaintedAreas, hasPaper, measureLevels, sampleSketch } from "./sketch-levels";
 
@@ -69,12 +71,15 @@ export async function extractLines(
   strength: number,
   options: TaskOptions = {},
 ): Promise<Revision> {
+  const { graphics } = tileCache;
   const { revision, layerId, selection } = sketch;
   const { bitmap, alphaLock } = getLayer(revision, layerId);
   const source: TileSource = {
     tileIndexes: new Set(bitmap.keys()),
-    drawTile: (canvas) =>
-      drawLines(tileCache.graphics, canvas, sketch, { strength, isSmooth: false }),
+    drawTile(canvas, tileIndex) {
+      const rects = findMarkedBlocks(graphics, sketch, getTileRect(revision, tileIndex), strength);
+      drawLines(graphics, canvas, sketch, { strength, isSmooth: false, rects });
+    },
   };
   // Alpha lock would keep the paper opaque.
   const extractedRevision = await applyPaintInSlices(
