@@ -24,6 +24,14 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<Arra
   return bytes;
 }
 
+export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  if (first.length !== second.length) return false;
+  for (let offset = 0; offset < first.length; offset++) {
+    if (first[offset] !== second[offset]) return false;
+  }
+  return true;
+}
+
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }

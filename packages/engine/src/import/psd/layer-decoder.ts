@@ -83,6 +83,10 @@ export class LayerDecoder {
     const source: TileSource = {
       // In row order, each band of a raster is decoded once.
       tileIndexes: new Set([...backdrop.tileIndexes].sort((first, second) => first - second)),
+      prepareTile: async (tileIndex) => {
+        const rect = this.mapToDocument(getTileRect(canvasSize, tileIndex));
+        for (const painter of painters) await painter.prepareRect?.(rect);
+      },
       drawTile: (canvas, tileIndex) => {
         clipCanvas(canvas, imageRect);
         backdrop.drawTile(canvas, tileIndex);

@@ -5,7 +5,7 @@ import {
 } from "@shopify/react-native-skia/lib/module/skia/types";
 import type { Layer as PsdLayer, LayerMaskData, LayerVectorMask } from "ag-psd";
 
-import { areSizesEqual, type Size, unionRects } from "../../geometry/rect";
+import { areSizesEqual, inflateRect, type Size, unionRects } from "../../geometry/rect";
 import { clipCanvas, createPaint } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { getCanvasRect } from "../../tiles/tile-grid";
@@ -103,19 +103,15 @@ export function createMaskPainter(
     rasterRect && areSizesEqual(rasterRect, unionRects(rasterRect, documentRect));
   const gray = mask.defaultCoverage;
   return {
-    drawRect(canvas, { x, y, width, height }) {
+    prepareRect: async (rect) => rasterPainter?.prepareRect(inflateRect(rect, margin)),
+    drawRect(canvas, rect) {
       canvas.saveLayer(paint);
       // The default coverage must not bleed in from outside the document. The color filter
       // unpremultiplies, so what stays transparent has no weight in the blur.
       if (coversDocument) clipCanvas(canvas, rasterRect);
       canvas.drawColor(Float32Array.of(gray, gray, gray, 1));
       if (mask.outline) drawVectorMask(graphics, canvas, mask.outline);
-      rasterPainter?.drawRect(canvas, {
-        x: x - margin,
-        y: y - margin,
-        width: width + 2 * margin,
-        height: height + 2 * margin,
-      });
+      rasterPainter?.drawRect(canvas, inflateRect(rect, margin));
       canvas.restore();
     },
     dispose() {

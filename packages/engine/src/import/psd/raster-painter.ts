@@ -1,14 +1,17 @@
 import {
   AlphaType,
+  BlendMode,
   type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia/lib/module/skia/types";
 
+import { concatenateBytes } from "../../formats/bytes";
 import { intersectRects, type Rect, type Size } from "../../geometry/rect";
 import { getReductionFactor, reduceImage } from "../../graphics/downscale";
 import { copyImage, drawImage } from "../../graphics/drawing";
 import type { Graphics } from "../../graphics/graphics";
 import { createPixelImage, renderImage } from "../../graphics/images";
+import { createCheckpoint } from "../../tasks/task";
 import { type ColorProfile, convertFromProfile } from "./color-profile";
 import { runDecoder } from "./psd-error";
 import type { Raster, RowDecoder } from "./rasters";
@@ -16,9 +19,13 @@ import type { RowRange } from "./row-slicer";
 
 /** The reduced pixels beyond a tile's edge that trilinear sampling can read. */
 const FILTER_MARGIN_PX = 4;
+/** ag-psd decodes this many pixels in about one time slice, without a JIT. */
+const SLICE_PIXEL_COUNT = 2 ** 16;
 
 /** Draws one part of a layer, a rectangle at a time. */
 export interface Painter {
+  /** Decodes what `drawRect` needs for `rect`. Await it before that call. */
+  prepareRect?(rect: Rect): Promise<void>;
   /** `canvas` and `rect` are in document coordinates. */
   drawRect(canvas: SkCanvas, rect: Rect): void;
   dispose?(): void;
@@ -48,17 +55,24 @@ export class RasterPainter implements Painter {
     this.reductionFactor = getReductionFactor(scale);
   }
 
-  drawRect(canvas: SkCanvas, rect: Rect): void {
+  async prepareRect(rect: Rect): Promise<void> {
     if (intersectRects(rect, this.raster.rect) === null) return;
     const range = this.getRowRange(rect);
-    if (this.band?.start !== range.start || this.band.end !== range.end) {
-      this.dispose();
-      this.band = { ...range, image: this.decodeBand(range) };
-    }
+    if (this.band?.start === range.start && this.band.end === range.end) return;
+    this.dispose();
+    this.band = { ...range, image: await this.decodeBand(range) };
+  }
+
+  drawRect(canvas: SkCanvas, rect: Rect): void {
+    if (intersectRects(rect, this.raster.rect) === null) return;
+    if (this.band === null) throw new Error("prepareRect must precede drawRect");
     canvas.save();
-    canvas.translate(this.raster.rect.x, this.raster.rect.y + range.start);
+    canvas.translate(this.raster.rect.x, this.raster.rect.y + this.band.start);
     canvas.scale(this.reductionFactor, this.reductionFactor);
-    drawImage(this.graphics, canvas, this.band.image, { isSmooth: this.scale < 1 });
+    drawImage(this.graphics, canvas, this.band.image, {
+      blendMode: BlendMode.Src,
+      isSmooth: this.scale < 1,
+    });
     canvas.restore();
   }
 
@@ -77,10 +91,22 @@ export class RasterPainter implements Painter {
     return { start: Math.max(0, start), end: Math.min(this.raster.rect.height, end) };
   }
 
-  private decodeBand(range: RowRange): SkImage {
+  private async decodeRowsInSlices(range: RowRange): Promise<Uint8Array> {
+    const rowCount = Math.ceil(SLICE_PIXEL_COUNT / this.raster.rect.width);
+    const passCheckpoint = createCheckpoint({});
+    const slices: Uint8Array[] = [];
+    for (let start = range.start; start < range.end; start += rowCount) {
+      await passCheckpoint(0);
+      const end = Math.min(range.end, start + rowCount);
+      slices.push(runDecoder(() => this.decodeRows({ start, end })));
+    }
+    return concatenateBytes(slices);
+  }
+
+  private async decodeBand(range: RowRange): Promise<SkImage> {
     const { graphics } = this;
     const size = { width: this.raster.rect.width, height: range.end - range.start };
-    const pixels = runDecoder(() => this.decodeRows(range));
+    const pixels = await this.decodeRowsInSlices(range);
     const image = this.colorProfile
       ? convertFromProfile(graphics, pixels, size, this.colorProfile)
       : createPixelImage(graphics, pixels, size, AlphaType.Unpremul);

@@ -8,7 +8,7 @@ import {
   type Psd,
 } from "ag-psd";
 
-import { concatenateBytes, createDataView } from "../../formats/bytes";
+import { areBytesEqual, concatenateBytes, createDataView } from "../../formats/bytes";
 import type { Rect } from "../../geometry/rect";
 import { COLOR_MODES } from "./psd-header";
 import { COMPRESSION, createRowSlicer, getRowByteCount, type RowRange } from "./row-slicer";
@@ -29,7 +29,7 @@ initializeCanvas(
   },
 );
 
-/** Returns unpremultiplied 8-bit RGBA rows, counted from the top of the raster. */
+/** Returns unpremultiplied 8-bit RGBA rows, counted from the top of the raster. Do not modify them. */
 export type RowDecoder = (range: RowRange) => Uint8Array;
 
 /** The compressed pixels of a layer, a mask or the composite. */
@@ -80,11 +80,16 @@ function createRaster(rect: Rect, rawData: LayerRawData, content: "color" | "mas
       const sliceRows = createRowSlicer(channel.data, channel.compression, layout);
       return (range: RowRange) => ({ ...channel, data: sliceRows([range]) });
     });
+    let lastSlice: { readonly bytes: Uint8Array; readonly pixels: Uint8Array } | null = null;
     return (range) => {
       const channels = channelSlicers.map((sliceChannel) => sliceChannel(range));
+      const bytes = concatenateBytes(channels.map(({ data }) => data));
+      // The slices of an empty or solid area are equal, so only the first is decoded.
+      if (lastSlice !== null && areBytesEqual(bytes, lastSlice.bytes)) return lastSlice.pixels;
       const bounds = { right: width, top: range.start, bottom: range.end };
       const pixels = getLayerImageData({ ...bounds, rawData: { ...rawData, channels } });
-      return convertTo8Bits(pixels, content);
+      lastSlice = { bytes, pixels: convertTo8Bits(pixels, content) };
+      return lastSlice.pixels;
     };
   }
 
