@@ -7,7 +7,12 @@ import {
 } from "@filbert/engine/export/export-options";
 import { encodePsd } from "@filbert/engine/formats/psd-writer";
 import { areSizesEqual, fitSize, type Size } from "@filbert/engine/geometry/rect";
-import { getSubtaskOptions, type TaskOptions, throwIfCanceled } from "@filbert/engine/tasks/task";
+import {
+  getSubtaskOptions,
+  processInSlices,
+  type TaskOptions,
+  throwIfCanceled,
+} from "@filbert/engine/tasks/task";
 import { t } from "i18next";
 
 import { getTierLimits } from "../subscription/entitlement-store";
@@ -70,14 +75,14 @@ async function writeImage(
 
 async function writePsd({ editor, file, task }: ExportJob, options: ExportOptions): Promise<void> {
   const { artwork, revision } = editor.store.getState();
-  const bytes = await encodePsd(editor.tileCache, revision, {
+  const chunks = await encodePsd(editor.tileCache, revision, {
     ...task,
     background: options.isTransparent ? "transparent" : "white",
     backgroundName: t("export.backgroundLayerName"),
     artworkBackground: artwork.background,
     cache: editor.screen,
   });
-  await file.writeBytes(bytes);
+  await processInSlices(chunks, (chunk) => file.writeBytes(chunk), { signal: task.signal });
 }
 
 /** Writes the artwork to `job.file`, within the limits of the artist's current tier. */

@@ -4,6 +4,7 @@ import { type LayerRawData, type PixelData, readPsd, writePsd } from "ag-psd";
 
 import type { Size } from "../geometry/rect";
 import { concatenateBytes, countBytes, createDataView } from "./bytes";
+import { removeRepeatedRows, type RgbaImage } from "./repeated-rows";
 
 /** In the order in which ag-psd writes a layer's channels. */
 const LAYER_CHANNEL_NAMES = ["alpha", "red", "green", "blue"] as const;
@@ -31,7 +32,7 @@ function mapChannels(getChannel: (name: ChannelName) => CompressedChannel): Comp
   };
 }
 
-export function compressPixels(imageData: PixelData): CompressedPixels {
+function compressRows(imageData: PixelData): CompressedPixels {
   // ag-psd exposes its compressor only through a whole document.
   const buffer = writePsd(
     { width: 1, height: 1, children: [{ imageData }] },
@@ -44,6 +45,36 @@ export function compressPixels(imageData: PixelData): CompressedPixels {
     if (data === undefined) throw new Error(`ag-psd wrote no ${name} channel`);
     return { lengthTable: data.subarray(0, tableByteCount), rows: data.subarray(tableByteCount) };
   });
+}
+
+/** Repeats each row of `channel` as many times as its entry in `repeatCounts`. */
+function repeatRows(
+  channel: CompressedChannel,
+  repeatCounts: readonly number[],
+): CompressedChannel {
+  const lengths = createDataView(channel.lengthTable);
+  const lengthFields: Uint8Array[] = [];
+  const rows: Uint8Array[] = [];
+  let offset = 0;
+  repeatCounts.forEach((repeatCount, rowIndex) => {
+    const tableOffset = rowIndex * ROW_LENGTH_BYTES;
+    const lengthField = channel.lengthTable.subarray(tableOffset, tableOffset + ROW_LENGTH_BYTES);
+    const row = channel.rows.subarray(offset, offset + lengths.getUint16(tableOffset));
+    offset += row.length;
+    for (let count = 0; count < repeatCount; count++) {
+      lengthFields.push(lengthField);
+      rows.push(row);
+    }
+  });
+  return { lengthTable: concatenateBytes(lengthFields), rows: concatenateBytes(rows) };
+}
+
+/** Equal consecutive rows, as in empty and solid areas, are compressed once. */
+export function compressPixels(image: RgbaImage): CompressedPixels {
+  const { distinctRows, repeatCounts } = removeRepeatedRows(image);
+  const channels = compressRows(distinctRows);
+  if (distinctRows.height === image.height) return channels;
+  return mapChannels((name) => repeatRows(channels[name], repeatCounts));
 }
 
 function joinChannels(channels: readonly CompressedChannel[], height: number): CompressedChannel {

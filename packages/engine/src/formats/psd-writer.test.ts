@@ -8,6 +8,8 @@ import { paintRect } from "../testing/paint-rect";
 import { getMaxDifference, readCompositePixels, readLayerPixels } from "../testing/pixels";
 import { createTestEditor, reopenEditor } from "../testing/test-editor";
 import { addLayer } from "../testing/test-layers";
+import { concatenateBytes } from "./bytes";
+import { PsdTooLargeError } from "./psd-too-large-error";
 import { encodePsd } from "./psd-writer";
 
 const graphics = await loadGraphics();
@@ -22,12 +24,12 @@ initializeCanvas(undefined, (width, height) => ({
 }));
 
 async function exportPsd(editor, options = {}) {
-  const bytes = await encodePsd(editor.tileCache, editor.store.getState().revision, {
+  const chunks = await encodePsd(editor.tileCache, editor.store.getState().revision, {
     background: "transparent",
     backgroundName: "Background",
     ...options,
   });
-  return readPsd(bytes, { useImageData: true });
+  return readPsd(concatenateBytes(chunks), { useImageData: true });
 }
 
 it("keeps the order of layers and their names in any script", async () => {
@@ -127,6 +129,23 @@ it("keeps the color of a translucent composite", async () => {
   const { imageData } = await exportPsd(editor);
 
   expect([...imageData.data.subarray(0, 4)]).toEqual([255, 0, 0, 102]);
+});
+
+it("refuses a file over the size limit", async () => {
+  const editor = await createTestEditor(graphics, canvasSize);
+  paintRect(editor, cornerRect, "red");
+
+  await expect(exportPsd(editor, { maxByteCount: 1000 })).rejects.toThrow(PsdTooLargeError);
+});
+
+it("keeps the pixels of a layer that follows an empty one", async () => {
+  const editor = await createTestEditor(graphics, canvasSize);
+  addLayer(editor, "top");
+  paintRect(editor, cornerRect, "red");
+
+  const { children } = await exportPsd(editor);
+
+  expect([...children[1].imageData.data.subarray(0, 4)]).toEqual([255, 0, 0, 255]);
 });
 
 it("stops when canceled", async () => {

@@ -19,6 +19,8 @@ export const exportMessages = {
   failed: "The artwork couldn't be exported",
   failureAdvice: {
     storageFull: "Storage is full. Free up some space and try again.",
+    psdTooLarge:
+      "The PSD would be larger than {{maxMegabytes}} MB. Merge or delete layers in a duplicate of the artwork, or export a PNG.",
     other: "Your artworks weren't changed. Try again.",
   },
   photoPermission: {

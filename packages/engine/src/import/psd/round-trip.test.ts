@@ -3,6 +3,7 @@ import { readPsd, writePsdBuffer } from "ag-psd";
 import { expect, it } from "vitest";
 
 import { BLEND_MODES } from "../../artwork/revision";
+import { concatenateBytes } from "../../formats/bytes";
 import { encodePsd } from "../../formats/psd-writer";
 import { getMaxDifference, readLayerPixels } from "../../testing/pixels";
 import { createTestEditor } from "../../testing/test-editor";
@@ -12,14 +13,14 @@ import { getLayerNames, importTestPsd, planTestImport } from "./testing/test-psd
 const graphics = await loadGraphics();
 const canvasSize = { width: 300, height: 280 };
 
-function exportPsd(editor, background = "transparent") {
+async function exportPsd(editor, background = "transparent") {
   const { artwork, revision } = editor.store.getState();
   const options = {
     background,
     backgroundName: "Background",
     artworkBackground: artwork.background,
   };
-  return encodePsd(editor.tileCache, revision, options);
+  return concatenateBytes(await encodePsd(editor.tileCache, revision, options));
 }
 
 function getLayerProperties(editor) {
