@@ -1,12 +1,12 @@
 // Most of a sketch is blank paper, and finding it costs far less than running the line shader on it.
 import { BlendMode, type SkImage } from "@shopify/react-native-skia/lib/module/skia/types";
 
-import { inflateRect, intersectRects, type Rect } from "../geometry/rect";
+import { intersectRects, type Rect } from "../geometry/rect";
 import { copyImage, drawImage } from "../graphics/drawing";
 import type { Graphics } from "../graphics/graphics";
 import { readImagePixels, renderImage } from "../graphics/images";
 import { getMinBlankLuminance, type Sketch } from "./line-shader";
-import { getLuminance, getPaperLuminance, type PaperMap } from "./paper-map";
+import type { PaperMap } from "./paper-map";
 
 const BLOCK_SIDE = 32;
 
@@ -40,22 +40,29 @@ function readColumnMinima(graphics: Graphics, sketch: Sketch, tileRect: Rect): U
 }
 
 function getMinLuminance(pixels: Uint8Array): number {
-  let minLuminance = Infinity;
-  for (let offset = 0; offset < pixels.length; offset += 4) {
-    const luminance = getLuminance(pixels[offset], pixels[offset + 1], pixels[offset + 2]);
-    minLuminance = Math.min(minLuminance, luminance);
+  let minSum = 3 * 255;
+  for (let offset = 0, { length } = pixels; offset < length; offset += 4) {
+    const sum = (pixels[offset] ?? 0) + (pixels[offset + 1] ?? 0) + (pixels[offset + 2] ?? 0);
+    if (sum < minSum) minSum = sum;
   }
-  return minLuminance;
+  return minSum / 3;
 }
 
 /** Includes the neighboring cells, which bilinear sampling reads. Infinite where paper is missing. */
-function getMaxPaperLuminance(paper: PaperMap, block: Rect): number {
-  const { cellSize, origin } = paper;
-  const rect = inflateRect(block, cellSize);
+function getMaxPaperLuminance(
+  { cellSize, origin, width, luminances }: PaperMap,
+  block: Rect,
+): number {
+  const left = Math.max(0, Math.floor((block.x - origin.x) / cellSize) - 1);
+  const top = Math.max(0, Math.floor((block.y - origin.y) / cellSize) - 1);
+  const right = Math.ceil((block.x + block.width - origin.x) / cellSize);
+  const bottom = Math.ceil((block.y + block.height - origin.y) / cellSize);
   let maxLuminance = 0;
-  for (let y = Math.max(rect.y, origin.y); y < rect.y + rect.height; y += cellSize) {
-    for (let x = Math.max(rect.x, origin.x); x < rect.x + rect.width; x += cellSize) {
-      maxLuminance = Math.max(maxLuminance, getPaperLuminance(paper, { x, y }) || Infinity);
+  for (let row = top; row <= bottom; row++) {
+    for (let column = left; column <= right; column++) {
+      const luminance = luminances[row * width + column] ?? 0;
+      if (luminance === 0) return Infinity;
+      if (luminance > maxLuminance) maxLuminance = luminance;
     }
   }
   return maxLuminance;
