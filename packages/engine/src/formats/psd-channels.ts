@@ -3,7 +3,7 @@
 import { type LayerRawData, type PixelData, readPsd, writePsd } from "ag-psd";
 
 import type { Size } from "../geometry/rect";
-import { concatenateBytes, countBytes, createDataView } from "./bytes";
+import { areBytesEqual, concatenateBytes, countBytes, createDataView } from "./bytes";
 import { removeRepeatedRows, type RgbaImage } from "./repeated-rows";
 
 /** In the order in which ag-psd writes a layer's channels. */
@@ -140,6 +140,6 @@ export function createWhiteChannels({ width, height }: Size): LayerRawData {
 export function hasWhiteChannels(rawData: LayerRawData, size: Size): boolean {
   return createWhiteChannels(size).channels.every(({ id, data: expectedData }) => {
     const data = rawData.channels.find((channel) => channel.id === id)?.data;
-    return expectedData?.every((byte, index) => data?.[index] === byte);
+    return data !== undefined && expectedData !== undefined && areBytesEqual(data, expectedData);
   });
 }
