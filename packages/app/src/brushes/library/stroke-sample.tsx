@@ -1,6 +1,7 @@
 import type { BrushId } from "@filbert/engine/brush/brush-catalog";
 import type { BrushPreset } from "@filbert/engine/brush/brush-preset";
 import { getBrushTuning } from "@filbert/engine/brush/brush-tuning";
+import { preloadGrain } from "@filbert/engine/brush/preload-brush";
 import { renderStrokeImage } from "@filbert/engine/brush/stroke-image";
 import type { Graphics } from "@filbert/engine/graphics/graphics";
 import { encodeDataUri } from "@filbert/engine/graphics/png";
@@ -44,6 +45,9 @@ export function StrokeSample({ brush }: { readonly brush: BrushPreset<BrushId> }
       renderQueue.runTask(async () => {
         await yieldToEventLoop();
         throwIfCanceled({ signal });
+        // A new grain takes as long as the stroke, so it gets a turn of its own.
+        preloadGrain(graphics, brush);
+        await yieldToEventLoop();
         return renderSampleUri(graphics, brush, width);
       }),
     enabled: width > 0,

@@ -52,8 +52,8 @@ export class TextureCache {
     return this.getMottledPaperImage(material.grain, offset);
   }
 
-  /** White, with the depth in blue. */
-  private getGrainImage(name: GrainName): SkImage {
+  /** Returns a borrowed image: white, with the depth in blue. */
+  getGrainImage(name: GrainName): SkImage {
     return this.getImage(name, GRAIN_SIZE, (canvas) => drawGrain(this.graphics, canvas, name));
   }
 
