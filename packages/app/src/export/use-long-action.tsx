@@ -3,9 +3,10 @@ import { roundProgress, TaskCanceledError, type TaskOptions } from "@filbert/eng
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { createStore, type StoreApi, useStore } from "zustand";
+import { createStore } from "zustand";
 
 import { showMessage } from "../components/ui/dialog-requests";
+import type { ProgressStore } from "../components/ui/progress-bar";
 import { ProgressDialog } from "../components/ui/progress-dialog";
 
 /** Shows a progress dialog, with a Cancel button, for as long as `operation` runs. */
@@ -21,8 +22,7 @@ interface LongAction {
 
 interface Progress {
   readonly title: string;
-  /** A store, so that a report renders only the dialog. */
-  readonly fractionStore: StoreApi<number>;
+  readonly progressStore: ProgressStore;
   readonly controller: AbortController;
 }
 
@@ -38,11 +38,11 @@ export function useLongAction() {
     operation: (task: TaskOptions) => Promise<Result>,
   ): Promise<Result> {
     const controller = new AbortController();
-    const fractionStore = createStore(() => 0);
-    setProgress({ title, fractionStore, controller });
+    const progressStore = createStore<number | null>(() => 0);
+    setProgress({ title, progressStore, controller });
     return operation({
       signal: controller.signal,
-      onProgress: (fraction) => fractionStore.setState(roundProgress(fraction)),
+      onProgress: (fraction) => progressStore.setState(roundProgress(fraction)),
     }).finally(() => setProgress(null));
   }
 
@@ -60,12 +60,12 @@ export function useLongAction() {
     if (!isPending) mutate(action);
   }
 
-  return { startAction, progressDialog: progress && <ActionProgress {...progress} /> };
-}
-
-function ActionProgress({ title, fractionStore, controller }: Progress) {
-  const fraction = useStore(fractionStore);
-  return (
-    <ProgressDialog isOpen title={title} fraction={fraction} onCancel={() => controller.abort()} />
+  const progressDialog = progress && (
+    <ProgressDialog
+      title={progress.title}
+      progressStore={progress.progressStore}
+      onCancel={() => progress.controller.abort()}
+    />
   );
+  return { startAction, progressDialog };
 }

@@ -1,5 +1,6 @@
 import type { ArtworkEditor } from "@filbert/engine/editor/artwork-editor";
-import { useMemo } from "react";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { useStore } from "zustand";
@@ -9,6 +10,20 @@ import { useServices } from "../services/services-context";
 import { useTierLimits } from "../subscription/entitlement-store";
 import { commitLayerMove } from "./layer-actions";
 import { LAYER_ROW_HEIGHT_PT, LayerRow } from "./layer-row";
+
+/** The most rows that the sheet shows on a large phone. */
+const VISIBLE_ROW_COUNT = 6;
+
+interface RowMountProps {
+  readonly isDeferred: boolean;
+  readonly children: ReactNode;
+}
+
+/** With `isDeferred`, mounts a row in a background render, which React divides into time slices. */
+function RowMount({ isDeferred, children }: RowMountProps) {
+  const isMounted = useDeferredValue(true, !isDeferred);
+  return isMounted ? children : <View style={{ height: LAYER_ROW_HEIGHT_PT }} />;
+}
 
 interface LayerListProps {
   readonly editor: ArtworkEditor;
@@ -35,15 +50,17 @@ export function LayerList({ editor, onOpenMenu }: LayerListProps) {
     >
       <Sortable.Grid
         data={rows}
-        renderItem={({ item }) => (
-          <LayerRow
-            editor={editor}
-            layer={item}
-            layerIndex={layers.indexOf(item)}
-            layerCount={layers.length}
-            isActive={item.id === activeLayerId}
-            onOpenMenu={onOpenMenu}
-          />
+        renderItem={({ item, index }) => (
+          <RowMount isDeferred={Math.abs(index - activeRowIndex) >= VISIBLE_ROW_COUNT}>
+            <LayerRow
+              editor={editor}
+              layer={item}
+              isTopLayer={index === 0}
+              isBottomLayer={index === rows.length - 1}
+              isActive={item.id === activeLayerId}
+              onOpenMenu={onOpenMenu}
+            />
+          </RowMount>
         )}
         customHandle
         scrollableRef={scrollRef}

@@ -23,9 +23,8 @@ export const LAYER_ROW_HEIGHT_PT = 56;
 interface LayerRowProps {
   readonly editor: ArtworkEditor;
   readonly layer: Layer;
-  /** Counted from the bottom. */
-  readonly layerIndex: number;
-  readonly layerCount: number;
+  readonly isTopLayer: boolean;
+  readonly isBottomLayer: boolean;
   readonly isActive: boolean;
   readonly onOpenMenu: () => void;
 }
@@ -44,21 +43,25 @@ function useLayerSummary(layer: Layer): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-// Memoized, because rendering 24 rows takes over 100 ms without a JIT.
+// Memoized, because rendering 24 rows takes over 100 ms without a JIT. The layer's index is not a
+// prop, since adding or deleting a layer would change it for the other rows.
 export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
-  const { editor, layer, layerIndex, layerCount, isActive, onOpenMenu } = props;
+  const { editor, layer, isTopLayer, isBottomLayer, isActive, onOpenMenu } = props;
   const { t } = useTranslation();
   const summary = useLayerSummary(layer);
   const moveActions = [
-    { name: "moveUp", label: t("layers.moveUp"), targetIndex: layerIndex + 1 },
-    { name: "moveDown", label: t("layers.moveDown"), targetIndex: layerIndex - 1 },
-  ].filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < layerCount);
+    { name: "moveUp", label: t("layers.moveUp"), indexOffset: 1, isEnabled: !isTopLayer },
+    { name: "moveDown", label: t("layers.moveDown"), indexOffset: -1, isEnabled: !isBottomLayer },
+  ].filter(({ isEnabled }) => isEnabled);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const action = moveActions.find(({ name }) => name === nativeEvent.actionName);
     if (action === undefined) return;
-    commitLayerMove(editor, layer.id, action.targetIndex);
-    const position = layerCount - action.targetIndex;
+    const { layers } = editor.store.getState().revision;
+    const targetIndex = layers.findIndex(({ id }) => id === layer.id) + action.indexOffset;
+    commitLayerMove(editor, layer.id, targetIndex);
+    const layerCount = layers.length;
+    const position = layerCount - targetIndex;
     AccessibilityInfo.announceForAccessibility(t("layers.moved", { position, layerCount }));
   }
 

@@ -3,6 +3,8 @@ import { getActiveLayer } from "@filbert/engine/editor/editor-state";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
 import { IconButton } from "../components/ui/icon-button";
@@ -81,39 +83,41 @@ export function LayersSheet({
         isOpen={isOpen}
         onClose={onClose}
         backdrop={isCanvasTouchable ? "none" : "clear"}
-        layout={page === "menu" ? "rows" : "custom"}
+        layout="custom"
         maxHeightFraction={page === "menu" ? undefined : LAYERS_SHEET_HEIGHT_FRACTION}
       >
-        {page === "list" && (
-          <>
-            <LayerList editor={editor} onOpenMenu={showMenu} />
-            <LayerControls editor={editor} onOpenBlendModes={() => setPage("blendMode")} />
-          </>
-        )}
+        {/* Hidden rather than unmounted: mounting 24 rows takes over 200 ms without a JIT. */}
+        <View
+          collapsable={false}
+          aria-hidden={page !== "list"}
+          style={[styles.listPage, page !== "list" && styles.hiddenPage]}
+        >
+          <LayerList editor={editor} onOpenMenu={showMenu} />
+          <LayerControls editor={editor} onOpenBlendModes={() => setPage("blendMode")} />
+        </View>
         {page === "blendMode" && <BlendModePicker editor={editor} />}
         {page === "menu" && (
-          <LayerMenu
-            editor={editor}
-            taskRunner={taskRunner}
-            onDone={showList}
-            onReportLayer={onReportLayer}
-          />
+          <ScrollView alwaysBounceVertical={false}>
+            <LayerMenu
+              editor={editor}
+              taskRunner={taskRunner}
+              onDone={showList}
+              onReportLayer={onReportLayer}
+            />
+          </ScrollView>
         )}
       </Sheet>
-      <EditProgress taskRunner={taskRunner} />
+      <ProgressDialog
+        title={t("layers.updating")}
+        progressStore={taskRunner.progressStore}
+        onCancel={() => taskRunner.cancelTasks()}
+      />
     </>
   );
 }
 
-function EditProgress({ taskRunner }: { readonly taskRunner: TaskRunner }) {
-  const { t } = useTranslation();
-  const fraction = useStore(taskRunner.progressStore);
-  return (
-    <ProgressDialog
-      isOpen={fraction !== null}
-      title={t("layers.updating")}
-      fraction={fraction ?? 1}
-      onCancel={() => taskRunner.cancelTasks()}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  listPage: { flexShrink: 1 },
+  // With `display: "none"`, the sortable grid would measure its rows as empty.
+  hiddenPage: { height: 0, overflow: "hidden" },
+});

@@ -21,7 +21,7 @@ export function throwIfCanceled({ signal }: TaskOptions): void {
   if (signal?.aborted) throw new TaskCanceledError();
 }
 
-/** Rounds down to whole percent, so that a progress bar does not render after every time slice. */
+/** Rounds down to whole percent, so that a progress bar is not updated after every time slice. */
 export function roundProgress(fraction: number): number {
   return Math.floor(fraction * 100) / 100;
 }

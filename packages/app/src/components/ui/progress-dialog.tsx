@@ -2,22 +2,22 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "./button";
 import { Dialog } from "./dialog";
-import { ProgressBar } from "./progress-bar";
+import { ProgressBar, type ProgressStore, useHasProgress } from "./progress-bar";
 
 interface ProgressDialogProps {
-  readonly isOpen: boolean;
   readonly title: string;
   readonly message?: string;
-  /** The completed fraction, from 0 to 1. */
-  readonly fraction: number;
+  /** The dialog is open while the store holds a fraction. */
+  readonly progressStore: ProgressStore;
   readonly onCancel?: () => void;
 }
 
-export function ProgressDialog({ fraction, onCancel, ...dialogProps }: ProgressDialogProps) {
+export function ProgressDialog({ progressStore, onCancel, ...dialogProps }: ProgressDialogProps) {
   const { t } = useTranslation();
+  const isOpen = useHasProgress(progressStore);
   return (
-    <Dialog {...dialogProps} isBackdropInert onClose={onCancel}>
-      <ProgressBar label={dialogProps.title} fraction={fraction} />
+    <Dialog {...dialogProps} isOpen={isOpen} isBackdropInert onClose={onCancel}>
+      <ProgressBar label={dialogProps.title} progressStore={progressStore} />
       {onCancel && <Button label={t("common.cancel")} onPress={onCancel} />}
     </Dialog>
   );

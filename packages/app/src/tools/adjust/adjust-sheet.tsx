@@ -15,7 +15,7 @@ import { useStore } from "zustand";
 
 import { useArtworkEditor } from "../../canvas/artwork-editor-context";
 import { Button, ButtonRow } from "../../components/ui/button";
-import { ProgressBar } from "../../components/ui/progress-bar";
+import { ProgressBar, useHasProgress } from "../../components/ui/progress-bar";
 import { Sheet } from "../../components/ui/sheet";
 import { ActionButton } from "../controls/action-button";
 import { InlineSlider } from "../controls/inline-slider";
@@ -39,8 +39,9 @@ function snapToNeutral(value: number): number {
 
 function AdjustProgress({ runner }: { readonly runner: TaskRunner }) {
   const { t } = useTranslation();
-  const fraction = useStore(runner.progressStore);
-  return fraction === null ? null : <ProgressBar label={t("tools.working")} fraction={fraction} />;
+  const hasProgress = useHasProgress(runner.progressStore);
+  if (!hasProgress) return null;
+  return <ProgressBar label={t("tools.working")} progressStore={runner.progressStore} />;
 }
 
 export function AdjustSheet({ session }: { readonly session: AdjustSession }) {
