@@ -28,7 +28,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, progressStore }: ProgressBarProps) {
   const accessibilityPercent = useStore(progressStore, getAccessibilityPercent);
   const fillFraction = useSharedValue(progressStore.getState() ?? 0);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${fillFraction.get() * 100}%` }));
+  const widthStyle = useAnimatedStyle(() => ({ width: `${fillFraction.get() * 100}%` }));
 
   useEffect(() => {
     function updateFill() {
@@ -49,7 +49,9 @@ export function ProgressBar({ label, progressStore }: ProgressBarProps) {
       aria-valuenow={accessibilityPercent}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <Animated.View style={widthStyle}>
+        <View style={styles.fill} />
+      </Animated.View>
     </View>
   );
 }
