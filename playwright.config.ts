@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
@@ -20,6 +21,8 @@ function findChromium(): string {
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/build-bundle.ts",
+  // The default is half of the cores, which is one worker on a two-core machine.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   reporter: "list",
   timeout: 180_000,
