@@ -1,3 +1,4 @@
+import { PsdTooLargeError } from "@filbert/engine/formats/psd-too-large-error";
 import { StorageFullError } from "@filbert/engine/storage/file-store";
 import { roundProgress, TaskCanceledError, type TaskOptions } from "@filbert/engine/tasks/task";
 import { useMutation } from "@tanstack/react-query";
@@ -50,6 +51,12 @@ export function useLongAction() {
     mutationFn: (action: LongAction) => action.runAction(runWithProgress),
     onError(error, { failureTitle }) {
       if (error instanceof TaskCanceledError) return;
+      if (error instanceof PsdTooLargeError) {
+        const maxMegabytes = error.maxByteCount / 1e6;
+        const message = t("export.failureAdvice.psdTooLarge", { maxMegabytes });
+        void showMessage({ title: failureTitle, message });
+        return;
+      }
       const cause = error instanceof StorageFullError ? "storageFull" : "other";
       if (cause === "other") console.error("long action failed", error);
       void showMessage({ title: failureTitle, message: t(`export.failureAdvice.${cause}`) });
