@@ -2,7 +2,6 @@
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
   "@gorhom",
-  "@legendapp",
   "@react-native",
   "@shopify",
   "expo",
@@ -28,6 +27,9 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
       "/node_modules/@react-native/babel-preset/",
+      // These are large, and already CommonJS.
+      "/node_modules/react-native/Libraries/Renderer/implementations/",
+      "/node_modules/expo/virtual/streams.js",
     ],
     setupFilesAfterEnv: ["<rootDir>/src/testing/jest-setup.ts"],
   };
