@@ -31,6 +31,8 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A new context costs a browser window. Storage and init scripts are still reset between tests.
+    reuseContext: true,
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     launchOptions: {

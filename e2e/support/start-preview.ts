@@ -6,7 +6,8 @@ import { createTemporaryDatabase } from "@filbert/dev/backend/temporary-database
 /** Runs `npm run dev` with the real server on a database of its own. */
 async function main() {
   const database = await createTemporaryDatabase();
-  const preview = spawn("npm", ["run", "dev"], {
+  // A production bundle has the React that users run, which is also faster.
+  const preview = spawn("npm", ["run", "dev", "--", "--production"], {
     stdio: "inherit",
     env: { ...process.env, DATABASE_URL: database.url },
   });
