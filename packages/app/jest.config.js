@@ -11,6 +11,15 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "standard-navigation",
 ];
 
+/** iOS runs each feature's tests. Android renders each screen, and runs the tests of platform branches. */
+const TEST_PATTERNS = {
+  ios: ["<rootDir>/src/**/*.native.test.{ts,tsx}", "!**/android-*"],
+  android: [
+    "<rootDir>/src/{gallery,launch,services}/**/*.native.test.{ts,tsx}",
+    "<rootDir>/src/canvas/canvas-screen.native.test.tsx",
+  ],
+};
+
 function createProject(platform) {
   const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
   // Jest accepts these two options only at the root.
@@ -20,7 +29,7 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     rootDir: __dirname,
-    testMatch: ["<rootDir>/src/**/*.native.test.{ts,tsx}"],
+    testMatch: TEST_PATTERNS[platform],
     testEnvironment: "@shopify/react-native-skia/jestEnv.js",
     resolver: "react-native-reanimated/jest/resolver",
     transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
