@@ -20,7 +20,6 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: "e2e",
-  globalSetup: "./e2e/support/build-bundle.ts",
   // The default is half of the cores, which is one worker on a two-core machine.
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
@@ -31,6 +30,8 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Animation frames are slow to composite in software. gallery.spec.ts and layers.spec.ts keep them.
+    contextOptions: { reducedMotion: "reduce" },
     // A new context costs a browser window. Storage and init scripts are still reset between tests.
     reuseContext: true,
     actionTimeout: 30_000,

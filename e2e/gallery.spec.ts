@@ -13,6 +13,8 @@ import {
   WHITE,
 } from "./support/canvas";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 async function createBlankArtwork(page: Page) {
   await createCanvas(page);
   await pressButton(page, "Gallery");

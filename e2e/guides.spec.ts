@@ -24,7 +24,6 @@ const SLANTED_STROKE = [0, 1, 2, 3].map((index) => ({ x: 100 + 100 * index, y: 1
 let canvas: TestCanvas;
 
 test.beforeEach(async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await launchApp(page);
   canvas = await createCanvas(page);
   await setSlider(page, "Size", 0.37);

@@ -36,7 +36,6 @@ const OUTSIDE_POINT = { x: 420, y: 256 };
 let canvas: TestCanvas;
 
 test.beforeEach(async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await launchApp(page);
   await pressButton(page, "Import");
   const buffer = await sharp(Buffer.from(SKETCH_SVG)).png().toBuffer();

@@ -18,6 +18,8 @@ import { expectLayerNames, getLayersSheet, openLayers, selectLayerAction } from 
 import { dragPointer, sendPointer } from "./support/pointer";
 import { activatePro, expirePro, getPaywallHeading } from "./support/subscription";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 const FINGER = { kind: "finger" } as const;
 const CENTER = { x: 256, y: 256 };
 

@@ -40,7 +40,6 @@ function createColumn(x: number) {
 let canvas: TestCanvas;
 
 test.beforeEach(async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await launchApp(page);
   canvas = await createCanvas(page);
   await setSlider(page, "Size", 0.37);

@@ -43,7 +43,6 @@ async function openTransform() {
 
 // Every flow runs on a zoomed, rotated and mirrored view.
 test.beforeEach(async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await launchApp(page);
   canvas = await transformView(await createCanvas(page));
 });

@@ -1,6 +1,5 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
@@ -26,9 +25,7 @@ function spawnExpo(expoArguments: string[]): ChildProcess {
 }
 
 async function main(): Promise<void> {
-  const { lan: isLan, production: isProduction } = parseArgs({
-    options: { lan: { type: "boolean" }, production: { type: "boolean" } },
-  }).values;
+  const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
   const previewPort = Number(process.env.PORT ?? 8081);
   copyCanvasKit();
 
@@ -40,11 +37,7 @@ async function main(): Promise<void> {
   console.log(`Backend: ${backend.url} (${BACKEND_DESCRIPTIONS[backend.kind]})`);
   console.log(`Filbert preview: http://localhost:${previewPort}`);
 
-  const expoArguments = ["start", isLan ? "--lan" : "--localhost", "--port", `${previewPort}`];
-  // Metro's default is one worker on a two-core machine.
-  expoArguments.push("--max-workers", `${availableParallelism()}`);
-  if (isProduction) expoArguments.push("--no-dev");
-  const expo = spawnExpo(expoArguments);
+  const expo = spawnExpo(["start", isLan ? "--lan" : "--localhost", "--port", `${previewPort}`]);
   process.on("SIGTERM", () => expo.kill());
   await once(expo, "exit");
   await backend.close();
