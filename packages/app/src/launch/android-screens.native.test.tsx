@@ -43,7 +43,7 @@ test.each([
   [["Color"], "heading", "Color"],
   [["Layers"], "heading", "Layers"],
   [["Fill", "More options"], "radio", "This layer"],
-  [["Lasso"], "button", "Select all"],
+  [["Lasso"], "button", "Freehand"],
   [["More", "Transform"], "button", "Cancel"],
   [["More", "Adjust"], "button", "Invert"],
   [["More", "Symmetry"], "button", "Recenter"],
