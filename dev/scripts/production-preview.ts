@@ -3,10 +3,10 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
-import { type HttpServer, startHttpServer } from "@filbert/server/http/http-server";
+import type { HttpServer } from "@filbert/server/http/http-server";
 import express from "express";
 
-import { LOOPBACK_HOST } from "../backend/loopback-server";
+import { startLoopbackServer } from "../backend/loopback-server";
 import { copyCanvasKit } from "./copy-canvaskit";
 
 /** Builds the preview for production and serves it, without a backend. Port 0 selects a free port. */
@@ -27,7 +27,5 @@ export async function startProductionPreview(
     cwd: path.dirname(__dirname),
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TYPESCRIPT_SETUP: "1" },
   });
-  const app = express().use(express.static(outputDirectory));
-  const server = await startHttpServer(app, { host: LOOPBACK_HOST, port });
-  return { url: server.url, close: () => server.close(0) };
+  return startLoopbackServer(express().use(express.static(outputDirectory)), port);
 }
