@@ -37,6 +37,14 @@ test("/paywall renders for a free artist", async () => {
   expect(await screen.findByRole("heading", { name: "Filbert Pro" })).toBeOnTheScreen();
 });
 
+test("Import renders its sources", async () => {
+  await renderRoute("/");
+
+  await pressButton("Import");
+
+  expect(await screen.findByRole("button", { name: "Files" })).toBeOnTheScreen();
+});
+
 test.each([
   [["Brush"], "heading", "Brushes"],
   [["Brush", "Edit Ink pen"], "adjustable", "Spacing"],
